@@ -1,0 +1,75 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import inter400 from '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf';
+import nunito600 from '@expo-google-fonts/nunito/600SemiBold/Nunito_600SemiBold.ttf';
+import nunito800 from '@expo-google-fonts/nunito/800ExtraBold/Nunito_800ExtraBold.ttf';
+import { NavigationContainer } from '@react-navigation/native';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import CrashGuard from '@/components/feedback/CrashGuard';
+import Overlays from '@/components/feedback/Overlays';
+import Recovery from '@/components/feedback/Recovery';
+import { navigation } from '@/lib/routes';
+import { fonts } from '@/lib/theme';
+import ClockProvider from '@/providers/ClockProvider';
+import DatabaseProvider from '@/providers/DatabaseProvider';
+import DraftKeeper from '@/providers/DraftKeeper';
+import ThemeProvider, { useLook } from '@/providers/ThemeProvider';
+
+import { linking } from './navigation/linking';
+import RootStack from './navigation/RootStack';
+
+const FONT_FILES = {
+  [fonts.heavy]: nunito800,
+  [fonts.medium]: nunito600,
+  [fonts.plain]: inter400,
+  ...MaterialCommunityIcons.font
+};
+
+function Screens(): ReactNode {
+  const look = useLook();
+  return (
+    <Overlays>
+      <NavigationContainer
+        ref={navigation}
+        linking={linking}
+        theme={look.navigation}
+        documentTitle={{ enabled: false }}
+      >
+        <RootStack />
+      </NavigationContainer>
+    </Overlays>
+  );
+}
+
+export default function App(): ReactNode {
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
+  const canDraw = hasFonts || !!fontError;
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <ClockProvider>
+            <ThemeProvider>
+              <StatusBar style="auto" />
+              <DatabaseProvider
+                renderFailure={(cause, onRetry) =>
+                  canDraw && (
+                    <Recovery title="Your journal didn’t open" cause={cause} onRetry={onRetry} />
+                  )
+                }
+              >
+                <DraftKeeper />
+                <CrashGuard>{canDraw && <Screens />}</CrashGuard>
+              </DatabaseProvider>
+            </ThemeProvider>
+          </ClockProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

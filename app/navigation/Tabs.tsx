@@ -1,0 +1,30 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+
+import CrashGuard from '@/components/feedback/CrashGuard';
+import UnsavedBanner from '@/components/feedback/UnsavedBanner';
+import TabBar from '@/components/layout/TabBar';
+import type { TabRoutes } from '@/lib/routes';
+
+import SettingsTab from '../tabs/SettingsTab';
+import TodayTab from '../tabs/TodayTab';
+
+const { Navigator, Screen } = createBottomTabNavigator<TabRoutes>();
+
+export default function Tabs(): ReactNode {
+  return (
+    <Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+      tabBar={(props) => (
+        <>
+          <UnsavedBanner />
+          <TabBar {...props} />
+        </>
+      )}
+    >
+      <Screen name="Today" component={TodayTab} />
+      <Screen name="Settings" component={SettingsTab} />
+    </Navigator>
+  );
+}

@@ -1,0 +1,46 @@
+import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+
+import type { StackRoutes } from '@/lib/routes';
+
+const config = {
+  initialRouteName: 'Tabs',
+  screens: {
+    Tabs: {
+      screens: {
+        Today: { path: 'day/:date?', alias: [''] },
+        Calendar: 'calendar/:month?',
+        Reviews: 'reviews',
+        History: 'history',
+        Settings: 'settings'
+      }
+    },
+    Entry: 'journal/:date/:session',
+    Habits: 'settings/habits',
+    Prompts: 'settings/prompts',
+    DayTypes: 'settings/day-types',
+    NotFound: '*'
+  }
+} satisfies LinkingOptions<StackRoutes>['config'];
+
+const NOT_FOUND = { routes: [{ name: 'Tabs' }, { name: 'NotFound' }] };
+
+export const linking: LinkingOptions<StackRoutes> = {
+  prefixes: ['guidedjournal://'],
+  // A development build is opened through a link of its own.
+  filter: (url) => !url.includes('expo-development-client'),
+  config,
+  getStateFromPath(path, options) {
+    try {
+      return getStateFromPath(path, options);
+    } catch {
+      // A stray percent sign cannot be decoded.
+      return NOT_FOUND;
+    }
+  },
+  // A sheet with no address of its own keeps the one of the screen under it.
+  getPathFromState(state, options) {
+    const routes = state.routes.filter(({ name }) => name in config.screens);
+    const addressed = { ...state, routes, index: routes.length - 1 } as typeof state;
+    return getPathFromState(addressed, options).replace(/^\/day(?=$|\?)/, '/');
+  }
+};

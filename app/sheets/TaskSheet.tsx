@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+
+import Banner from '@/components/feedback/Banner';
+import ChoiceField from '@/components/form/ChoiceField';
+import DateField from '@/components/form/DateField';
+import TextField from '@/components/form/TextField';
+import Group from '@/components/layout/Group';
+import Sheet from '@/components/layout/Sheet';
+import RepeatFields from '@/components/planner/RepeatFields';
+import { useTaskEditor } from '@/hooks/planner/useTaskEditor';
+import { useSnapshot } from '@/hooks/useQuery';
+import { getKindChoices } from '@/lib/labels';
+import { tagSchema } from '@/lib/records/planner';
+import type { ScreenProps, StackRoutes } from '@/lib/routes';
+import { getTaskInSeries } from '@/storage/planner/tasks';
+import type { TaskInSeries } from '@/utils/occurrences';
+
+type TaskEditorProps = StackRoutes['Task'] & { opened: TaskInSeries | null };
+
+const TAGS = [{ value: null, label: 'None' }, ...getKindChoices(tagSchema.options)];
+
+function TaskEditor({ date, needsDate, opened }: TaskEditorProps): ReactNode {
+  const { form, failure, onSave, onDelete } = useTaskEditor(date, opened);
+  const { control } = form;
+  return (
+    <Sheet
+      title={opened ? 'Edit task' : 'Add a task'}
+      failure={failure}
+      onSave={onSave}
+      onDelete={onDelete}
+    >
+      {needsDate && (
+        <Banner
+          icon="alert-outline"
+          tone="warning"
+          message="No day in the next year suits this task. Choose a date for it."
+        />
+      )}
+      <TextField
+        control={control}
+        name="title"
+        label="Title"
+        autoFocus={!opened}
+        onSubmit={onSave}
+      />
+      <Group>
+        <DateField control={control} name="date" label="Date" startsOpen={needsDate} />
+      </Group>
+      <ChoiceField control={control} name="tag" label="Tag" choices={TAGS} />
+      <RepeatFields form={form} opened={opened} />
+    </Sheet>
+  );
+}
+
+export default function TaskSheet({ route: { params } }: ScreenProps<'Task'>): ReactNode {
+  const opened = useSnapshot(
+    async (db, date, id) => (id ? getTaskInSeries(db, date, id) : null),
+    params.date,
+    params.id
+  );
+  return opened !== undefined && <TaskEditor {...params} opened={opened} />;
+}

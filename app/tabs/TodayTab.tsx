@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import RoundButton from '@/components/buttons/RoundButton';
+import BadAddress from '@/components/feedback/BadAddress';
+import EntryCards from '@/components/journal/EntryCards';
+import Heading from '@/components/layout/Heading';
+import Screen from '@/components/layout/Screen';
+import DayChips from '@/components/planner/DayChips';
+import HabitCircles from '@/components/planner/HabitCircles';
+import QuickTask from '@/components/planner/QuickTask';
+import TaskRow from '@/components/planner/TaskRow';
+import UnfinishedTasks from '@/components/planner/UnfinishedTasks';
+import WeekStrip from '@/components/planner/WeekStrip';
+import { formatDate } from '@/device/formats';
+import { useDay } from '@/hooks/planner/useDay';
+import { useToday } from '@/hooks/useToday';
+import { navigation, type ScreenProps } from '@/lib/routes';
+import { getDateFault } from '@/utils/addresses';
+import { getRelativeLabel, joinParts } from '@/utils/words';
+
+type DayProps = { chosenDate: string; today: string };
+
+function Day({ chosenDate, today }: DayProps): ReactNode {
+  const day = useDay(chosenDate);
+  if (!day) return null;
+
+  const { date } = day;
+  return (
+    // Until the chosen day is read, the last one is still drawn and must not take a tap.
+    <View className="gap-2" style={{ pointerEvents: date === chosenDate ? 'auto' : 'none' }}>
+      <Heading
+        title={formatDate(date, 'weekday')}
+        subtitle={joinParts(formatDate(date, 'dayMonth', today), getRelativeLabel(date, today))}
+      >
+        <RoundButton
+          icon="plus"
+          look="filled"
+          label="Add task"
+          onPress={() => navigation.navigate('Task', { date })}
+        />
+      </Heading>
+      <HabitCircles habits={day.habits} />
+      <View className="flex-row flex-wrap gap-x-1.5">
+        <DayChips date={date} kind={day.kind} label={day.label} />
+      </View>
+      <EntryCards date={date} previews={day.previews} />
+      <View>
+        {day.tasks.map((task) => (
+          <TaskRow key={task.id} task={task} dayKind={day.kind} />
+        ))}
+        <QuickTask date={chosenDate} />
+        {date === today && <UnfinishedTasks today={today} />}
+      </View>
+    </View>
+  );
+}
+
+export default function TodayTab({ route }: ScreenProps<'Today'>): ReactNode {
+  const today = useToday();
+  const date = route.params?.date ?? today;
+  const fault = getDateFault(date);
+  if (fault) return <BadAddress reason={fault} />;
+
+  return (
+    <Screen header={<WeekStrip date={date} />}>
+      <Day chosenDate={date} today={today} />
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+const { getAndroidPreset, getIOSPreset } = require('jest-expo/config/getPlatformPreset');
+
+// The tests close the app themselves, the way a phone kills it.
+process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
+
+const untranspiled =
+  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|nativewind|jotai|kysely|@shopify|fast-check|pure-rand';
+
+function project({ watchPlugins, passWithNoTests, ...preset }, testMatch) {
+  return {
+    ...preset,
+    testMatch,
+    roots: ['<rootDir>/app', '<rootDir>/src', '<rootDir>/tests'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    testEnvironment: '<rootDir>/tests/support/environment.js',
+    moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/src/$1' },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${untranspiled}))`,
+      ...preset.transformIgnorePatterns.slice(1)
+    ],
+    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: [...(preset.setupFilesAfterEnv ?? []), '<rootDir>/tests/support/setup.ts']
+  };
+}
+
+// Screens and device code run under both presets; rules that know no platform run once.
+const onBoth = '<rootDir>/tests/{screens,calendar,device}/**/*.test.{ts,tsx}';
+
+module.exports = {
+  testTimeout: 90_000,
+  projects: [
+    project(getIOSPreset(), [onBoth, '<rootDir>/tests/{rules,storage}/**/*.test.ts']),
+    project(getAndroidPreset(), [onBoth])
+  ]
+};

@@ -1,0 +1,19 @@
+import { createServer } from 'node:http';
+
+import handler from 'serve-handler';
+
+// A browser keeps data per port, so a busy port is an error and not a reason to take another.
+const port = Number(process.env.PORT ?? 8081);
+const site = {
+  public: process.env.SITE ?? 'dist/web',
+  rewrites: [{ source: '**', destination: '/index.html' }]
+};
+
+createServer((request, response) => handler(request, response, site))
+  .on('error', (error) => {
+    console.error(`Cannot serve on port ${port}: ${error.message}. Set PORT to use another.`);
+    process.exit(1);
+  })
+  .listen(port, '127.0.0.1', () =>
+    console.log(`\nThe app is at http://localhost:${port}${process.argv[2] ?? '/'}\n`)
+  );

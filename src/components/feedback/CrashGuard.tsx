@@ -1,0 +1,45 @@
+import { Component, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import TextButton from '@/components/buttons/TextButton';
+import { getErrorMessage } from '@/lib/errors';
+import { navigation } from '@/lib/routes';
+import { saveDrafts } from '@/services/drafts';
+
+import Recovery from './Recovery';
+
+type CrashGuardProps = { children: ReactNode };
+type CrashGuardState = { cause: string | null };
+
+/** Catches a screen that throws, saves what was being typed, and offers a way out. */
+export default class CrashGuard extends Component<CrashGuardProps, CrashGuardState> {
+  state: CrashGuardState = { cause: null };
+
+  static getDerivedStateFromError(error: unknown): CrashGuardState {
+    return { cause: getErrorMessage(error) };
+  }
+
+  componentDidCatch(): void {
+    void saveDrafts();
+  }
+
+  handleRetry = (): void => this.setState({ cause: null });
+
+  handleLeave = (): void => {
+    this.handleRetry();
+    if (navigation.isReady()) navigation.reset({ routes: [{ name: 'Tabs' }] });
+  };
+
+  render(): ReactNode {
+    const { cause } = this.state;
+    if (cause === null) return this.props.children;
+    return (
+      <View className="flex-1 bg-page">
+        <Recovery title="This screen hit a problem" cause={cause} onRetry={this.handleRetry} />
+        <View className="px-4 pb-12">
+          <TextButton look="filled" label="Go to today" onPress={this.handleLeave} />
+        </View>
+      </View>
+    );
+  }
+}

@@ -1,0 +1,26 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useSyncExternalStore } from 'react';
+import { View } from 'react-native';
+
+import TextButton from '@/components/buttons/TextButton';
+import { getDraftFailure, saveDrafts, subscribeToDrafts } from '@/services/drafts';
+
+import Banner from './Banner';
+
+/** Stays on the tabs for as long as some writing has failed to save. */
+export default function UnsavedBanner(): ReactNode {
+  const failure = useSyncExternalStore(subscribeToDrafts, () => getDraftFailure());
+  const isFocused = useIsFocused();
+  if (!failure || !isFocused) return null;
+  return (
+    <View className="bg-page px-4 py-1">
+      <Banner
+        icon="alert-circle-outline"
+        tone="danger"
+        message={`Some writing isn’t saved. ${failure}`}
+      >
+        <TextButton label="Retry" onPress={saveDrafts} />
+      </Banner>
+    </View>
+  );
+}

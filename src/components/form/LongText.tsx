@@ -1,0 +1,50 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import ErrorText from '@/components/text/ErrorText';
+import { MAX_LONG_TEXT } from '@/lib/limits';
+import { saveDrafts } from '@/services/drafts';
+import { countOf } from '@/utils/words';
+
+import Input from './Input';
+
+type LongTextProps = {
+  label: string;
+  initialText: string;
+  minHeight?: number;
+  readOnly?: boolean;
+  autoFocus?: boolean;
+  onChange: (text: string) => void;
+};
+
+/** Uncontrolled, because writing into a focused field breaks dictation. */
+export default function LongText({
+  initialText,
+  minHeight = 84,
+  onChange,
+  ...rest
+}: LongTextProps): ReactNode {
+  const [openingText] = useState(initialText);
+  const [excess, setExcess] = useState(Math.max(0, initialText.length - MAX_LONG_TEXT));
+
+  function handleChange(text: string): void {
+    setExcess(Math.max(0, text.length - MAX_LONG_TEXT));
+    onChange(text);
+  }
+
+  return (
+    <View className="gap-1">
+      <Input
+        multiline
+        scrollEnabled={false}
+        defaultValue={openingText}
+        className="rounded-lg bg-card px-4 py-3"
+        style={{ minHeight }}
+        onChangeText={handleChange}
+        onBlur={() => void saveDrafts()}
+        {...rest}
+      />
+      {excess > 0 && <ErrorText message={`${countOf(excess, 'character')} too long to save.`} />}
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+import { useAtomValue } from 'jotai';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { isSmallHoursAtom } from '@/atoms/clock';
+import Tap from '@/components/buttons/Tap';
+import TextButton from '@/components/buttons/TextButton';
+import Banner from '@/components/feedback/Banner';
+import Icon from '@/components/Icon';
+import AppText from '@/components/text/AppText';
+import { useTextScale } from '@/device/textScale';
+import type { EntryPreview } from '@/hooks/planner/useDay';
+import { useLiveQuery } from '@/hooks/useQuery';
+import { useToday } from '@/hooks/useToday';
+import { sessionLabels } from '@/lib/labels';
+import { navigation } from '@/lib/routes';
+import { getEntry } from '@/storage/journal/entries';
+import { addDays } from '@/utils/dates';
+
+type EntryCardsProps = { date: string; previews: EntryPreview[] };
+
+function LastNightOffer({ today }: { today: string }): ReactNode {
+  const slot = { date: addDays(today, -1), session: 'evening' } as const;
+  if (useLiveQuery(getEntry, slot) !== null) return null;
+  return (
+    <Banner icon="weather-night" message="Still up? Last night’s reflection is unwritten.">
+      <TextButton
+        label="Reflect on last night"
+        onPress={() => navigation.navigate('Entry', slot)}
+      />
+    </Banner>
+  );
+}
+
+function EntryCards({ date, previews }: EntryCardsProps): ReactNode {
+  const today = useToday();
+  const isSmallHours = useAtomValue(isSmallHoursAtom);
+  const isStacked = useTextScale() > 1.3;
+  return (
+    <View className="gap-2">
+      {isSmallHours && date === today && <LastNightOffer today={today} />}
+      <View className={`gap-2 ${isStacked ? '' : 'flex-row'}`}>
+        {previews.map(({ session, text, isWritten }) => {
+          const { name, title, icon, tone } = sessionLabels[session];
+          return (
+            <Tap
+              key={session}
+              aria-label={isWritten ? `${title}, written` : title}
+              className={`gap-1 rounded-lg bg-card p-3 ${isStacked ? '' : 'flex-1'}`}
+              onPress={() => navigation.navigate('Entry', { date, session })}
+            >
+              <View className="flex-row items-center gap-1.5">
+                <Icon name={icon} size={20} tone={tone} />
+                <AppText variant="strong" className="flex-1" numberOfLines={1}>
+                  {name}
+                </AppText>
+                {isWritten && <Icon name="check-circle" size={18} tone="accent" />}
+              </View>
+              <AppText variant="caption" tone="quiet" numberOfLines={2} className="min-h-10">
+                {text}
+              </AppText>
+            </Tap>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+export default memo(EntryCards);

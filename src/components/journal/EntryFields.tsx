@@ -1,0 +1,40 @@
+import { type ReactNode, useState } from 'react';
+
+import TextButton from '@/components/buttons/TextButton';
+import LongText from '@/components/form/LongText';
+import Section from '@/components/layout/Section';
+import { useEntryEditor } from '@/hooks/journal/useEntryEditor';
+import type { EntryText } from '@/lib/records/journal';
+import type { EntrySlot } from '@/storage/journal/entries';
+
+type EntryFieldsProps = { slot: EntrySlot; opening: EntryText };
+
+export default function EntryFields({ slot, opening }: EntryFieldsProps): ReactNode {
+  const { onAnswer, onNotes } = useEntryEditor(slot, opening);
+  const [wantsNotes, setWantsNotes] = useState(false);
+  return (
+    <>
+      {opening.answers.map(({ promptId, promptText, answer }, index) => (
+        <Section key={promptId} title={promptText}>
+          <LongText
+            label={promptText}
+            initialText={answer}
+            onChange={(text) => onAnswer(index, text)}
+          />
+        </Section>
+      ))}
+      {wantsNotes || opening.notes ? (
+        <Section title="Notes">
+          <LongText
+            label="Notes"
+            initialText={opening.notes ?? ''}
+            autoFocus={wantsNotes}
+            onChange={onNotes}
+          />
+        </Section>
+      ) : (
+        <TextButton icon="plus" label="Add notes" onPress={() => setWantsNotes(true)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { type ReactNode, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Carousel } from 'react-native-reanimated-carousel';
+
+type PagerProps = {
+  height: number;
+  /** Draws the page before (-1), the current one (0) or the page after (1). */
+  renderPage: (offset: number) => ReactNode;
+  onTurn: (by: number) => void;
+};
+
+const SLOTS = [0, 1, 2];
+const SWIPE_SLOP = 12;
+const PAGE_MARGINS = 32;
+
+/** Swipes without end in both directions: three looping slots take turns at being the current page. */
+export default function Pager({ height, renderPage, onTurn }: PagerProps): ReactNode {
+  // The carousel draws nothing until it has a width, so it starts from the likely one.
+  const [width, setWidth] = useState(useWindowDimensions().width - PAGE_MARGINS);
+  const [currentSlot, setCurrentSlot] = useState(0);
+  const [isSwiping, setIsSwiping] = useState(false);
+
+  function getOffset(slot: number): number {
+    return ((slot - currentSlot + 4) % SLOTS.length) - 1;
+  }
+
+  function handleSnap(slot: number): void {
+    setIsSwiping(false);
+    setCurrentSlot(slot);
+    if (slot !== currentSlot) onTurn(getOffset(slot));
+  }
+
+  return (
+    <View
+      className="overflow-hidden"
+      onLayout={({ nativeEvent: { layout } }) => layout.width && setWidth(layout.width)}
+    >
+      <Carousel
+        loop
+        data={SLOTS}
+        style={{ width, height }}
+        onConfigurePanGesture={(pan) =>
+          pan.activeOffsetX([-SWIPE_SLOP, SWIPE_SLOP]).failOffsetY([-SWIPE_SLOP, SWIPE_SLOP])
+        }
+        onScrollStart={() => setIsSwiping(true)}
+        onSnapToItem={handleSnap}
+        renderItem={({ item }) => (
+          <View className="flex-1" style={{ pointerEvents: isSwiping ? 'none' : 'auto' }}>
+            {(isSwiping || item === currentSlot) && renderPage(getOffset(item))}
+          </View>
+        )}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { type PressableProps, View } from 'react-native';
+
+import Tap from '@/components/buttons/Tap';
+import Icon, { type IconName } from '@/components/Icon';
+import AppText from '@/components/text/AppText';
+
+type RowProps = Pick<
+  PressableProps,
+  'role' | 'aria-checked' | 'aria-label' | 'accessibilityHint'
+> & {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  iconColor?: string;
+  /** Replaces the chevron. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+};
+
+export default function Row({
+  title,
+  detail,
+  icon,
+  iconColor,
+  trailing,
+  ...rest
+}: RowProps): ReactNode {
+  const Container = rest.onPress ? Tap : View;
+  return (
+    <Container aria-label={rest.onPress && [title, detail].filter(Boolean).join(', ')} className="shrink grow flex-row items-center gap-3 px-4 py-3.5" {...rest}>
+      {icon && <Icon name={icon} tone="accent" color={iconColor} />}
+      <View className="flex-1">
+        <AppText>{title}</AppText>
+        {!!detail && (
+          <AppText variant="caption" tone="quiet">
+            {detail}
+          </AppText>
+        )}
+      </View>
+      {trailing !== undefined
+        ? trailing
+        : rest.onPress && <Icon name="chevron-right" tone="quiet" />}
+    </Container>
+  );
+}

@@ -1,0 +1,131 @@
+import { z } from 'zod';
+
+import { added, clockTime, id, instant, isoDate, shortText } from './fields';
+
+export const personSchema = z.object({
+  id,
+  name: shortText('name', 40),
+  color: z.string().regex(/^#[0-9a-f]{6}$/i, 'Expected a colour such as #005FD1.'),
+  deviceCalendarId: id.nullable()
+});
+
+/** A phone calendar. Title and account recognise it again when its id changes. */
+export const calendarSchema = z.object({
+  id,
+  title: z.string(),
+  account: z.string(),
+  accountType: z.string(),
+  color: z.string(),
+  shown: z.boolean()
+});
+
+/** What this phone last said about a calendar. A backup carries none of it. */
+export const calendarStateSchema = z.object({
+  present: z.boolean(),
+  writable: z.boolean(),
+  phoneOnly: z.boolean(),
+  staleReason: z.enum(['hidden', 'unsynced', 'unreadable']).nullable()
+});
+
+export const eventSchema = z
+  .object({
+    id,
+    title: z.string(),
+    startDate: z.iso.date(),
+    endDate: z.iso.date(),
+    allDay: z.boolean(),
+    startTime: clockTime.nullable(),
+    endTime: clockTime.nullable(),
+    personId: id.nullable(),
+    deviceEventId: id.nullable(),
+    deviceCalendarId: id.nullable(),
+    startAt: added(instant),
+    endAt: added(instant),
+    marker: added(z.string().regex(/^[a-z0-9]{14}$/)),
+    noteName: added(z.string())
+  })
+  .refine(({ startDate, endDate }) => endDate >= startDate, {
+    path: ['endDate'],
+    message: 'The end can’t be before the start.'
+  });
+
+/** All-day: first and last date. Timed: ISO instants in UTC. */
+const whenSchema = z.object({ allDay: z.boolean(), start: z.string(), end: z.string() });
+
+/** The parts of an event that are merged, each as one field. */
+const contentSchema = z.object({
+  title: z.string(),
+  when: whenSchema,
+  noteName: z.string().nullable()
+});
+
+/** An event's tie to this phone, and its place in the queue. A backup carries none of it. */
+export const eventSyncSchema = z.object({
+  origin: z.enum(['app', 'phone']),
+  /** A `gone` row keeps its marker and person in case a resync brings the event back. */
+  state: z.enum(['shown', 'deleting', 'gone']),
+  /** Whether the device ids were confirmed on this phone. */
+  linked: z.boolean(),
+  /** Set on each occurrence of a repeating event. */
+  seriesId: z.string().nullable(),
+  /** The copy that app and phone last agreed on. */
+  synced: contentSchema.nullable(),
+  /** An update that was started and may have landed. */
+  sent: contentSchema.partial().nullable(),
+  /** A create that was started and may have landed, alone or as the first step of a move. */
+  attempt: z
+    .object({
+      calendarId: id,
+      eventId: id.nullable(),
+      marker: z.string(),
+      content: contentSchema,
+      extras: z.string()
+    })
+    .nullable(),
+  targetCalendarId: id.nullable(),
+  /** Made while no calendar could be written: the user is asked before it is published. */
+  held: z.boolean(),
+  pending: z.boolean(),
+  problem: z
+    .enum(['failed', 'conflict', 'deleted', 'repeats', 'readOnly', 'noCalendar', 'guests'])
+    .nullable(),
+  /** The phone's side of a conflict. */
+  theirs: contentSchema.nullable()
+});
+
+/** The person given to an event that someone else made. A null start means a whole series. */
+export const eventPersonSchema = z.object({
+  id,
+  personId: id,
+  deviceCalendarId: id,
+  deviceEventId: id,
+  title: z.string(),
+  start: z.string().nullable()
+});
+
+export const eventFormSchema = z
+  .object({
+    title: shortText('title', 500),
+    personId: id.nullable(),
+    allDay: z.boolean(),
+    startDate: isoDate,
+    endDate: isoDate,
+    startTime: clockTime,
+    endTime: clockTime,
+    calendarId: id.nullable()
+  })
+  .refine(
+    ({ allDay, startDate, endDate, startTime, endTime }) =>
+      endDate > startDate || (endDate === startDate && (allDay || endTime >= startTime)),
+    { path: ['endDate'], message: 'The end can’t be before the start.' }
+  );
+
+export type Person = z.infer<typeof personSchema>;
+export type CalendarRow = z.infer<typeof calendarSchema> & z.infer<typeof calendarStateSchema>;
+export type Event = z.infer<typeof eventSchema>;
+export type EventRow = Event & z.infer<typeof eventSyncSchema>;
+export type EventProblem = NonNullable<EventRow['problem']>;
+export type When = z.infer<typeof whenSchema>;
+export type EventContent = z.infer<typeof contentSchema>;
+export type EventPersonRow = z.infer<typeof eventPersonSchema> & { linked: boolean };
+export type EventForm = z.infer<typeof eventFormSchema>;

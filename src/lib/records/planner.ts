@@ -1,0 +1,77 @@
+import { z } from 'zod';
+
+import { MAX_HABITS, MAX_INTERVAL } from '@/lib/limits';
+
+import { added, id, instant, isoDate, shortText, wholeNumber } from './fields';
+
+export const tagSchema = z.enum(['work', 'hybrid', 'home']);
+export const dayKindSchema = z.enum([...tagSchema.options, 'off']);
+export const unitSchema = z.enum(['day', 'week', 'month']);
+
+const END_BEFORE_START = { path: ['endDate'], message: 'The end can’t be before the start.' };
+
+export const habitSchema = z.object({
+  id,
+  name: shortText('name', 40),
+  order: wholeNumber('The order', 0, MAX_HABITS - 1),
+  archived: z.boolean(),
+  createdAt: instant
+});
+
+export const habitCheckSchema = z.object({ habitId: id, date: isoDate, done: z.boolean() });
+
+export const taskSchema = z.object({
+  id,
+  title: shortText('title', 120),
+  date: isoDate,
+  tag: tagSchema.nullable(),
+  done: z.boolean(),
+  seriesId: id.nullable(),
+  reviewId: id.nullable(),
+  occurrenceDate: added(isoDate)
+});
+
+export const taskSeriesSchema = z
+  .object({
+    id,
+    title: taskSchema.shape.title,
+    tag: tagSchema.nullable(),
+    startDate: isoDate,
+    unit: unitSchema,
+    interval: wholeNumber('The interval', 1, MAX_INTERVAL),
+    endDate: isoDate.nullable(),
+    exceptions: z.array(isoDate),
+    anchorDay: added(wholeNumber('The day', 1, 31))
+  })
+  .refine(({ startDate, endDate }) => !endDate || endDate >= startDate, END_BEFORE_START);
+
+/** What the task editor fills in. A null unit means that the task does not repeat. */
+export const taskFormSchema = taskSchema
+  .pick({ title: true, date: true, tag: true })
+  .extend({
+    unit: unitSchema.nullable(),
+    interval: taskSeriesSchema.shape.interval,
+    endDate: taskSeriesSchema.shape.endDate
+  })
+  .refine(({ date, endDate }) => !endDate || endDate >= date, END_BEFORE_START);
+
+export const dayTypeSchema = z.object({
+  weekdayDefaults: z.record(z.enum(['0', '1', '2', '3', '4', '5', '6']), dayKindSchema)
+});
+
+export const dayOverrideSchema = z.object({ date: isoDate, type: dayKindSchema });
+
+export const dayLabelSchema = z.object({ date: isoDate, text: shortText('label', 40) });
+
+export type Tag = z.infer<typeof tagSchema>;
+export type DayKind = z.infer<typeof dayKindSchema>;
+export type Unit = z.infer<typeof unitSchema>;
+export type Habit = z.infer<typeof habitSchema>;
+export type Task = z.infer<typeof taskSchema>;
+export type TaskSeries = z.infer<typeof taskSeriesSchema>;
+export type TaskForm = z.infer<typeof taskFormSchema>;
+export type DayType = z.infer<typeof dayTypeSchema>;
+export type Weekday = keyof DayType['weekdayDefaults'];
+export type DayOverride = z.infer<typeof dayOverrideSchema>;
+export type DayPattern = DayType & { overrides: DayOverride[] };
+export type SeriesScope = 'this' | 'future';

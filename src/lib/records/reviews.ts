@@ -1,0 +1,66 @@
+import { z } from 'zod';
+
+import { id, isoDate, longText, shortText, wholeNumber } from './fields';
+
+const PERIOD_KEYS = {
+  month: /^\d{4}-(0[1-9]|1[0-2])$/,
+  quarter: /^\d{4}-Q[1-4]$/,
+  year: /^\d{4}$/
+};
+
+export const stepKeySchema = z.enum(['wentWell', 'improve', 'goals', 'wheel', 'habits']);
+
+export const wheelAreaSchema = z.enum([
+  'Health',
+  'Work',
+  'Money',
+  'Family',
+  'Partner',
+  'Friends',
+  'Growth',
+  'Fun'
+]);
+
+export const reviewSchema = z
+  .object({
+    id,
+    period: z.enum(['month', 'quarter', 'year']),
+    periodKey: z.string(),
+    status: z.enum(['scheduled', 'in_progress', 'done']),
+    steps: z.array(z.object({ key: stepKeySchema, dueDate: isoDate, done: z.boolean() })),
+    wentWell: longText,
+    improve: longText,
+    setAside: z.boolean().default(false),
+    habitChoices: z
+      .array(z.object({ habitId: id, choice: z.enum(['keep', 'replace', 'remove', 'new']) }))
+      .default([])
+  })
+  .refine(({ period, periodKey }) => PERIOD_KEYS[period].test(periodKey), {
+    path: ['periodKey'],
+    message: 'Expected a key such as 2027-04, 2027-Q2 or 2027 that fits the period.'
+  });
+
+export const goalSchema = z.object({
+  id,
+  reviewId: id,
+  title: shortText('title', 120),
+  plan: shortText('plan', 2000),
+  system: shortText('system', 2000),
+  linkedHabitId: id.nullable(),
+  status: z.enum(['active', 'achieved', 'dropped'])
+});
+
+export const wheelScoreSchema = z.object({
+  reviewId: id,
+  area: wheelAreaSchema,
+  score: wholeNumber('A score', 1, 10)
+});
+
+export type Review = z.infer<typeof reviewSchema>;
+export type Period = Review['period'];
+export type ReviewStep = Review['steps'][number];
+export type StepKey = z.infer<typeof stepKeySchema>;
+export type HabitChoice = Review['habitChoices'][number]['choice'];
+export type Goal = z.infer<typeof goalSchema>;
+export type WheelArea = z.infer<typeof wheelAreaSchema>;
+export type WheelScore = z.infer<typeof wheelScoreSchema>;

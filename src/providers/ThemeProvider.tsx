@@ -1,0 +1,84 @@
+import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
+import { vars } from 'nativewind';
+import { createContext, type ReactNode, useContext } from 'react';
+import { useColorScheme, View } from 'react-native';
+import {
+  configureFonts,
+  MD3DarkTheme,
+  MD3LightTheme,
+  type MD3Theme,
+  PaperProvider
+} from 'react-native-paper';
+
+import { fonts, type Palette, palettes } from '@/lib/theme';
+
+type Look = {
+  palette: Palette;
+  paper: MD3Theme;
+  navigation: Theme;
+  variables: ReturnType<typeof vars>;
+};
+
+function generateLook(isDark: boolean): Look {
+  const palette = isDark ? palettes.dark : palettes.light;
+  const inverse = isDark ? palettes.light : palettes.dark;
+  const paper = isDark ? MD3DarkTheme : MD3LightTheme;
+  const navigation = isDark ? DarkTheme : DefaultTheme;
+  const { accent, card, page, text, quiet, hairline } = palette;
+  return {
+    palette,
+    paper: {
+      ...paper,
+      fonts: configureFonts({ config: { fontFamily: fonts.medium, fontWeight: 'normal' } }),
+      colors: {
+        ...paper.colors,
+        primary: accent,
+        onPrimary: palette.onAccent,
+        background: page,
+        surface: card,
+        surfaceVariant: palette.well,
+        onSurface: text,
+        onSurfaceVariant: quiet,
+        outline: quiet,
+        outlineVariant: hairline,
+        error: palette.danger,
+        backdrop: palette.scrim,
+        inverseSurface: inverse.card,
+        inverseOnSurface: inverse.text,
+        inversePrimary: inverse.accent,
+        elevation: { ...paper.colors.elevation, level2: card, level3: card }
+      }
+    },
+    navigation: {
+      ...navigation,
+      colors: {
+        ...navigation.colors,
+        primary: accent,
+        background: page,
+        card,
+        text,
+        border: hairline
+      }
+    },
+    variables: vars(palette)
+  };
+}
+
+const LOOKS = { light: generateLook(false), dark: generateLook(true) };
+
+const LookContext = createContext(LOOKS.light);
+
+export function useLook(): Look {
+  return useContext(LookContext);
+}
+
+export default function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
+  const look = LOOKS[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  return (
+    <LookContext value={look}>
+      <View className="flex-1 bg-page" style={look.variables}>
+        <PaperProvider theme={look.paper}>{children}</PaperProvider>
+      </View>
+    </LookContext>
+  );
+}

@@ -1,0 +1,70 @@
+import { generateId } from '@/device/ids';
+import type { DateRange } from '@/lib/records/fields';
+import {
+  type EntryText,
+  type JournalEntry,
+  journalEntrySchema,
+  type Session
+} from '@/lib/records/journal';
+import type { Db } from '@/storage/schema';
+import { fromIncoming } from '@/storage/sqlParts';
+import { getLocalDate } from '@/utils/dates';
+import { getWrittenTexts } from '@/utils/entries';
+import { foldEntry } from '@/utils/searchText';
+
+export type EntrySlot = { date: string; session: Session };
+
+const ENTRY_COLUMNS = journalEntrySchema.keyof().options;
+
+/** A blank entry is not stored, so clearing every field removes it. */
+export async function saveEntry(
+  db: Db,
+  slot: EntrySlot,
+  text: EntryText,
+  now: Date
+): Promise<void> {
+  if (!getWrittenTexts(text).length) {
+    await db
+      .deleteFrom('journalEntries')
+      .where(({ and }) => and(slot))
+      .execute();
+    return;
+  }
+  const entry = journalEntrySchema.parse({
+    id: generateId(),
+    ...slot,
+    ...text,
+    createdAt: now.toISOString(),
+    updatedAt: now.toISOString(),
+    backfilled: slot.date < getLocalDate(now)
+  });
+  const changing = ['answers', 'notes', 'folded', 'updatedAt'];
+  if (entry.backfilled) changing.push('backfilled');
+  await db
+    .insertInto('journalEntries')
+    .values({ ...entry, folded: foldEntry(entry) })
+    .onConflict((clash) => clash.columns(['date', 'session']).doUpdateSet(fromIncoming(changing)))
+    .execute();
+}
+
+export function getEntries(db: Db, dates: string[]): Promise<JournalEntry[]> {
+  return db
+    .selectFrom('journalEntries')
+    .select(ENTRY_COLUMNS)
+    .where('date', 'in', dates)
+    .orderBy('session', 'desc')
+    .execute();
+}
+
+export async function getEntry(db: Db, { date, session }: EntrySlot): Promise<JournalEntry | null> {
+  return (await getEntries(db, [date])).find((entry) => entry.session === session) ?? null;
+}
+
+export function getWrittenSlots(db: Db, { from, to }: DateRange): Promise<EntrySlot[]> {
+  return db
+    .selectFrom('journalEntries')
+    .select(['date', 'session'])
+    .where('date', '>=', from)
+    .where('date', '<=', to)
+    .execute();
+}

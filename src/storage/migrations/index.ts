@@ -1,0 +1,8 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+
+import type { Db } from '@/storage/schema';
+
+import { createVersion1 } from './version1';
+
+/** Step N takes a database from version N to N + 1. A released step is never edited. */
+export const migrations: ((sqlite: SQLiteDatabase, db: Db) => Promise<void>)[] = [createVersion1];

@@ -1,0 +1,200 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+
+import { addHabit, addQuickTask, addRepeatingTask } from '../journeys/steps';
+import { user } from '../support/phoneUser';
+import { disk } from '../support/sqlite';
+
+const FIRST = 'How are you arriving this morning?';
+const MORNING = '/journal/2027-03-10/morning';
+
+const stored = () =>
+  disk.rows("select date, answers ->> '$[0].answer' as text from journalEntries order by date");
+const failWrites = () => (disk.failing = (sql) => /^(insert|update|delete)/.test(sql));
+
+test('text is saved a second after typing stops, and viewing saves nothing', async () => {
+  await user.launch(MORNING);
+  await user.type(FIRST, 'Slowly');
+  await user.wait(900);
+  expect(stored()).toEqual([]);
+  await user.wait(200);
+  expect(stored()).toEqual([{ date: '2027-03-10', text: 'Slowly' }]);
+
+  await user.setClock('2027-03-12T09:00');
+  await user.launch(MORNING);
+  failWrites();
+  await user.wait(6000);
+  await user.seesNo(/Backfilled|Couldn’t save/);
+});
+
+test('text goes to its own entry when the user leaves by a link or the date strip', async () => {
+  await user.launch(MORNING);
+  await user.type(FIRST, 'The tenth');
+  await user.followLink('/journal/2027-03-11/morning');
+  await user.seesValue(FIRST, '');
+  await user.type(FIRST, 'The eleventh');
+  await user.followLink('/settings');
+  await user.tap('Today', 'tab');
+  await user.tap(/^Friday/, 'radio');
+  await user.tap('Morning check-in');
+  await user.seesValue(FIRST, '');
+  await user.kill();
+  expect(stored()).toEqual([
+    { date: '2027-03-10', text: 'The tenth' },
+    { date: '2027-03-11', text: 'The eleventh' }
+  ]);
+});
+
+test('a minute of unbroken dictation is saved along the way, each word once', async () => {
+  await user.launch(MORNING);
+  const words = [];
+  for (let step = 1; step <= 120; step++) {
+    words.push(`word${step}`);
+    await user.type(FIRST, words.join(' '));
+    await user.wait(500);
+    expect(step - (stored()[0]?.text.split(' ').length ?? 0)).toBeLessThanOrEqual(10);
+  }
+  await user.wait(1000);
+  expect(stored()[0].text).toBe(words.join(' '));
+  expect((await user.field(FIRST)).props).toMatchObject({ defaultValue: '' });
+  expect((await user.field(FIRST)).props.value).toBeUndefined();
+});
+
+test('a failed save keeps the text, also after leaving, until Retry works', async () => {
+  await user.launch(MORNING);
+  failWrites();
+  await user.type(FIRST, 'Precious');
+  await user.sees('disk is full');
+  await user.tap('Back');
+  await user.sees('Some writing isn’t saved');
+  await user.tap('Morning check-in');
+  await user.seesValue(FIRST, 'Precious');
+  disk.failing = null;
+  await user.tap('Retry');
+  await user.sees('Saved');
+  expect(stored()).toEqual([{ date: '2027-03-10', text: 'Precious' }]);
+});
+
+test('text over the limit is refused at once and never cut', async () => {
+  await user.launch(MORNING);
+  await user.type(FIRST, 'a'.repeat(100_002));
+  expect(screen.getByText('2 characters too long to save.')).toBeOnTheScreen();
+  await user.sees('over the limit of 100,000');
+  expect(stored()).toEqual([]);
+  await user.type(FIRST, 'a'.repeat(100_000));
+  await user.sees(/^Saved/);
+  expect(stored()[0].text).toHaveLength(100_000);
+});
+
+test('a failed write keeps a typed task, and takes back a tick', async () => {
+  await user.launch();
+  failWrites();
+  await addQuickTask(user, 'Buy stamps');
+  await user.seesValue('New task', 'Buy stamps');
+  disk.failing = null;
+  await user.tap('Retry');
+  await user.seesValue('New task', '');
+
+  failWrites();
+  await user.tap('Buy stamps', 'checkbox');
+  await user.seesChecked('Buy stamps', false);
+  await user.tap('Edit Buy stamps');
+  await user.type('Title', 'Buy envelopes');
+  await user.tap('Save');
+  await user.sees('disk is full');
+  await user.seesValue('Title', 'Buy envelopes');
+});
+
+test('a screen that throws shows a way out and saves what was typed', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  await user.launch(MORNING);
+  await user.type(FIRST, 'Before');
+  disk.failing = (sql) => sql.startsWith('select');
+  await user.sees('This screen hit a problem');
+  disk.failing = null;
+  await user.tap('Go to today');
+  await user.tap('Morning check-in, written');
+  await user.seesValue(FIRST, 'Before');
+  jest.mocked(console.error).mockRestore();
+});
+
+test('a database from a newer version is left alone', async () => {
+  disk
+    .open()
+    .exec(
+      "create table later (words); insert into later values ('mine'); pragma user_version = 99"
+    );
+  await user.launch();
+  await user.sees('newer version');
+  expect(disk.rows('select name from sqlite_schema')).toEqual([{ name: 'later' }]);
+});
+
+test('Today rolls over at midnight while an open entry keeps its date', async () => {
+  await user.setClock('2027-03-10T23:59:30');
+  await user.launch();
+  await user.tap('Morning check-in');
+  await user.wait(60_000);
+  await user.type(FIRST, 'Still the tenth');
+  await user.tap('Back');
+  await user.sees('11 March · Today');
+  expect(stored()).toEqual([{ date: '2027-03-10', text: 'Still the tenth' }]);
+});
+
+test('a habit ticked at 20:25 in New York lands on that local date', async () => {
+  globalThis.setTimeZone('America/New_York');
+  await user.setClock('2027-03-10T20:25-05:00');
+  await user.launch();
+  await addHabit(user, 'Walk');
+  await user.tap('Walk', 'checkbox');
+  expect(disk.rows('select date from habitChecks')).toEqual([{ date: '2027-03-10' }]);
+  await user.followLink('/settings/habits');
+  await user.sees('1 day in a row');
+});
+
+test('in Auckland, a daily task ticked before the clock change is due the day after', async () => {
+  globalThis.setTimeZone('Pacific/Auckland');
+  await user.setClock('2022-09-24T23:30+12:00');
+  await user.launch();
+  await addRepeatingTask(user, 'Feed the cat', 'Days', 1);
+  await user.tap(/^Feed/, 'checkbox');
+  await user.tap(/^Sunday,? 25 September/, 'radio');
+  await user.seesChecked(/^Feed/, false);
+  expect(disk.rows('select date from tasks')).toEqual([{ date: '2022-09-24' }]);
+});
+
+test('with no matching day in a year, Move says so and opens the date picker', async () => {
+  await user.launch();
+  disk.open().exec(`update dayTypes set weekdayDefaults = replace(weekdayDefaults, 'home', 'work');
+    insert into tasks (id, title, date, tag, done) values ('gate', 'Fix the gate', '2027-03-10', 'home', 0)`);
+  await user.launch();
+  jest.mocked(DateTimePickerAndroid.open).mockClear();
+  await user.tap('Move');
+  await user.sees('No day in the next year');
+  if (Platform.OS === 'android') expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
+  else expect(screen.getByLabelText('Date').props.display).toBe('inline');
+});
+
+(Platform.OS === 'android' ? test : test.skip)(
+  'Back closes a sheet, and asks first when it has changes',
+  async () => {
+    const handlers = new Set<() => boolean>();
+    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_event, handler) => {
+      handlers.add(handler);
+      return { remove: () => handlers.delete(handler) };
+    });
+    const pressBack = () =>
+      act(async () => void [...handlers].reverse().some((handler) => handler()));
+
+    await user.launch();
+    await user.tap('Add task');
+    await pressBack();
+    await user.counts('button', 'Save', 0);
+    await user.tap('Add task');
+    await user.type('Title', 'Half typed');
+    await pressBack();
+    await user.sees('Discard your changes?');
+    await pressBack();
+    await user.seesValue('Title', 'Half typed');
+  }
+);

@@ -1,0 +1,65 @@
+// Drives the browser build as a user would, with the same methods as the jest twin.
+import { expect, type Page, test as base } from '@playwright/test';
+
+export function createUser(page: Page) {
+  const byRole = (role, name, group?: string) =>
+    (group ? page.getByRole('radiogroup', { name: group, exact: true }) : page).getByRole(role, {
+      name,
+      exact: true
+    });
+  const field = (name: string) => byRole('textbox', name);
+  const shown = (text) =>
+    page.locator('body').getByText(text).and(page.locator(':visible:not([aria-hidden=true] *)'));
+
+  async function setVisibility(state: string) {
+    await page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, state);
+  }
+
+  return {
+    page,
+    wait: (ms: number) => page.clock.fastForward(ms),
+    eventually: (check) => expect(check).toPass({ timeout: 10_000 }),
+    async setClock(localTime: string) {
+      await page.clock.setSystemTime(await page.evaluate((time) => +new Date(time), localTime));
+    },
+    async launch(path = '/') {
+      // Nobody reloads within milliseconds of a tap.
+      if (page.url() !== 'about:blank') await page.waitForTimeout(250);
+      await page.goto(path);
+      await page.getByRole('heading').first().waitFor();
+    },
+    background: () => setVisibility('hidden'),
+    foreground: () => setVisibility('visible'),
+    tap: (name, role = 'button', group?: string) => byRole(role, name, group).click(),
+    type: (name: string, text: string) => field(name).fill(text),
+    pressReturn: (name: string) => field(name).press('Enter'),
+    pick: (name: string, value: string) => page.locator(`input[aria-label="${name}"]`).fill(value),
+    sees: (text) => expect(shown(text).first()).toBeVisible(),
+    seesNo: (text) => expect(shown(text)).toHaveCount(0),
+    counts: (role, name, count: number) => expect(byRole(role, name)).toHaveCount(count),
+    seesChecked: (name, checked = true, role = 'checkbox') =>
+      expect(byRole(role, name)).toBeChecked({ checked }),
+    seesDisabled: (name: string, isDisabled = true) =>
+      expect(byRole('button', name)).toBeEnabled({ enabled: !isDisabled }),
+    seesValue: (name: string, text: string) => expect(field(name)).toHaveValue(text)
+  };
+}
+
+/** Every test also fails if the page throws, or asks anything of another host. */
+export const test = base.extend({
+  async user({ page, context, baseURL }, provide) {
+    const faults: string[] = [];
+    page.on('pageerror', (error) => faults.push(error.message));
+    context.on('request', (request) => {
+      const url = request.url();
+      if (!url.replace(/^blob:/, '').startsWith(baseURL) && !url.startsWith('data:'))
+        faults.push(`Requested ${url}`);
+    });
+    await page.clock.install({ time: new Date('2027-03-10T09:00+01:00') });
+    await provide(createUser(page));
+    expect(faults).toEqual([]);
+  }
+});

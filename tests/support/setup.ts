@@ -1,0 +1,42 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories cannot use imports */
+import { disk } from './sqlite';
+
+jest.mock('../../node_modules/expo-sqlite/build/ExpoSQLite', () => ({
+  __esModule: true,
+  default: require('./sqlite').nativeSQLite
+}));
+jest.mock('../../node_modules/expo-sqlite/build/SQLiteDevToolsClient', () => ({
+  registerDatabaseForDevToolsAsync() {},
+  unregisterDatabaseForDevToolsAsync() {}
+}));
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'en', languageTag: 'en-GB', regionCode: 'GB' }],
+  getCalendars: () => [{ firstWeekday: 2, uses24hourClock: true }]
+}));
+jest.mock('react-native-nitro-modules', () => ({}));
+jest.mock(
+  '../../node_modules/react-native-gesture-handler/src/handlers/gestures/installUIRuntimeBindings', () => ({ installUIRuntimeBindings() {} })
+);
+jest.mock('react-native-mmkv', () => {
+  const store = jest.requireActual('react-native-mmkv').createMMKV();
+  return { createMMKV: () => store };
+});
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest')
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default
+);
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() }
+}));
+
+beforeEach(() => {
+  disk.wipe();
+  require('react-native-mmkv').createMMKV().clearAll();
+  globalThis.setTimeZone('Europe/Berlin');
+});

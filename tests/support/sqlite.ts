@@ -1,0 +1,86 @@
+// Stands in for expo-sqlite's native half with Node's SQLite. Its JavaScript half is the real one.
+const { DatabaseSync } = process.getBuiltinModule('node:sqlite');
+
+let files = new Map();
+
+export const disk = {
+  /** Makes matching statements fail, as on a full disk. */
+  failing: null as null | ((sql: string) => boolean),
+  /** Awaited before each statement, so that a test can interleave or kill there. */
+  gate: null as null | ((sql: string) => Promise<void>),
+  log: [] as { sql: string; params: unknown[] }[],
+
+  /** The file itself, for looking at what was stored. */
+  open(name = 'journal.db') {
+    if (!files.has(name)) files.set(name, new DatabaseSync(':memory:'));
+    return files.get(name);
+  },
+  rows: (sql: string) =>
+    disk
+      .open()
+      .prepare(sql)
+      .all()
+      .map((row) => ({ ...row })),
+  /** What a crash leaves: everything committed, and nothing else. */
+  crash() {
+    for (const file of files.values()) if (file.isTransaction) file.exec('rollback');
+  },
+  wipe() {
+    files = new Map();
+    Object.assign(disk, { failing: null, gate: null, log: [] });
+  }
+};
+
+async function admit(sql: string, params: unknown[]) {
+  if (disk.gate) await disk.gate(sql);
+  disk.log.push({ sql, params });
+  if (disk.failing?.(sql)) throw new Error('database or disk is full');
+}
+
+class NativeDatabase {
+  file;
+  constructor(path: string) {
+    this.file = disk.open(path.split('/').at(-1));
+  }
+  async initAsync() {}
+  async closeAsync() {}
+  async isInTransactionAsync() {
+    return this.file.isTransaction;
+  }
+  async execAsync(sql: string) {
+    await admit(sql, []);
+    this.file.exec(sql);
+  }
+  async prepareAsync(statement: NativeStatement, sql: string) {
+    statement.sql = sql;
+  }
+}
+
+class NativeStatement {
+  sql = '';
+  prepared;
+  rest = [];
+  async runAsync(database: NativeDatabase, primitives: object) {
+    const params = Object.values(primitives);
+    await admit(this.sql, params);
+    this.prepared = database.file.prepare(this.sql);
+    this.prepared.setReturnArrays(true);
+    const rows = this.prepared.all(...params);
+    this.rest = rows.slice(1);
+    return { lastInsertRowId: 0, changes: 0, firstRowValues: rows[0] ?? [] };
+  }
+  async getAllAsync() {
+    return this.rest;
+  }
+  async getColumnNamesAsync() {
+    return this.prepared.columns().map(({ name }) => name);
+  }
+  async finalizeAsync() {}
+}
+
+export const nativeSQLite = {
+  NativeDatabase,
+  NativeStatement,
+  defaultDatabaseDirectory: '/SQLite',
+  async ensureDatabasePathExistsAsync() {}
+};
