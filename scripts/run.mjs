@@ -44,7 +44,8 @@ const tasks = {
     buildWeb();
     run('playwright', ['test', ...extra]);
   },
-  'check:phones': () => run('expo', ['export', '-p', 'ios', '-p', 'android', '--output-dir', 'dist/phones']),
+  'check:phones': () =>
+    run('expo', ['export', '-p', 'ios', '-p', 'android', '--output-dir', 'dist/phones']),
   bench() {
     ensurePackages(path.join(root, 'bench'));
     buildWeb();

@@ -16,7 +16,8 @@ jest.mock('expo-localization', () => ({
 }));
 jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock(
-  '../../node_modules/react-native-gesture-handler/src/handlers/gestures/installUIRuntimeBindings', () => ({ installUIRuntimeBindings() {} })
+  '../../node_modules/react-native-gesture-handler/src/handlers/gestures/installUIRuntimeBindings',
+  () => ({ installUIRuntimeBindings() {} })
 );
 jest.mock('react-native-mmkv', () => {
   const store = jest.requireActual('react-native-mmkv').createMMKV();

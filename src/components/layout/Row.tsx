@@ -28,7 +28,11 @@ export default function Row({
 }: RowProps): ReactNode {
   const Container = rest.onPress ? Tap : View;
   return (
-    <Container aria-label={rest.onPress && [title, detail].filter(Boolean).join(', ')} className="shrink grow flex-row items-center gap-3 px-4 py-3.5" {...rest}>
+    <Container
+      aria-label={rest.onPress && [title, detail].filter(Boolean).join(', ')}
+      className="shrink grow flex-row items-center gap-3 px-4 py-3.5"
+      {...rest}
+    >
       {icon && <Icon name={icon} tone="accent" color={iconColor} />}
       <View className="flex-1">
         <AppText>{title}</AppText>

@@ -41,7 +41,8 @@ function UnfinishedTasks({ today }: { today: string }): ReactNode {
   return (
     <View>
       <ListRow
-        aria-label={`Unfinished earlier · ${count}`} aria-expanded={isOpen}
+        aria-label={`Unfinished earlier · ${count}`}
+        aria-expanded={isOpen}
         mark={<Icon name={isOpen ? 'chevron-down' : 'chevron-right'} tone="quiet" />}
         onPress={() => setIsOpen(!isOpen)}
       >
