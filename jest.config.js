@@ -18,7 +18,11 @@ function project({ watchPlugins, passWithNoTests, ...preset }, testMatch) {
       `/node_modules/(?!(${untranspiled}))`,
       ...preset.transformIgnorePatterns.slice(1)
     ],
-    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
+    setupFiles: [
+      ...preset.setupFiles,
+      '<rootDir>/tests/support/gestures.ts',
+      'react-native-gesture-handler/jestSetup'
+    ],
     setupFilesAfterEnv: [...(preset.setupFilesAfterEnv ?? []), '<rootDir>/tests/support/setup.ts']
   };
 }

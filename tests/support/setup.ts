@@ -15,10 +15,6 @@ jest.mock('expo-localization', () => ({
   getCalendars: () => [{ firstWeekday: 2, uses24hourClock: true }]
 }));
 jest.mock('react-native-nitro-modules', () => ({}));
-jest.mock(
-  '../../node_modules/react-native-gesture-handler/src/handlers/gestures/installUIRuntimeBindings',
-  () => ({ installUIRuntimeBindings() {} })
-);
 jest.mock('react-native-mmkv', () => {
   const store = jest.requireActual('react-native-mmkv').createMMKV();
   return { createMMKV: () => store };
