@@ -13,16 +13,16 @@ function project({ watchPlugins, passWithNoTests, ...preset }, testMatch) {
     roots: ['<rootDir>/app', '<rootDir>/src', '<rootDir>/tests'],
     resolver: 'react-native-reanimated/jest/resolver',
     testEnvironment: '<rootDir>/tests/support/environment.js',
-    moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/src/$1' },
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '/installUIRuntimeBindings(\\.\\w+)?$': '<rootDir>/tests/support/gestures.ts'
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!(${untranspiled}))`,
       ...preset.transformIgnorePatterns.slice(1)
     ],
-    setupFiles: [
-      ...preset.setupFiles,
-      '<rootDir>/tests/support/gestures.ts',
-      'react-native-gesture-handler/jestSetup'
-    ],
+    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: [...(preset.setupFilesAfterEnv ?? []), '<rootDir>/tests/support/setup.ts']
   };
 }

@@ -1,5 +1,2 @@
-// Runs before gesture-handler's own set-up, which would reach for a UI thread that jest lacks.
-jest.mock(
-  '../../node_modules/react-native-gesture-handler/src/handlers/gestures/installUIRuntimeBindings',
-  () => ({ installUIRuntimeBindings() {} })
-);
+/** Stands in for gesture-handler's binding to the UI thread, which jest lacks. */
+export function installUIRuntimeBindings() {}
