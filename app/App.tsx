@@ -13,11 +13,13 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import CrashGuard from '@/components/feedback/CrashGuard';
 import Overlays from '@/components/feedback/Overlays';
 import Recovery from '@/components/feedback/Recovery';
+import SimulatedPhoneMark from '@/components/feedback/SimulatedPhoneMark';
 import { navigation } from '@/lib/routes';
 import { fonts } from '@/lib/theme';
 import ClockProvider from '@/providers/ClockProvider';
 import DatabaseProvider from '@/providers/DatabaseProvider';
 import DraftKeeper from '@/providers/DraftKeeper';
+import SyncProvider from '@/providers/SyncProvider';
 import ThemeProvider, { useLook } from '@/providers/ThemeProvider';
 
 import { linking } from './navigation/linking';
@@ -34,6 +36,7 @@ function Screens(): ReactNode {
   const look = useLook();
   return (
     <Overlays>
+      <SimulatedPhoneMark />
       <NavigationContainer
         ref={navigation}
         linking={linking}
@@ -64,7 +67,9 @@ export default function App(): ReactNode {
                 }
               >
                 <DraftKeeper />
-                <CrashGuard>{canDraw && <Screens />}</CrashGuard>
+                <SyncProvider>
+                  <CrashGuard>{canDraw && <Screens />}</CrashGuard>
+                </SyncProvider>
               </DatabaseProvider>
             </ThemeProvider>
           </ClockProvider>

@@ -25,6 +25,7 @@ function buildForPhone(platform, releaseFlags) {
 
 const tasks = {
   start: () => serve('/'),
+  demo: () => serve('/?phone=demo'),
   dev: () => run('expo', ['start', '--web', ...extra]),
   'build:web': buildWeb,
   ios: () => buildForPhone('ios', ['--configuration', 'Release']),

@@ -8,15 +8,19 @@ import CrashGuard from '@/components/feedback/CrashGuard';
 import { usePalette } from '@/hooks/usePalette';
 import type { StackRoutes } from '@/lib/routes';
 
+import CalendarsPage from '../pages/CalendarsPage';
 import DayTypesPage from '../pages/DayTypesPage';
 import EntryPage from '../pages/EntryPage';
 import HabitsPage from '../pages/HabitsPage';
+import PeoplePage from '../pages/PeoplePage';
 import PromptsPage from '../pages/PromptsPage';
 import DayLabelSheet from '../sheets/DayLabelSheet';
 import DayOverrideSheet from '../sheets/DayOverrideSheet';
 import DayTypeSheet from '../sheets/DayTypeSheet';
+import EventSheet from '../sheets/EventSheet';
 import GoToDateSheet from '../sheets/GoToDateSheet';
 import HabitSheet from '../sheets/HabitSheet';
+import PersonSheet from '../sheets/PersonSheet';
 import PromptSheet from '../sheets/PromptSheet';
 import TaskSheet from '../sheets/TaskSheet';
 import Tabs from './Tabs';
@@ -64,6 +68,8 @@ export default function RootStack(): ReactNode {
       <Screen name="Habits" component={HabitsPage} />
       <Screen name="Prompts" component={PromptsPage} />
       <Screen name="DayTypes" component={DayTypesPage} />
+      <Screen name="People" component={PeoplePage} />
+      <Screen name="Calendars" component={CalendarsPage} />
       <Screen name="NotFound">{() => <BadAddress />}</Screen>
       <Group screenOptions={getSheetOptions(palette.scrim)}>
         <Screen name="Task" component={TaskSheet} />
@@ -73,6 +79,8 @@ export default function RootStack(): ReactNode {
         <Screen name="DayType" component={DayTypeSheet} />
         <Screen name="DayOverride" component={DayOverrideSheet} />
         <Screen name="GoToDate" component={GoToDateSheet} />
+        <Screen name="Event" component={EventSheet} />
+        <Screen name="Person" component={PersonSheet} />
       </Group>
     </Navigator>
   );

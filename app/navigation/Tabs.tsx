@@ -6,6 +6,7 @@ import UnsavedBanner from '@/components/feedback/UnsavedBanner';
 import TabBar from '@/components/layout/TabBar';
 import type { TabRoutes } from '@/lib/routes';
 
+import CalendarTab from '../tabs/CalendarTab';
 import SettingsTab from '../tabs/SettingsTab';
 import TodayTab from '../tabs/TodayTab';
 
@@ -24,6 +25,7 @@ export default function Tabs(): ReactNode {
       )}
     >
       <Screen name="Today" component={TodayTab} />
+      <Screen name="Calendar" component={CalendarTab} />
       <Screen name="Settings" component={SettingsTab} />
     </Navigator>
   );

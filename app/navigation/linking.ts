@@ -1,6 +1,7 @@
 import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 
 import type { StackRoutes } from '@/lib/routes';
+import { getDateFault } from '@/utils/addresses';
 
 const config = {
   initialRouteName: 'Tabs',
@@ -18,11 +19,28 @@ const config = {
     Habits: 'settings/habits',
     Prompts: 'settings/prompts',
     DayTypes: 'settings/day-types',
+    People: 'settings/people',
+    Calendars: 'settings/calendars',
+    Event: 'event/:id',
     NotFound: '*'
   }
 } satisfies LinkingOptions<StackRoutes>['config'];
 
 const NOT_FOUND = { routes: [{ name: 'Tabs' }, { name: 'NotFound' }] };
+
+type LinkedState = ReturnType<typeof getStateFromPath>;
+
+/** An event's sheet opens over the month that holds its date. */
+function putCalendarUnderEvent(state: LinkedState): LinkedState {
+  const sheet = state?.routes.find(({ name }) => name === 'Event');
+  if (!sheet) return state;
+  const { date } = sheet.params as StackRoutes['Event'];
+  const params = date && !getDateFault(date) ? { month: date.slice(0, 7) } : undefined;
+  return {
+    index: 1,
+    routes: [{ name: 'Tabs', state: { routes: [{ name: 'Calendar', params }] } }, sheet]
+  };
+}
 
 export const linking: LinkingOptions<StackRoutes> = {
   prefixes: ['guidedjournal://'],
@@ -31,7 +49,7 @@ export const linking: LinkingOptions<StackRoutes> = {
   config,
   getStateFromPath(path, options) {
     try {
-      return getStateFromPath(path, options);
+      return putCalendarUnderEvent(getStateFromPath(path, options));
     } catch {
       // A stray percent sign cannot be decoded.
       return NOT_FOUND;

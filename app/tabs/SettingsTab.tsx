@@ -12,6 +12,10 @@ const GROUPS = [
     { page: 'Habits', title: 'Habits', icon: 'check-circle-outline' },
     { page: 'Prompts', title: 'Prompts', icon: 'comment-question-outline' },
     { page: 'DayTypes', title: 'Day types', icon: 'briefcase-outline' }
+  ],
+  [
+    { page: 'People', title: 'People', icon: 'account-multiple-outline' },
+    { page: 'Calendars', title: 'Calendars', icon: 'calendar-check-outline' }
   ]
 ] as const;
 

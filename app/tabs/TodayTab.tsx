@@ -1,7 +1,11 @@
+import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { calendarAccessAtom } from '@/atoms/calendar';
 import RoundButton from '@/components/buttons/RoundButton';
+import AccessBanner from '@/components/calendar/AccessBanner';
+import { EventChips, EventRows } from '@/components/calendar/DayEvents';
 import BadAddress from '@/components/feedback/BadAddress';
 import EntryCards from '@/components/journal/EntryCards';
 import Heading from '@/components/layout/Heading';
@@ -13,16 +17,23 @@ import TaskRow from '@/components/planner/TaskRow';
 import UnfinishedTasks from '@/components/planner/UnfinishedTasks';
 import WeekStrip from '@/components/planner/WeekStrip';
 import { formatDate } from '@/device/formats';
+import { useSyncedRange } from '@/hooks/calendar/useSyncedRange';
 import { useDay } from '@/hooks/planner/useDay';
 import { useToday } from '@/hooks/useToday';
 import { navigation, type ScreenProps } from '@/lib/routes';
 import { getDateFault } from '@/utils/addresses';
+import { widenRange } from '@/utils/dates';
 import { getRelativeLabel, joinParts } from '@/utils/words';
 
 type DayProps = { chosenDate: string; today: string };
 
+// The days around it are read too, so that they are ready when the user turns to them.
+const DAYS_READ_AROUND = 7;
+
 function Day({ chosenDate, today }: DayProps): ReactNode {
   const day = useDay(chosenDate);
+  const isDenied = useAtomValue(calendarAccessAtom) === 'denied';
+  useSyncedRange(widenRange({ from: chosenDate, to: chosenDate }, DAYS_READ_AROUND));
   if (!day) return null;
 
   const { date } = day;
@@ -43,15 +54,18 @@ function Day({ chosenDate, today }: DayProps): ReactNode {
       <HabitCircles habits={day.habits} />
       <View className="flex-row flex-wrap gap-x-1.5">
         <DayChips date={date} kind={day.kind} label={day.label} />
+        <EventChips date={date} events={day.events} />
       </View>
       <EntryCards date={date} previews={day.previews} />
       <View>
+        <EventRows date={date} events={day.events} />
         {day.tasks.map((task) => (
           <TaskRow key={task.id} task={task} dayKind={day.kind} />
         ))}
         <QuickTask date={chosenDate} />
         {date === today && <UnfinishedTasks today={today} />}
       </View>
+      {isDenied && day.events.length > 0 && <AccessBanner />}
     </View>
   );
 }

@@ -15,3 +15,8 @@ export function getRelativeLabel(date: string, today: string): string {
 export function joinParts(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** The short form for lists of what is coming. Past dates have none. */
+export function getCountdown(date: string, today: string): string {
+  return date < today ? '' : getRelativeLabel(date, today).replace('In ', '');
+}

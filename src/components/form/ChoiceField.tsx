@@ -6,9 +6,6 @@ import {
   type FieldValues,
   useController
 } from 'react-hook-form';
-import { View } from 'react-native';
-
-import Hint from '@/components/text/Hint';
 
 import Choices, { type Choice } from './Choices';
 
@@ -35,9 +32,12 @@ export default function ChoiceField<Values extends FieldValues, Name extends Fie
   }
 
   return (
-    <View>
-      <Hint>{label}</Hint>
-      <Choices label={label} choices={choices} value={field.value} onChange={handleChange} />
-    </View>
+    <Choices
+      hasCaption
+      label={label}
+      choices={choices}
+      value={field.value}
+      onChange={handleChange}
+    />
   );
 }

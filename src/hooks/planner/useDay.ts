@@ -1,12 +1,18 @@
+import { useAtomValue } from 'jotai';
+
+import { zoneOffsetAtom } from '@/atoms/clock';
 import { useLiveQuery } from '@/hooks/useQuery';
 import { type Session, sessionSchema } from '@/lib/records/journal';
 import type { DayKind, Task } from '@/lib/records/planner';
+import { getHousehold } from '@/storage/calendar/people';
+import { getShownEvents } from '@/storage/calendar/shownEvents';
 import { getEntries } from '@/storage/journal/entries';
 import { getPrompts } from '@/storage/journal/prompts';
 import { getDayLabel, getDayPattern } from '@/storage/planner/days';
 import { getHabitsOnDay, type HabitOnDay } from '@/storage/planner/habits';
 import { getTasksOnDay } from '@/storage/planner/tasks';
 import type { Db } from '@/storage/schema';
+import type { ShownEvent } from '@/utils/calendar/shownEvents';
 import { getWrittenTexts } from '@/utils/entries';
 import { getDayKind } from '@/utils/taskFlags';
 
@@ -19,6 +25,7 @@ type Day = {
   previews: EntryPreview[];
   habits: HabitOnDay[];
   tasks: Task[];
+  events: ShownEvent[];
 };
 
 const PREVIEW_LENGTH = 120;
@@ -38,18 +45,20 @@ async function getPreviews(db: Db, date: string): Promise<EntryPreview[]> {
   return previews;
 }
 
-async function getDay(db: Db, date: string): Promise<Day> {
+async function getDay(db: Db, date: string, _zoneOffset: number): Promise<Day> {
+  const range = { from: date, to: date };
   return {
     date,
-    kind: getDayKind(await getDayPattern(db, { from: date, to: date }), date),
+    kind: getDayKind(await getDayPattern(db, range), date),
     label: await getDayLabel(db, date),
     previews: await getPreviews(db, date),
     habits: await getHabitsOnDay(db, date),
-    tasks: await getTasksOnDay(db, date)
+    tasks: await getTasksOnDay(db, date),
+    events: await getShownEvents(db, range, await getHousehold(db))
   };
 }
 
 /** One read, so that the whole screen turns to a new day at once. */
 export function useDay(date: string): Day | undefined {
-  return useLiveQuery(getDay, date);
+  return useLiveQuery(getDay, date, useAtomValue(zoneOffsetAtom));
 }

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+
+import SwitchRow from '@/components/form/SwitchRow';
+import Group from '@/components/layout/Group';
+import Section from '@/components/layout/Section';
+import { useInk } from '@/hooks/useInk';
+import { useInstantValue } from '@/hooks/useInstantValue';
+import type { CalendarRow } from '@/lib/records/calendar';
+import { updateCalendar } from '@/storage/calendar/calendars';
+import { getStaleReason } from '@/utils/calendar/status';
+import { groupBy } from '@/utils/lists';
+import { joinParts } from '@/utils/words';
+
+function CalendarSwitch({ calendar }: { calendar: CalendarRow }): ReactNode {
+  const ink = useInk();
+  const { id, title, color, present, writable, phoneOnly } = calendar;
+  const [isShown, setIsShown] = useInstantValue(calendar.shown, (db, shown) =>
+    updateCalendar(db, id, { shown })
+  );
+  const staleReason = getStaleReason(calendar);
+  return (
+    <SwitchRow
+      title={title}
+      detail={joinParts(
+        present && !writable && 'Read-only',
+        phoneOnly && 'On this phone only: it never reaches family',
+        staleReason && `Not updating: ${staleReason}`
+      )}
+      value={isShown}
+      tint={ink(color)}
+      onChange={setIsShown}
+    />
+  );
+}
+
+export default function CalendarSwitches({ calendars }: { calendars: CalendarRow[] }): ReactNode {
+  return [...groupBy(calendars, ({ account }) => account)].map(([account, rows]) => (
+    <Section key={account} title={account || 'Other calendars'}>
+      <Group>
+        {rows.map((calendar) => (
+          <CalendarSwitch key={calendar.id} calendar={calendar} />
+        ))}
+      </Group>
+    </Section>
+  ));
+}

@@ -1,0 +1,121 @@
+import { memo, type ReactNode } from 'react';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
+
+import { getTextStyle } from '@/components/text/AppText';
+import { formatDate } from '@/device/formats';
+import { useTextScale } from '@/device/textScale';
+import { usePalette } from '@/hooks/usePalette';
+import type { DateRange } from '@/lib/records/fields';
+import { textVariants } from '@/lib/theme';
+import { type GridItem, LANES, layOutMonth } from '@/utils/calendar/monthLayout';
+import { addDays, getDayOfMonth } from '@/utils/dates';
+import { getInk } from '@/utils/ink';
+import { countOf } from '@/utils/words';
+
+type MonthGridProps = {
+  grid: DateRange;
+  items: GridItem[];
+  today: string;
+  chosenDate: string | null;
+  onChoose: (date: string) => void;
+};
+
+const COLUMN_PERCENT = 100 / 7;
+const { dayNumber, tiny } = textVariants;
+
+// Plain styles and core views: a crowded month has hundreds of these.
+const styles = StyleSheet.create({
+  week: { flexDirection: 'row' },
+  day: { flex: 1, alignItems: 'center' },
+  number: {
+    ...getTextStyle('dayNumber'),
+    minWidth: 26,
+    paddingVertical: 1,
+    paddingHorizontal: 2,
+    borderRadius: 8,
+    overflow: 'hidden',
+    textAlign: 'center'
+  },
+  more: { ...getTextStyle('tiny'), position: 'absolute', bottom: 0 },
+  bar: {
+    ...getTextStyle('tiny'),
+    position: 'absolute',
+    marginHorizontal: 1,
+    paddingHorizontal: 3,
+    borderRadius: 4,
+    overflow: 'hidden',
+    pointerEvents: 'none'
+  }
+});
+
+/** A week holds its day numbers, the lanes of bars, and a line for "+2". */
+export function useWeekSizes(): { number: number; lane: number; week: number } {
+  const scale = useTextScale();
+  const number = dayNumber.line * Math.min(scale, dayNumber.maxScale) + 4;
+  const lane = tiny.line * Math.min(scale, tiny.maxScale) + 1;
+  return { number, lane, week: number + lane * (LANES + 1) };
+}
+
+function MonthGrid({ grid, items, today, chosenDate, onChoose }: MonthGridProps): ReactNode {
+  const palette = usePalette();
+  const sizes = useWeekSizes();
+  const month = addDays(grid.from, 7).slice(0, 7);
+
+  function getNumberColors(date: string): { color: string; backgroundColor?: string } {
+    if (date === (chosenDate ?? today))
+      return { color: palette.onAccent, backgroundColor: palette.accent };
+    if (date === today) return { color: palette.accent };
+    return { color: date.startsWith(month) ? palette.text : palette.quiet };
+  }
+
+  return layOutMonth(grid, items).map(({ days, bars }, week) => (
+    <View key={week} style={[styles.week, { height: sizes.week }]}>
+      {days.map(({ date, count, hiddenCount }, column) => (
+        <Pressable
+          key={column}
+          role="radio"
+          aria-checked={date === (chosenDate ?? today)}
+          aria-label={`${formatDate(date, 'long', today)}${date === today ? ', today' : ''}${count ? `, ${countOf(count, 'event')}` : ''}`}
+          style={styles.day}
+          onPress={() => onChoose(date)}
+        >
+          <Text
+            maxFontSizeMultiplier={dayNumber.maxScale}
+            style={[styles.number, getNumberColors(date)]}
+          >
+            {getDayOfMonth(date)}
+          </Text>
+          {hiddenCount > 0 && (
+            <Text
+              maxFontSizeMultiplier={tiny.maxScale}
+              style={[styles.more, { color: palette.quiet }]}
+            >{`+${hiddenCount}`}</Text>
+          )}
+        </Pressable>
+      ))}
+      {bars.map(({ item, column, length, lane }) => (
+        <Text
+          key={`${lane}:${column}`}
+          aria-hidden
+          numberOfLines={1}
+          ellipsizeMode="clip"
+          maxFontSizeMultiplier={tiny.maxScale}
+          style={[
+            styles.bar,
+            {
+              top: sizes.number + lane * sizes.lane,
+              left: `${column * COLUMN_PERCENT}%`,
+              right: `${(7 - column - length) * COLUMN_PERCENT}%`,
+              color: palette.onAccent,
+              backgroundColor: getInk(item.color, palette)
+            }
+          ]}
+        >
+          {item.title}
+        </Text>
+      ))}
+    </View>
+  ));
+}
+
+export default memo(MonthGrid);

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import Chip from '@/components/buttons/Chip';
+import { setFlagValue } from '@/device/flags';
+import { OTHERS_FILTER } from '@/hooks/calendar/useCalendarItems';
+import { useFlag } from '@/hooks/useFlag';
+import { useInk } from '@/hooks/useInk';
+import type { Person } from '@/lib/records/calendar';
+import { palettes } from '@/lib/theme';
+
+export default function PersonFilter({ people }: { people: Person[] }): ReactNode {
+  const ink = useInk();
+  const hidden = useFlag('hiddenCalendarFilters');
+  if (!people.length) return null;
+
+  const filters = [...people, { id: OTHERS_FILTER, name: 'Others', color: palettes.light.quiet }];
+
+  function handleToggle(id: string): void {
+    setFlagValue(
+      'hiddenCalendarFilters',
+      hidden.includes(id) ? hidden.filter((each) => each !== id) : [...hidden, id]
+    );
+  }
+
+  return (
+    <View className="flex-row flex-wrap gap-x-1.5">
+      {filters.map(({ id, name, color }) => {
+        const isShown = !hidden.includes(id);
+        return (
+          <Chip
+            key={id}
+            role="checkbox"
+            aria-checked={isShown}
+            aria-label={`Show ${name}`}
+            label={name}
+            icon={isShown ? 'circle' : 'eye-off-outline'}
+            color={isShown ? ink(color) : undefined}
+            isQuiet
+            onPress={() => handleToggle(id)}
+          />
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,91 @@
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+
+import { calendarAccessAtom } from '@/atoms/calendar';
+import TextButton from '@/components/buttons/TextButton';
+import Banner from '@/components/feedback/Banner';
+import { getFlagValue } from '@/device/flags';
+import type { CalendarOverview } from '@/hooks/calendar/useCalendarOverview';
+import { useAction } from '@/hooks/useWrite';
+import { navigation } from '@/lib/routes';
+import { useSync } from '@/providers/SyncProvider';
+import { releaseHeldEvents } from '@/storage/calendar/eventEdits';
+import { isUsable } from '@/utils/calendar/eventForm';
+import { getStaleReason } from '@/utils/calendar/status';
+import { countOf } from '@/utils/words';
+
+import AccessBanner from './AccessBanner';
+
+function openCalendars(): void {
+  navigation.navigate('Calendars');
+}
+
+export default function SyncBanners({
+  calendars,
+  heldCount,
+  stuck,
+  failure
+}: CalendarOverview): ReactNode {
+  const access = useAtomValue(calendarAccessAtom);
+  const act = useAction();
+  const sync = useSync();
+
+  const chosen = calendars.filter(({ shown }) => shown);
+  const [firstStuck] = stuck;
+
+  function handleRelease(shouldPublish: boolean): void {
+    void act((db) => releaseHeldEvents(db, shouldPublish, getFlagValue('lastCalendarId'))).then(
+      () => sync.run()
+    );
+  }
+
+  if (access !== 'granted')
+    return <AccessBanner onAsk={chosen.length ? undefined : openCalendars} />;
+  return (
+    <>
+      {!chosen.length && (
+        <Banner icon="calendar-check-outline" message="No phone calendar is shown yet.">
+          <TextButton label="Choose calendars" onPress={openCalendars} />
+        </Banner>
+      )}
+      {heldCount > 0 && calendars.some(isUsable) && (
+        <Banner
+          icon="calendar-arrow-right"
+          message={`You made ${countOf(heldCount, 'event')} while no calendar was connected. Add ${heldCount === 1 ? 'it' : 'them'} where family can see?`}
+        >
+          <TextButton label="Add to calendar" onPress={() => handleRelease(true)} />
+          <TextButton label="Keep on this phone" onPress={() => handleRelease(false)} />
+        </Banner>
+      )}
+      {firstStuck && (
+        <Banner
+          icon="alert-outline"
+          tone="warning"
+          message={`“${firstStuck.title}” needs attention${stuck.length > 1 ? `, and so do ${stuck.length - 1} more` : ''}.`}
+        >
+          <TextButton
+            label="Sort it out"
+            onPress={() => navigation.navigate('Event', { id: firstStuck.id })}
+          />
+        </Banner>
+      )}
+      {chosen.filter(getStaleReason).map((calendar) => (
+        <Banner
+          key={calendar.id}
+          icon="sync-alert"
+          tone="warning"
+          message={`${calendar.title} may be out of date: ${getStaleReason(calendar)}. Its events are kept.`}
+        />
+      ))}
+      {!!failure && (
+        <Banner
+          icon="sync-alert"
+          tone="warning"
+          message={`The phone’s calendar couldn’t be reached (${failure}). Your events are kept.`}
+        >
+          <TextButton label="Try again" onPress={() => void sync.run()} />
+        </Banner>
+      )}
+    </>
+  );
+}

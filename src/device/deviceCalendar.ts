@@ -1,0 +1,12 @@
+import * as library from 'expo-calendar';
+import { Platform } from 'react-native';
+
+import type { DeviceCalendar } from '@/lib/deviceTypes';
+
+import { createCalendarAdapter } from './calendarAdapter';
+
+/** Null where there is no phone calendar at all. */
+export const deviceCalendar: DeviceCalendar | null = createCalendarAdapter(
+  library,
+  Platform.OS === 'ios' ? 'ios' : 'android'
+);

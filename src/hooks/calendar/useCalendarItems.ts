@@ -1,0 +1,43 @@
+import { useAtomValue } from 'jotai';
+
+import { zoneOffsetAtom } from '@/atoms/clock';
+import { useFlag } from '@/hooks/useFlag';
+import { useLiveQuery } from '@/hooks/useQuery';
+import type { CalendarRow } from '@/lib/records/calendar';
+import type { DateRange } from '@/lib/records/fields';
+import { getHousehold } from '@/storage/calendar/people';
+import { getShownEvents } from '@/storage/calendar/shownEvents';
+import type { Db } from '@/storage/schema';
+import type { ShownEvent } from '@/utils/calendar/shownEvents';
+
+export type CalendarItems = { range: DateRange; events: ShownEvent[]; calendars: CalendarRow[] };
+
+export const OTHERS_FILTER = 'others';
+
+async function getItems(
+  db: Db,
+  range: DateRange,
+  hidden: string[],
+  _zoneOffset: number
+): Promise<CalendarItems> {
+  const household = await getHousehold(db);
+  const events = await getShownEvents(db, range, household);
+  return {
+    range,
+    // With nobody in the family there is no filter on screen, so none applies.
+    events: events.filter(
+      ({ person }) => !household.people.length || !hidden.includes(person?.id ?? OTHERS_FILTER)
+    ),
+    calendars: household.calendars
+  };
+}
+
+/** What the Calendar tab shows for a range, after the filter. */
+export function useCalendarItems(range: DateRange): CalendarItems | undefined {
+  return useLiveQuery(
+    getItems,
+    range,
+    useFlag('hiddenCalendarFilters'),
+    useAtomValue(zoneOffsetAtom)
+  );
+}

@@ -1,0 +1,68 @@
+import { sql } from 'kysely';
+
+import type { PhoneCalendar } from '@/lib/deviceTypes';
+import type { CalendarRow } from '@/lib/records/calendar';
+import type { Db } from '@/storage/schema';
+import { rowid } from '@/storage/sqlParts';
+import { matchCalendars } from '@/utils/calendar/matchCalendars';
+import { getRealChanges } from '@/utils/calendar/rows';
+
+import { getQueuedEvents, updateEventRow } from './events';
+
+export function getCalendars(db: Db): Promise<CalendarRow[]> {
+  return db.selectFrom('calendars').selectAll().orderBy(rowid).execute();
+}
+
+export async function updateCalendar(
+  db: Db,
+  id: string,
+  changes: Partial<CalendarRow>
+): Promise<void> {
+  await db.updateTable('calendars').set(changes).where('id', '=', id).execute();
+}
+
+/** When a calendar's id changes, its events' ids have too, and are no longer trusted. */
+async function renameCalendarId(db: Db, from: string, to: string): Promise<void> {
+  await updateCalendar(db, from, { id: to });
+  await db
+    .updateTable('people')
+    .set({ deviceCalendarId: to })
+    .where('deviceCalendarId', '=', from)
+    .execute();
+  await db
+    .updateTable('eventPeople')
+    .set({ deviceCalendarId: to, linked: false })
+    .where('deviceCalendarId', '=', from)
+    .execute();
+  await db
+    .updateTable('events')
+    .set({ deviceCalendarId: to, deviceEventId: sql`iif(linked, null, deviceEventId)` })
+    .where('deviceCalendarId', '=', from)
+    .execute();
+  await db
+    .updateTable('events')
+    .set({ targetCalendarId: to })
+    .where('targetCalendarId', '=', from)
+    .execute();
+  for (const { id, attempt } of await getQueuedEvents(db)) {
+    if (attempt?.calendarId === from)
+      await updateEventRow(db, id, { attempt: { ...attempt, calendarId: to, eventId: null } });
+  }
+}
+
+/** Brings the stored calendars in line with the phone's list, writing only what changed. */
+export async function storePhoneCalendars(db: Db, listed: PhoneCalendar[]): Promise<CalendarRow[]> {
+  const stored = await getCalendars(db);
+  const { calendars, newIds } = matchCalendars(stored, listed);
+  // By way of a spare id, because two calendars may have swapped theirs.
+  for (const [from, to] of newIds) await renameCalendarId(db, from, `moving:${to}`);
+  for (const to of newIds.values()) await renameCalendarId(db, `moving:${to}`, to);
+
+  for (const calendar of calendars) {
+    const row = stored.find(({ id }) => (newIds.get(id) ?? id) === calendar.id);
+    const changes = row && getRealChanges(row, calendar);
+    if (!row) await db.insertInto('calendars').values(calendar).execute();
+    else if (changes) await updateCalendar(db, calendar.id, changes);
+  }
+  return calendars;
+}

@@ -1,0 +1,54 @@
+import type { DeviceEvent } from '@/lib/deviceTypes';
+import type { EventPersonRow } from '@/lib/records/calendar';
+import { groupBy } from '@/utils/lists';
+
+import { getRealChanges } from './rows';
+
+type Anchor = Omit<EventPersonRow, 'id' | 'personId'>;
+
+/** How an assignment names its event: by id while that holds, and else by title and start. */
+export function getAnchor({
+  id,
+  seriesId,
+  calendarId,
+  title,
+  when
+}: Omit<DeviceEvent, 'notes' | 'cancelled'>): Anchor {
+  return {
+    deviceEventId: seriesId ?? id,
+    deviceCalendarId: calendarId,
+    title,
+    start: seriesId ? null : when.start,
+    linked: true
+  };
+}
+
+function getLookKey({ deviceCalendarId, start, title }: Anchor): string {
+  return `${deviceCalendarId} ${start} ${title}`;
+}
+
+/** Keeps the people given to other people's events attached as those events change. */
+export function planAssignments(
+  assignments: EventPersonRow[],
+  events: DeviceEvent[]
+): { id: string; changes: Partial<Anchor> }[] {
+  if (!assignments.length) return [];
+  const anchors = events.map(getAnchor);
+  const byId = groupBy(anchors, ({ deviceEventId }) => deviceEventId);
+  const taken = new Set(
+    assignments.filter(({ linked }) => linked).map(({ deviceEventId }) => deviceEventId)
+  );
+  const byLook = groupBy(anchors, getLookKey);
+
+  return assignments.flatMap((assignment) => {
+    const live = assignment.linked ? byId.get(assignment.deviceEventId) : undefined;
+    // A series that is merely out of view must not be handed to another of the same name.
+    const mayRelink = !live && (!assignment.linked || assignment.start !== null);
+    const anchor = mayRelink
+      ? byLook.get(getLookKey(assignment))?.find(({ deviceEventId }) => !taken.has(deviceEventId))
+      : (live?.find(({ title }) => title === assignment.title) ?? live?.[0]);
+    if (anchor) taken.add(anchor.deviceEventId);
+    const changes = anchor && getRealChanges<Anchor>(assignment, anchor);
+    return changes ? { id: assignment.id, changes } : [];
+  });
+}
