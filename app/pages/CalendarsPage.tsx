@@ -38,8 +38,8 @@ export default function CalendarsPage(): ReactNode {
       <Section title="No shared calendar yet?">
         <Hint>
           This app can’t share a calendar itself. On an iPhone, open Calendar, tap Calendars, then
-          the ⓘ beside one and Add Person. For Google Calendar, share it from its settings on the
-          web. It then appears in this list.
+          the info button beside one and Add Person. For Google Calendar, share it from its settings
+          on the web. It then appears in this list.
         </Hint>
         <Hint>
           If one is missing on Android, check that its sync is on, and that Google Calendar may

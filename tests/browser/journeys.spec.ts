@@ -1,6 +1,16 @@
 import { dailyLoop } from '../journeys/dailyLoop';
+import { familyCalendar } from '../journeys/familyCalendar';
 import { test } from '../support/browserUser';
 
-for (const [name, journey] of Object.entries({ ...dailyLoop })) {
-  test(name, ({ user }) => journey(user));
+function runAll(journeys) {
+  for (const [name, journey] of Object.entries(journeys)) test(name, ({ user }) => journey(user));
+}
+
+runAll(dailyLoop);
+
+for (const platform of ['ios', 'android']) {
+  test.describe(platform, () => {
+    test.use({ platform });
+    runAll(familyCalendar);
+  });
 }

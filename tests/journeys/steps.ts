@@ -33,3 +33,31 @@ export async function seesTasksOn(user, date, title, count) {
   await user.seesValue('New task', '');
   await user.counts('checkbox', new RegExp(`^${title}`), count);
 }
+
+/** Gives the simulated phone a Family calendar, and chooses it in the app. */
+export async function connectFamily(user) {
+  await user.launch('/settings/calendars');
+  const id = await user.phone('addCalendar', { title: 'Family' });
+  await user.tap('Allow calendar access');
+  await user.tap('Family', 'switch');
+  await user.seesChecked('Family', true, 'switch');
+  return id;
+}
+
+export async function addPerson(user, name) {
+  await user.tap('Add person');
+  await user.type('Name', name);
+  await save(user);
+}
+
+export async function addEvent(user, title) {
+  await user.tap('Add event');
+  await user.type('Title', title);
+  await save(user);
+}
+
+/** An assertion that works under both test runners. */
+export function check(actual, expected) {
+  const [got, wanted] = [actual, expected].map((value) => JSON.stringify(value));
+  if (got !== wanted) throw new Error(`Expected ${wanted}, got ${got}`);
+}

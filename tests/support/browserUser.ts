@@ -22,6 +22,8 @@ export function createUser(page: Page) {
     page,
     wait: (ms: number) => page.clock.fastForward(ms),
     eventually: (check) => expect(check).toPass({ timeout: 10_000 }),
+    phone: (method: string, ...args) =>
+      page.evaluate(([name, values]) => window.phone[name](...values), [method, args]),
     async setClock(localTime: string) {
       await page.clock.setSystemTime(await page.evaluate((time) => +new Date(time), localTime));
     },
@@ -50,7 +52,11 @@ export function createUser(page: Page) {
 
 /** Every test also fails if the page throws, or asks anything of another host. */
 export const test = base.extend({
-  async user({ page, context, baseURL }, provide) {
+  /** `ios` or `android` opens the app on the simulated phone. */
+  platform: [null, { option: true }],
+  async user({ page, context, baseURL, platform }, provide) {
+    if (platform)
+      await page.addInitScript((name) => sessionStorage.setItem('simulatedPhone', name), platform);
     const faults: string[] = [];
     page.on('pageerror', (error) => faults.push(error.message));
     context.on('request', (request) => {

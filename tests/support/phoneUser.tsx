@@ -6,6 +6,7 @@ import { AppState, Linking, Platform } from 'react-native';
 import { discardDrafts } from '@/services/drafts';
 
 import App from '../../app/App';
+import { phone } from './phone';
 import { disk } from './sqlite';
 
 const appStateListeners = new Set<(state: string) => void>();
@@ -90,6 +91,8 @@ export const user = {
   kill,
   find,
   field,
+  /** Plays the family, or the phone's settings. */
+  phone: async (method: string, ...args) => phone[method](...args),
   async setClock(localTime: string) {
     jest.setSystemTime(new Date(localTime));
   },

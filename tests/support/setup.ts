@@ -1,4 +1,5 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories cannot use imports */
+import { resetPhone } from './phone';
 import { disk } from './sqlite';
 
 jest.mock('../../node_modules/expo-sqlite/build/ExpoSQLite', () => ({
@@ -9,6 +10,9 @@ jest.mock('../../node_modules/expo-sqlite/build/SQLiteDevToolsClient', () => ({
   registerDatabaseForDevToolsAsync() {},
   unregisterDatabaseForDevToolsAsync() {}
 }));
+jest.mock('expo-calendar', () =>
+  require('@/device/simulated/calendarLibrary').imitateCalendarLibrary(require('./phone').simulated)
+);
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'en', languageTag: 'en-GB', regionCode: 'GB' }],
@@ -34,6 +38,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 
 beforeEach(() => {
   disk.wipe();
+  resetPhone();
   require('react-native-mmkv').createMMKV().clearAll();
   globalThis.setTimeZone('Europe/Berlin');
 });

@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     textAlign: 'center'
   },
-  more: { ...getTextStyle('tiny'), position: 'absolute', bottom: 0 },
+  more: { ...getTextStyle('tiny'), position: 'absolute', bottom: 2 },
   bar: {
     ...getTextStyle('tiny'),
     position: 'absolute',
@@ -48,12 +48,12 @@ const styles = StyleSheet.create({
   }
 });
 
-/** A week holds its day numbers, the lanes of bars, and a line for "+2". */
+/** A week holds its day numbers and the lanes of bars. */
 export function useWeekSizes(): { number: number; lane: number; week: number } {
   const scale = useTextScale();
   const number = dayNumber.line * Math.min(scale, dayNumber.maxScale) + 4;
   const lane = tiny.line * Math.min(scale, tiny.maxScale) + 1;
-  return { number, lane, week: number + lane * (LANES + 1) };
+  return { number, lane, week: number + lane * LANES + 2 };
 }
 
 function MonthGrid({ grid, items, today, chosenDate, onChoose }: MonthGridProps): ReactNode {

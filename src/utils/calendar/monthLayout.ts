@@ -42,7 +42,14 @@ function layOutWeek(weekStart: string, pieces: Omit<Bar, 'lane'>[]): WeekLayout 
       if (lane < 0) day.hiddenCount += 1;
     }
   }
-  return { days, bars };
+  // On a day that overflows, "+2" takes the last lane's place.
+  const unbroken = bars.filter(({ lane, column, length }) => {
+    const under = days.slice(column, column + length);
+    if (lane < LANES - 1 || under.every(({ hiddenCount }) => !hiddenCount)) return true;
+    for (const day of under) day.hiddenCount += 1;
+    return false;
+  });
+  return { days, bars: unbroken };
 }
 
 export function layOutMonth(grid: DateRange, items: GridItem[]): WeekLayout[] {

@@ -1,0 +1,181 @@
+// These run on the simulated phone. All names and events are made up.
+import { addEvent, addPerson, check, connectFamily, discard, save } from './steps';
+
+const titlesOnPhone = async (user) => (await user.phone('events')).map(({ title }) => title);
+const phoneHolds = (user, titles) =>
+  user.eventually(async () => check(await titlesOnPhone(user), titles));
+
+export const familyCalendar = {
+  async 'acceptance 7: with permission denied an event shows, under a banner'(user) {
+    await user.launch();
+    await user.phone('setPermission', 'denied');
+    await user.launch('/calendar/2027-03');
+    await addEvent(user, 'School trip');
+    await user.counts('button', /^School trip.*On this phone only/, 1);
+    await user.sees('Calendar permission is off');
+    await user.counts('button', 'Open Settings', 1);
+    await user.tap('Today', 'tab');
+    await user.counts('button', /^School trip/, 1);
+    await user.counts('button', 'Open Settings', 1);
+  },
+
+  async 'set-up leads from the banner to a shared event in four taps'(user) {
+    await user.launch('/calendar/2027-03');
+    await user.phone('addCalendar', { title: 'Family' });
+    await user.phone('addCalendar', { title: 'School', readOnly: true });
+    await user.tap('Allow calendar access');
+    await user.sees('Read-only');
+    await user.seesChecked('Family', false, 'switch');
+    await user.tap('Family', 'switch');
+    await user.tap('Next: add your family');
+    await addPerson(user, 'Mia');
+    await user.tap('Back');
+    await user.tap('Back');
+
+    await user.tap(/^Friday,? 19 March/, 'radio');
+    await user.tap('Add event');
+    await user.type('Title', 'School trip');
+    await user.tap('Mia', 'radio');
+    await save(user);
+    await phoneHolds(user, ['School trip']);
+    const [{ allDay, start, end, notes }] = await user.phone('events');
+    check(
+      [allDay, start, end, notes.startsWith('[For Mia')],
+      [true, '2027-03-19', '2027-03-19', true]
+    );
+    await user.sees('Up to date');
+    await user.tap(/^School trip · Mia/);
+    await user.sees('Saved to Family');
+  },
+
+  async 'family’s changes show in the agenda and on Today, and can be filtered'(user) {
+    const family = await connectFamily(user);
+    await user.launch('/settings/people');
+    await addPerson(user, 'Mia');
+    const camp = await user.phone('addEvent', family, {
+      title: 'Camp',
+      allDay: true,
+      start: '2027-03-09',
+      end: '2027-03-11',
+      notes: '[For Mia, gjp0123456789abcd]'
+    });
+    await user.phone('addEvent', family, {
+      title: 'Dentist',
+      allDay: false,
+      start: '2027-03-10T14:30:00Z',
+      end: '2027-03-10T15:00:00Z'
+    });
+    await user.launch();
+    await user.counts('button', 'Camp · Mia · day 2 of 3', 1);
+    await user.counts('button', 'Dentist · 15:30', 1);
+
+    await user.launch('/calendar/2027-03');
+    await user.counts('button', /^Camp/, 3);
+    await user.tap('Show Others', 'checkbox');
+    await user.counts('button', /^Dentist/, 0);
+    await user.phone('editEvent', camp, { start: '2027-04-20', end: '2027-04-20' });
+    await user.tap('Refresh');
+    await user.counts('button', /^Camp/, 0);
+    await user.tap('Next month');
+    await user.counts('button', /^Camp · Mia/, 1);
+    await user.phone('removeEvent', camp);
+    await user.background();
+    await user.foreground();
+    await user.sees('Nothing planned this month for those shown');
+  },
+
+  async 'bad input is explained, and the form keeps what was typed'(user) {
+    await connectFamily(user);
+    await user.phone('addCalendar', { title: 'School', readOnly: true });
+    await user.launch('/settings/calendars');
+    await user.tap('School', 'switch');
+    await user.launch('/event/new?date=2027-03-15');
+    await user.tap('Save');
+    await user.sees('Enter a title');
+    await user.type('Title', 'Camp');
+    await user.pick('Ends', '2027-03-14');
+    await user.tap('Save');
+    await user.sees('The end can’t be before the start');
+    await user.pick('Ends', '2027-03-17');
+    await user.tap('School (read-only)', 'radio');
+    await user.tap('Save');
+    await user.sees('School is read-only');
+    await user.seesValue('Title', 'Camp');
+
+    await user.tap('Family', 'radio');
+    await user.pick('Starts', '2027-03-20');
+    await user.tap('All day', 'switch');
+    await user.pick('Start time', '23:30');
+    await save(user);
+    await phoneHolds(user, ['Camp']);
+    const [{ start, end }] = await user.phone('events');
+    check([start, end], ['2027-03-20T22:30:00.000Z', '2027-03-22T23:30:00.000Z']);
+  },
+
+  async 'a failed write waits, a conflict asks, and a delete says that it is for everyone'(user) {
+    await connectFamily(user);
+    await user.launch('/calendar/2027-03');
+    await user.phone('setWrites', 'fail');
+    await addEvent(user, 'Picnic');
+    await user.sees('1 change waiting');
+    await user.phone('setWrites', 'fail-after-insert');
+    await user.launch('/calendar/2027-03');
+    await phoneHolds(user, ['Picnic']);
+    await user.launch('/calendar/2027-03');
+    await user.sees('Up to date');
+
+    await user.tap(/^Picnic/);
+    await user.type('Title', 'Picnic in the park');
+    await user.phone('editEvent', (await user.phone('events'))[0].id, { title: 'Picnic indoors' });
+    await save(user);
+    await user.tap('Sort it out');
+    await user.sees('Theirs: “Picnic indoors”');
+    await user.tap('Keep mine');
+    await phoneHolds(user, ['Picnic in the park']);
+
+    await user.tap(/^Picnic in the park/);
+    await user.tap('Delete');
+    await user.sees('for everyone');
+    await user.tap('Delete');
+    await phoneHolds(user, []);
+  },
+
+  async 'events made before access are published only when the user says so'(user) {
+    await user.launch('/calendar/2027-03');
+    await addEvent(user, 'Picnic');
+    await connectFamily(user);
+    await user.launch('/calendar/2027-03');
+    await user.sees('You made 1 event');
+    check(await titlesOnPhone(user), []);
+    await user.tap('Add to calendar');
+    await phoneHolds(user, ['Picnic']);
+    await user.seesNo('You made');
+  },
+
+  async 'a repeating event is view-only, and its whole series takes a person'(user) {
+    const family = await connectFamily(user);
+    for (const date of ['2027-03-11', '2027-03-18']) {
+      await user.phone('addEvent', family, {
+        title: 'Swim',
+        allDay: true,
+        start: date,
+        end: date,
+        seriesId: 'swim'
+      });
+    }
+    await user.launch('/settings/people');
+    await addPerson(user, 'Mia');
+    await user.tap('Add person');
+    await user.type('Name', 'mia');
+    await user.tap('Save');
+    await user.sees('There is already a Mia');
+    await discard(user);
+    await user.launch('/calendar/2027-03');
+    await user.tap(/^Swim.*11 March/);
+    await user.counts('button', 'Open in Calendar', 1);
+    await user.counts('button', /^(Save|Delete)$/, 0);
+    await user.tap('Mia', 'radio');
+    await user.tap('Close');
+    await user.counts('button', /^Swim · Mia/, 2);
+  }
+};
