@@ -8,10 +8,12 @@ import CrashGuard from '@/components/feedback/CrashGuard';
 import { usePalette } from '@/hooks/usePalette';
 import type { StackRoutes } from '@/lib/routes';
 
+import BackupPage from '../pages/BackupPage';
 import CalendarsPage from '../pages/CalendarsPage';
 import DayTypesPage from '../pages/DayTypesPage';
 import EntryPage from '../pages/EntryPage';
 import HabitsPage from '../pages/HabitsPage';
+import PastDayPage from '../pages/PastDayPage';
 import PeoplePage from '../pages/PeoplePage';
 import PromptsPage from '../pages/PromptsPage';
 import DayLabelSheet from '../sheets/DayLabelSheet';
@@ -70,6 +72,8 @@ export default function RootStack(): ReactNode {
       <Screen name="DayTypes" component={DayTypesPage} />
       <Screen name="People" component={PeoplePage} />
       <Screen name="Calendars" component={CalendarsPage} />
+      <Screen name="PastDay" component={PastDayPage} />
+      <Screen name="Backup" component={BackupPage} />
       <Screen name="NotFound">{() => <BadAddress />}</Screen>
       <Group screenOptions={getSheetOptions(palette.scrim)}>
         <Screen name="Task" component={TaskSheet} />

@@ -7,6 +7,7 @@ import TabBar from '@/components/layout/TabBar';
 import type { TabRoutes } from '@/lib/routes';
 
 import CalendarTab from '../tabs/CalendarTab';
+import HistoryTab from '../tabs/HistoryTab';
 import SettingsTab from '../tabs/SettingsTab';
 import TodayTab from '../tabs/TodayTab';
 
@@ -26,6 +27,7 @@ export default function Tabs(): ReactNode {
     >
       <Screen name="Today" component={TodayTab} />
       <Screen name="Calendar" component={CalendarTab} />
+      <Screen name="History" component={HistoryTab} />
       <Screen name="Settings" component={SettingsTab} />
     </Navigator>
   );

@@ -22,6 +22,8 @@ const config = {
     People: 'settings/people',
     Calendars: 'settings/calendars',
     Event: 'event/:id',
+    PastDay: 'history/:date',
+    Backup: 'settings/backup',
     NotFound: '*'
   }
 } satisfies LinkingOptions<StackRoutes>['config'];

@@ -16,7 +16,8 @@ const GROUPS = [
   [
     { page: 'People', title: 'People', icon: 'account-multiple-outline' },
     { page: 'Calendars', title: 'Calendars', icon: 'calendar-check-outline' }
-  ]
+  ],
+  [{ page: 'Backup', title: 'Backup', icon: 'shield-outline' }]
 ] as const;
 
 export default function SettingsTab(): ReactNode {

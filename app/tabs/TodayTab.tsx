@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { calendarAccessAtom } from '@/atoms/calendar';
+import BackupNudge from '@/components/backup/BackupNudge';
 import RoundButton from '@/components/buttons/RoundButton';
 import AccessBanner from '@/components/calendar/AccessBanner';
 import { EventChips, EventRows } from '@/components/calendar/DayEvents';
@@ -66,6 +67,7 @@ function Day({ chosenDate, today }: DayProps): ReactNode {
         {date === today && <UnfinishedTasks today={today} />}
       </View>
       {isDenied && day.events.length > 0 && <AccessBanner />}
+      {date === today && <BackupNudge />}
     </View>
   );
 }

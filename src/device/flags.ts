@@ -7,6 +7,7 @@ type Flags = {
   dictationTipDismissed: boolean;
   hiddenCalendarFilters: string[];
   lastCalendarId: string | null;
+  restoredBackupAt: string | null;
 };
 
 export type FlagName = keyof Flags;
@@ -15,7 +16,8 @@ export type FlagValue<Name extends FlagName> = Flags[Name];
 const DEFAULTS: Flags = {
   dictationTipDismissed: false,
   hiddenCalendarFilters: [],
-  lastCalendarId: null
+  lastCalendarId: null,
+  restoredBackupAt: null
 };
 
 const store = createMMKV({ id: `${storeName}-flags` });

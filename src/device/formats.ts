@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
 
-import { addDays, getYear } from '@/utils/dates';
+import { addDays, getLocalDate, getLocalTime, getYear } from '@/utils/dates';
 
 import { region } from './region';
 
@@ -10,6 +10,8 @@ const STYLES = {
   month: { month: 'long' },
   monthYear: { month: 'long', year: 'numeric' },
   dayMonth: { day: 'numeric', month: 'long' },
+  full: { day: 'numeric', month: 'long', year: 'numeric' },
+  monthShort: { month: 'short' },
   dayMonthShort: { day: 'numeric', month: 'short' },
   short: { weekday: 'short', day: 'numeric', month: 'short' },
   long: { weekday: 'long', day: 'numeric', month: 'long' }
@@ -47,6 +49,12 @@ export function formatTime(time: string): string {
   if (region.uses24HourClock) return time;
   const hour = Number(time.slice(0, 2));
   return `${hour % 12 || 12}${time.slice(2)}\u00a0${hour < 12 ? 'AM' : 'PM'}`;
+}
+
+/** An instant on the phone's clock, such as "10 March 2027, 09:00". */
+export function formatMoment(instant: string): string {
+  const moment = new Date(instant);
+  return `${formatDate(getLocalDate(moment), 'full')}, ${formatTime(getLocalTime(moment))}`;
 }
 
 export const orderedWeekdays = [0, 1, 2, 3, 4, 5, 6].map((day) => (day + region.firstWeekday) % 7);

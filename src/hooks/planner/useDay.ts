@@ -2,11 +2,12 @@ import { useAtomValue } from 'jotai';
 
 import { zoneOffsetAtom } from '@/atoms/clock';
 import { useLiveQuery } from '@/hooks/useQuery';
-import { type Session, sessionSchema } from '@/lib/records/journal';
+import { type FreeWrite, type Session, sessionSchema } from '@/lib/records/journal';
 import type { DayKind, Task } from '@/lib/records/planner';
 import { getHousehold } from '@/storage/calendar/people';
 import { getShownEvents } from '@/storage/calendar/shownEvents';
 import { getEntries } from '@/storage/journal/entries';
+import { getFreeWrites } from '@/storage/journal/freeWrites';
 import { getPrompts } from '@/storage/journal/prompts';
 import { getDayLabel, getDayPattern } from '@/storage/planner/days';
 import { getHabitsOnDay, type HabitOnDay } from '@/storage/planner/habits';
@@ -25,6 +26,7 @@ type Day = {
   previews: EntryPreview[];
   habits: HabitOnDay[];
   tasks: Task[];
+  freeWrites: FreeWrite[];
   events: ShownEvent[];
 };
 
@@ -54,6 +56,7 @@ async function getDay(db: Db, date: string, _zoneOffset: number): Promise<Day> {
     previews: await getPreviews(db, date),
     habits: await getHabitsOnDay(db, date),
     tasks: await getTasksOnDay(db, date),
+    freeWrites: await getFreeWrites(db, [date]),
     events: await getShownEvents(db, range, await getHousehold(db))
   };
 }

@@ -70,3 +70,7 @@ export type Records = { [Name in TableName]: z.infer<(typeof recordTables)[Name]
 export type BackupTables = { [Name in TableName]: Records[Name][] };
 
 export const tableList = Object.entries(recordTables) as [TableName, TableRules][];
+
+export const BACKUP_VERSION = 1;
+
+export type Backup = { schemaVersion: number; exportedAt: string; tables: BackupTables };

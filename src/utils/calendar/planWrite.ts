@@ -4,7 +4,7 @@ import type { DeviceEvent, EventExtras, EventWrite } from '@/lib/deviceTypes';
 import type { CalendarRow, EventProblem, EventRow } from '@/lib/records/calendar';
 
 import { mergeEvent } from './merge';
-import { generateNextMarker, writeNoteLine } from './noteLine';
+import { generateNextMarker, readNoteLine, writeNoteLine } from './noteLine';
 import { getLink, getPhoneContent, getTrace, type Sighting } from './recognise';
 import { getRealChanges } from './rows';
 import { getContent, toContentColumns } from './when';
@@ -145,10 +145,15 @@ function planMove(situation: Situation, event: DeviceEvent, extras: EventExtras)
   }
   if (!targetCalendarId || targetCalendarId === event.calendarId) return null;
   if (situation.hasGuests) return park('guests');
-  return (
+  const obstacle =
     parkUnlessWritable(situation, event.calendarId) ??
-    planCreate(situation, targetCalendarId, original)
-  );
+    parkUnlessWritable(situation, targetCalendarId);
+  if (obstacle) return obstacle;
+  if (readNoteLine(event.notes).marker) return planCreate(situation, targetCalendarId, original);
+  // The original is marked first, so that it can be found and deleted whatever happens to its id.
+  const marker = situation.row.marker ?? situation.spareMarker;
+  const notes = writeNoteLine(event.notes, marker, situation.row.noteName);
+  return { before: { marker }, write: { kind: 'update', eventId: event.id, event: { notes } } };
 }
 
 function planForFound(situation: Situation, event: DeviceEvent, extras?: EventExtras): Step {

@@ -1,0 +1,79 @@
+import { dequal } from 'dequal';
+import { memo, type ReactNode } from 'react';
+import { Text, View } from 'react-native';
+
+import Tap from '@/components/buttons/Tap';
+import AppText from '@/components/text/AppText';
+import { formatDate } from '@/device/formats';
+import { useTextScale } from '@/device/textScale';
+import { usePalette } from '@/hooks/usePalette';
+import { useLiveQuery } from '@/hooks/useQuery';
+import { useToday } from '@/hooks/useToday';
+import { navigation } from '@/lib/routes';
+import { describeDays, type HistoryDay, type HistoryFilter } from '@/storage/journal/history';
+import { getYear } from '@/utils/dates';
+import type { Snippet } from '@/utils/searchText';
+import { joinParts } from '@/utils/words';
+
+type HistoryResultsProps = { dates: string[]; filter: HistoryFilter };
+
+function toPlainText(snippet: Snippet | null): string {
+  return snippet ? snippet.before + snippet.match + snippet.after : '';
+}
+
+function Marked({ before, match, after }: Snippet): ReactNode {
+  const { accent, onAccent } = usePalette();
+  return (
+    <>
+      {before}
+      {!!match && <Text style={{ backgroundColor: accent, color: onAccent }}>{match}</Text>}
+      {after}
+    </>
+  );
+}
+
+function HistoryRow({ date, label, snippet }: HistoryDay): ReactNode {
+  const today = useToday();
+  const isStacked = useTextScale() > 1.2;
+  return (
+    <Tap
+      aria-label={joinParts(
+        formatDate(date, 'long', today),
+        toPlainText(label),
+        toPlainText(snippet)
+      )}
+      className={`gap-x-2 border-b border-hairline py-3 ${isStacked ? '' : 'flex-row'}`}
+      onPress={() => navigation.navigate('PastDay', { date })}
+    >
+      <View className={isStacked ? '' : 'w-16'}>
+        <AppText variant="strong" tone={date === today ? 'accent' : 'quiet'}>
+          {formatDate(date, 'dayMonthShort').toUpperCase()}
+        </AppText>
+        <AppText variant="small" tone="quiet">
+          {getYear(date)}
+        </AppText>
+      </View>
+      <View className={isStacked ? '' : 'flex-1'}>
+        {label && (
+          <AppText variant="strong">
+            <Marked {...label} />
+          </AppText>
+        )}
+        {snippet && (
+          <AppText numberOfLines={isStacked ? 6 : 3}>
+            <Marked {...snippet} />
+          </AppText>
+        )}
+      </View>
+    </Tap>
+  );
+}
+
+/** One page of results. Each page reads its own days, so that a later one costs no more than the first. */
+function HistoryResults({ dates, filter }: HistoryResultsProps): ReactNode {
+  return useLiveQuery(describeDays, dates, filter)?.map((day) => (
+    <HistoryRow key={day.date} {...day} />
+  ));
+}
+
+export default memo(HistoryResults, dequal);

@@ -1,0 +1,37 @@
+import { type FreeWrite, freeWriteSchema } from '@/lib/records/journal';
+import type { Db } from '@/storage/schema';
+import { saveById } from '@/storage/sqlParts';
+import { isBlank } from '@/utils/entries';
+import { foldText } from '@/utils/searchText';
+
+const COLUMNS = freeWriteSchema.keyof().options;
+
+/** A session that is left blank is not kept, unless it was sat through to the end. */
+export async function saveFreeWrite(db: Db, session: FreeWrite): Promise<void> {
+  if (isBlank(session.body) && !session.completed)
+    await db.deleteFrom('freeWrites').where('id', '=', session.id).execute();
+  else
+    await saveById(db, 'freeWrites', {
+      ...freeWriteSchema.parse(session),
+      folded: foldText(session.body)
+    });
+}
+
+export function getFreeWrites(db: Db, dates: string[]): Promise<FreeWrite[]> {
+  return db
+    .selectFrom('freeWrites')
+    .select(COLUMNS)
+    .where('date', 'in', dates)
+    .orderBy('startedAt')
+    .execute();
+}
+
+/** That session, or without an id the one that was left unfinished. */
+export async function getFreeWrite(db: Db, id?: string): Promise<FreeWrite | null> {
+  const sessions = db.selectFrom('freeWrites').select(COLUMNS);
+  return (
+    (await (
+      id ? sessions.where('id', '=', id) : sessions.where('draft', '=', true)
+    ).executeTakeFirst()) ?? null
+  );
+}
