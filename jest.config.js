@@ -4,7 +4,7 @@ const { getAndroidPreset, getIOSPreset } = require('jest-expo/config/getPlatform
 process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
 
 const untranspiled =
-  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|nativewind|jotai|kysely|@shopify|fast-check|pure-rand';
+  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|nativewind|jotai|kysely|fast-check|pure-rand';
 
 function project({ watchPlugins, passWithNoTests, ...preset }, testMatch) {
   return {

@@ -5,7 +5,7 @@ import nunito800 from '@expo-google-fonts/nunito/800ExtraBold/Nunito_800ExtraBol
 import { NavigationContainer } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -21,7 +21,9 @@ import DatabaseProvider from '@/providers/DatabaseProvider';
 import DraftKeeper from '@/providers/DraftKeeper';
 import SyncProvider from '@/providers/SyncProvider';
 import ThemeProvider, { useLook } from '@/providers/ThemeProvider';
+import Upkeep from '@/providers/Upkeep';
 
+import { followReminderTaps } from './navigation/followReminderTaps';
 import { linking } from './navigation/linking';
 import RootStack from './navigation/RootStack';
 
@@ -34,6 +36,10 @@ const FONT_FILES = {
 
 function Screens(): ReactNode {
   const look = useLook();
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => (isReady ? followReminderTaps() : undefined), [isReady]);
+
   return (
     <Overlays>
       <SimulatedPhoneMark />
@@ -42,6 +48,7 @@ function Screens(): ReactNode {
         linking={linking}
         theme={look.navigation}
         documentTitle={{ enabled: false }}
+        onReady={() => setIsReady(true)}
       >
         <RootStack />
       </NavigationContainer>
@@ -67,6 +74,7 @@ export default function App(): ReactNode {
                 }
               >
                 <DraftKeeper />
+                <Upkeep />
                 <SyncProvider>
                   <CrashGuard>{canDraw && <Screens />}</CrashGuard>
                 </SyncProvider>

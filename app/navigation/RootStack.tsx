@@ -8,18 +8,24 @@ import CrashGuard from '@/components/feedback/CrashGuard';
 import { usePalette } from '@/hooks/usePalette';
 import type { StackRoutes } from '@/lib/routes';
 
+import AnniversariesPage from '../pages/AnniversariesPage';
 import BackupPage from '../pages/BackupPage';
 import CalendarsPage from '../pages/CalendarsPage';
 import DayTypesPage from '../pages/DayTypesPage';
 import EntryPage from '../pages/EntryPage';
+import FreeWritePage from '../pages/FreeWritePage';
 import HabitsPage from '../pages/HabitsPage';
+import NotificationsPage from '../pages/NotificationsPage';
 import PastDayPage from '../pages/PastDayPage';
 import PeoplePage from '../pages/PeoplePage';
 import PromptsPage from '../pages/PromptsPage';
+import ReviewPage from '../pages/ReviewPage';
+import AnniversarySheet from '../sheets/AnniversarySheet';
 import DayLabelSheet from '../sheets/DayLabelSheet';
 import DayOverrideSheet from '../sheets/DayOverrideSheet';
 import DayTypeSheet from '../sheets/DayTypeSheet';
 import EventSheet from '../sheets/EventSheet';
+import GoalSheet from '../sheets/GoalSheet';
 import GoToDateSheet from '../sheets/GoToDateSheet';
 import HabitSheet from '../sheets/HabitSheet';
 import PersonSheet from '../sheets/PersonSheet';
@@ -74,6 +80,10 @@ export default function RootStack(): ReactNode {
       <Screen name="Calendars" component={CalendarsPage} />
       <Screen name="PastDay" component={PastDayPage} />
       <Screen name="Backup" component={BackupPage} />
+      <Screen name="FreeWrite" component={FreeWritePage} />
+      <Screen name="Review" component={ReviewPage} />
+      <Screen name="Anniversaries" component={AnniversariesPage} />
+      <Screen name="Notifications" component={NotificationsPage} />
       <Screen name="NotFound">{() => <BadAddress />}</Screen>
       <Group screenOptions={getSheetOptions(palette.scrim)}>
         <Screen name="Task" component={TaskSheet} />
@@ -85,6 +95,8 @@ export default function RootStack(): ReactNode {
         <Screen name="GoToDate" component={GoToDateSheet} />
         <Screen name="Event" component={EventSheet} />
         <Screen name="Person" component={PersonSheet} />
+        <Screen name="Goal" component={GoalSheet} />
+        <Screen name="Anniversary" component={AnniversarySheet} />
       </Group>
     </Navigator>
   );

@@ -8,6 +8,7 @@ import type { TabRoutes } from '@/lib/routes';
 
 import CalendarTab from '../tabs/CalendarTab';
 import HistoryTab from '../tabs/HistoryTab';
+import ReviewsTab from '../tabs/ReviewsTab';
 import SettingsTab from '../tabs/SettingsTab';
 import TodayTab from '../tabs/TodayTab';
 
@@ -27,6 +28,7 @@ export default function Tabs(): ReactNode {
     >
       <Screen name="Today" component={TodayTab} />
       <Screen name="Calendar" component={CalendarTab} />
+      <Screen name="Reviews" component={ReviewsTab} />
       <Screen name="History" component={HistoryTab} />
       <Screen name="Settings" component={SettingsTab} />
     </Navigator>

@@ -24,6 +24,10 @@ const config = {
     Event: 'event/:id',
     PastDay: 'history/:date',
     Backup: 'settings/backup',
+    FreeWrite: 'free-write',
+    Review: 'reviews/:periodKey',
+    Anniversaries: 'anniversaries',
+    Notifications: 'settings/notifications',
     NotFound: '*'
   }
 } satisfies LinkingOptions<StackRoutes>['config'];

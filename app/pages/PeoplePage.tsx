@@ -56,6 +56,11 @@ export default function PeoplePage(): ReactNode {
               detail={chosen.join(', ') || 'None chosen yet'}
               onPress={() => navigation.navigate('Calendars', undefined, { pop: true })}
             />
+            <Row
+              icon="cake-variant-outline"
+              title="Birthdays and anniversaries"
+              onPress={() => navigation.navigate('Anniversaries')}
+            />
           </Group>
         </>
       )}

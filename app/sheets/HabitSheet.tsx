@@ -9,22 +9,34 @@ import { useSnapshot } from '@/hooks/useQuery';
 import { useWrite } from '@/hooks/useWrite';
 import { type Habit, habitSchema } from '@/lib/records/planner';
 import type { ScreenProps } from '@/lib/routes';
-import { archiveHabit, createHabit, getActiveHabits, renameHabit } from '@/storage/planner/habits';
+import { archiveHabit, createHabit, getAllHabits, renameHabit } from '@/storage/planner/habits';
+import { replaceHabit } from '@/storage/reviews/habitChoices';
 
 const FORM = habitSchema.pick({ name: true });
 
-function HabitEditor({ habit }: { habit?: Habit }): ReactNode {
+/** With a review's id, the habit is not edited but replaced by a new one. */
+type HabitEditorProps = { opened?: Habit; replaceIn?: string };
+
+function HabitEditor({ opened, replaceIn }: HabitEditorProps): ReactNode {
   const write = useWrite();
+  const habit = replaceIn ? undefined : opened;
   const { form, failure, onSave, finishWith } = useEditor(
     FORM,
     { name: habit?.name ?? '' },
     ({ name }) =>
-      write<unknown>((db) =>
-        habit ? renameHabit(db, habit.id, name) : createHabit(db, name, new Date())
-      )
+      write<unknown>((db) => {
+        if (!opened) return createHabit(db, name, new Date());
+        return replaceIn
+          ? replaceHabit(db, replaceIn, opened.id, name, new Date())
+          : renameHabit(db, opened.id, name);
+      })
   );
   return (
-    <Sheet title={habit ? 'Edit habit' : 'New habit'} failure={failure} onSave={onSave}>
+    <Sheet
+      title={habit ? 'Edit habit' : opened ? `Replace ${opened.name}` : 'New habit'}
+      failure={failure}
+      onSave={onSave}
+    >
       <TextField
         control={form.control}
         name="name"
@@ -49,6 +61,13 @@ function HabitEditor({ habit }: { habit?: Habit }): ReactNode {
 }
 
 export default function HabitSheet({ route }: ScreenProps<'Habit'>): ReactNode {
-  const habits = useSnapshot(getActiveHabits);
-  return habits && <HabitEditor habit={habits.find(({ id }) => id === route.params?.id)} />;
+  const habits = useSnapshot(getAllHabits);
+  return (
+    habits && (
+      <HabitEditor
+        opened={habits.find(({ id }) => id === route.params?.id)}
+        replaceIn={route.params?.replaceIn}
+      />
+    )
+  );
 }

@@ -83,7 +83,7 @@ function Month({ month, startsToday }: MonthProps): ReactNode {
       {overview && (
         <View className="grow gap-2">
           <SyncBanners {...overview} />
-          <PersonFilter people={overview.people} />
+          <PersonFilter people={overview.people} hasAnniversaries={overview.hasAnniversaries} />
           <MonthCard
             month={month}
             chosenDate={chosenDate}

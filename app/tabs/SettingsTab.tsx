@@ -15,9 +15,13 @@ const GROUPS = [
   ],
   [
     { page: 'People', title: 'People', icon: 'account-multiple-outline' },
-    { page: 'Calendars', title: 'Calendars', icon: 'calendar-check-outline' }
+    { page: 'Calendars', title: 'Calendars', icon: 'calendar-check-outline' },
+    { page: 'Anniversaries', title: 'Anniversaries', icon: 'cake-variant-outline' }
   ],
-  [{ page: 'Backup', title: 'Backup', icon: 'shield-outline' }]
+  [
+    { page: 'Notifications', title: 'Notifications', icon: 'bell-outline' },
+    { page: 'Backup', title: 'Backup', icon: 'shield-outline' }
+  ]
 ] as const;
 
 export default function SettingsTab(): ReactNode {

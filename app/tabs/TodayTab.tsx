@@ -3,12 +3,15 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { calendarAccessAtom } from '@/atoms/calendar';
+import AnniversaryChips from '@/components/anniversaries/AnniversaryChips';
 import BackupNudge from '@/components/backup/BackupNudge';
 import RoundButton from '@/components/buttons/RoundButton';
 import AccessBanner from '@/components/calendar/AccessBanner';
 import { EventChips, EventRows } from '@/components/calendar/DayEvents';
 import BadAddress from '@/components/feedback/BadAddress';
 import EntryCards from '@/components/journal/EntryCards';
+import FreeWriteRows from '@/components/journal/FreeWriteRows';
+import PausedFreeWrite from '@/components/journal/PausedFreeWrite';
 import Heading from '@/components/layout/Heading';
 import Screen from '@/components/layout/Screen';
 import DayChips from '@/components/planner/DayChips';
@@ -17,6 +20,7 @@ import QuickTask from '@/components/planner/QuickTask';
 import TaskRow from '@/components/planner/TaskRow';
 import UnfinishedTasks from '@/components/planner/UnfinishedTasks';
 import WeekStrip from '@/components/planner/WeekStrip';
+import ReviewStepRows from '@/components/reviews/ReviewStepRows';
 import { formatDate } from '@/device/formats';
 import { useSyncedRange } from '@/hooks/calendar/useSyncedRange';
 import { useDay } from '@/hooks/planner/useDay';
@@ -46,6 +50,11 @@ function Day({ chosenDate, today }: DayProps): ReactNode {
         subtitle={joinParts(formatDate(date, 'dayMonth', today), getRelativeLabel(date, today))}
       >
         <RoundButton
+          icon="timer-edit-outline"
+          label="Free write"
+          onPress={() => navigation.navigate('FreeWrite')}
+        />
+        <RoundButton
           icon="plus"
           look="filled"
           label="Add task"
@@ -56,10 +65,14 @@ function Day({ chosenDate, today }: DayProps): ReactNode {
       <View className="flex-row flex-wrap gap-x-1.5">
         <DayChips date={date} kind={day.kind} label={day.label} />
         <EventChips date={date} events={day.events} />
+        <AnniversaryChips date={date} announced={day.anniversaries} />
       </View>
+      {date === today && <PausedFreeWrite />}
       <EntryCards date={date} previews={day.previews} />
       <View>
         <EventRows date={date} events={day.events} />
+        <ReviewStepRows date={date} today={today} reviews={day.reviews} />
+        <FreeWriteRows sessions={day.freeWrites} />
         {day.tasks.map((task) => (
           <TaskRow key={task.id} task={task} dayKind={day.kind} />
         ))}

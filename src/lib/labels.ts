@@ -1,5 +1,7 @@
+import type { Anniversary } from './records/anniversaries';
 import type { Session } from './records/journal';
 import type { DayKind } from './records/planner';
+import type { Goal, StepKey } from './records/reviews';
 
 export const sessionLabels = {
   morning: {
@@ -23,3 +25,23 @@ export function getKindChoices<Kind extends DayKind>(
 ): { value: Kind; label: string }[] {
   return kinds.map((value) => ({ value, label: dayKindLabels[value].name }));
 }
+
+export const stepLabels = {
+  wentWell: { name: 'Went well', action: 'what went well' },
+  improve: { name: 'Improve', action: 'what to improve' },
+  goals: { name: 'Goals', action: 'set goals' },
+  wheel: { name: 'Wheel of Life', action: 'Wheel of Life' },
+  habits: { name: 'Habit review', action: 'habit review' }
+} as const satisfies Record<StepKey, object>;
+
+export const goalStatusLabels = {
+  active: { name: 'Active', icon: 'flag-outline' },
+  achieved: { name: 'Achieved', icon: 'flag-checkered' },
+  dropped: { name: 'Dropped', icon: 'flag-off-outline' }
+} as const satisfies Record<Goal['status'], object>;
+
+export const anniversaryKindLabels = {
+  birthday: { name: 'Birthday', icon: 'cake-variant-outline' },
+  anniversary: { name: 'Anniversary', icon: 'heart-outline' },
+  other: { name: 'Other', icon: 'star-outline' }
+} as const satisfies Record<Anniversary['kind'], object>;

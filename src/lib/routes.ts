@@ -18,7 +18,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Entry: { date: string; session: Session };
-  FreeWrite: { id?: string } | undefined;
+  FreeWrite: { id?: string; resumes?: boolean } | undefined;
   PastDay: { date: string };
   Habits: undefined;
   Prompts: undefined;

@@ -40,6 +40,8 @@ export const personColors = [
   { name: 'Slate', hex: '#4A5A7A' }
 ] as const;
 
+export const anniversaryColor = palettes.light.danger;
+
 export const fonts = { heavy: 'Nunito-800', medium: 'Nunito-600', plain: 'Inter-400' };
 
 /** `maxScale` caps how far the system's text size grows text that has little room. */

@@ -3,6 +3,7 @@ import { memo, type ReactNode, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { calendarAccessAtom } from '@/atoms/calendar';
+import AnniversaryLine from '@/components/anniversaries/AnniversaryLine';
 import EmptyState from '@/components/feedback/EmptyState';
 import { formatDate } from '@/device/formats';
 import { type CalendarItems, useCalendarItems } from '@/hooks/calendar/useCalendarItems';
@@ -10,6 +11,7 @@ import { useFlag } from '@/hooks/useFlag';
 import { useToday } from '@/hooks/useToday';
 import type { DateRange } from '@/lib/records/fields';
 import { navigation } from '@/lib/routes';
+import { getAgeLabel } from '@/utils/anniversaries';
 import { getEventStatus, STATUS_NOTES } from '@/utils/calendar/status';
 import { getDaysBetween, listDates } from '@/utils/dates';
 
@@ -20,13 +22,14 @@ import { describeEventOn } from './eventWords';
 const AgendaDays = memo(function AgendaDays({
   range,
   events,
+  anniversaries,
   calendars
 }: CalendarItems): ReactNode {
   const today = useToday();
   const access = useAtomValue(calendarAccessAtom);
   const isFiltered = useFlag('hiddenCalendarFilters').length > 0;
 
-  if (!events.length) {
+  if (!events.length && !anniversaries.length) {
     const stretch = range.from.endsWith('-01')
       ? 'this month'
       : `from ${formatDate(range.from, 'dayMonth')} to the month’s end`;
@@ -43,10 +46,18 @@ const AgendaDays = memo(function AgendaDays({
   return (
     <View>
       {listDates(range.from, getDaysBetween(range.from, range.to) + 1).map((date) => {
+        const yearly = anniversaries.filter((dated) => dated.date === date);
         const onDay = events.filter(({ from, to }) => from <= date && date <= to);
         return (
-          onDay.length > 0 && (
+          onDay.length + yearly.length > 0 && (
             <DatedRow key={date} date={date} today={today}>
+              {yearly.map((dated) => (
+                <AnniversaryLine
+                  key={dated.anniversary.id}
+                  {...dated}
+                  detail={getAgeLabel(dated)}
+                />
+              ))}
               {onDay.map((event) => {
                 const { kind } = getEventStatus(event.row, calendars, access);
                 return (

@@ -7,7 +7,9 @@ import { formatWeekday, orderedWeekdays } from '@/device/formats';
 import { region } from '@/device/region';
 import { useCalendarItems } from '@/hooks/calendar/useCalendarItems';
 import { useToday } from '@/hooks/useToday';
-import { getGridRange } from '@/utils/calendar/monthLayout';
+import { anniversaryColor } from '@/lib/theme';
+import type { DatedAnniversary } from '@/utils/anniversaries';
+import { getGridRange, type GridItem } from '@/utils/calendar/monthLayout';
 import { addMonths, getDaysBetween } from '@/utils/dates';
 
 import MonthGrid, { useWeekSizes } from './MonthGrid';
@@ -19,10 +21,17 @@ type MonthPageProps = {
 };
 type MonthCardProps = MonthPageProps & { onTurn: (by: number) => void };
 
+function toGridItem({ anniversary, date }: DatedAnniversary): GridItem {
+  return { title: anniversary.name, from: date, to: date, color: anniversaryColor };
+}
+
 function MonthPage({ month, ...rest }: MonthPageProps): ReactNode {
   const today = useToday();
   const shown = useCalendarItems(getGridRange(month, region.firstWeekday));
-  const items = useMemo(() => shown?.events ?? [], [shown]);
+  const items = useMemo(
+    () => (shown ? [...shown.anniversaries.map(toGridItem), ...shown.events] : []),
+    [shown]
+  );
   return (
     <View role="radiogroup" aria-label="Month" className="min-[360px]:px-1">
       {shown && <MonthGrid grid={shown.range} items={items} today={today} {...rest} />}

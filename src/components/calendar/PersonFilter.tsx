@@ -3,18 +3,27 @@ import { View } from 'react-native';
 
 import Chip from '@/components/buttons/Chip';
 import { setFlagValue } from '@/device/flags';
-import { OTHERS_FILTER } from '@/hooks/calendar/useCalendarItems';
+import { ANNIVERSARIES_FILTER, OTHERS_FILTER } from '@/hooks/calendar/useCalendarItems';
 import { useFlag } from '@/hooks/useFlag';
 import { useInk } from '@/hooks/useInk';
 import type { Person } from '@/lib/records/calendar';
-import { palettes } from '@/lib/theme';
+import { anniversaryColor, palettes } from '@/lib/theme';
 
-export default function PersonFilter({ people }: { people: Person[] }): ReactNode {
+type PersonFilterProps = { people: Person[]; hasAnniversaries: boolean };
+
+const OTHERS = { id: OTHERS_FILTER, name: 'Others', color: palettes.light.quiet };
+const ANNIVERSARIES = { id: ANNIVERSARIES_FILTER, name: 'Birthdays', color: anniversaryColor };
+
+export default function PersonFilter({ people, hasAnniversaries }: PersonFilterProps): ReactNode {
   const ink = useInk();
   const hidden = useFlag('hiddenCalendarFilters');
-  if (!people.length) return null;
 
-  const filters = [...people, { id: OTHERS_FILTER, name: 'Others', color: palettes.light.quiet }];
+  const filters = [
+    ...people,
+    ...(people.length ? [OTHERS] : []),
+    ...(hasAnniversaries ? [ANNIVERSARIES] : [])
+  ];
+  if (!filters.length) return null;
 
   function handleToggle(id: string): void {
     setFlagValue(

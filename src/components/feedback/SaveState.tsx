@@ -7,7 +7,10 @@ import AppText from '@/components/text/AppText';
 import ErrorText from '@/components/text/ErrorText';
 import { getDraft, getDraftFailure, saveDrafts, subscribeToDrafts } from '@/services/drafts';
 
-export default function SaveState({ draftKey }: { draftKey: string }): ReactNode {
+/** A quiet one speaks only of failure. */
+type SaveStateProps = { draftKey: string; isQuiet?: boolean };
+
+export default function SaveState({ draftKey, isQuiet }: SaveStateProps): ReactNode {
   const isWaiting = useSyncExternalStore(subscribeToDrafts, () => getDraft(draftKey) !== undefined);
   const failure = useSyncExternalStore(subscribeToDrafts, () => getDraftFailure(draftKey));
   const [hasTyped, setHasTyped] = useState(false);
@@ -16,7 +19,7 @@ export default function SaveState({ draftKey }: { draftKey: string }): ReactNode
 
   if (failure) {
     return (
-      <View className="flex-1 flex-row items-center justify-end gap-2">
+      <View className="shrink flex-row items-center justify-end gap-2">
         <View className="shrink">
           <ErrorText message={failure} />
         </View>
@@ -24,7 +27,7 @@ export default function SaveState({ draftKey }: { draftKey: string }): ReactNode
       </View>
     );
   }
-  if (!hasTyped) return null;
+  if (!hasTyped || isQuiet) return null;
   return (
     <View className="flex-row items-center gap-1">
       {!isWaiting && <Icon name="check" size={16} tone="quiet" />}

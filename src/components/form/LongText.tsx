@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import ErrorText from '@/components/text/ErrorText';
@@ -7,6 +7,7 @@ import { saveDrafts } from '@/services/drafts';
 import { countOf } from '@/utils/words';
 
 import Input from './Input';
+import LockedText from './LockedText';
 
 type LongTextProps = {
   label: string;
@@ -25,25 +26,29 @@ export default function LongText({
   ...rest
 }: LongTextProps): ReactNode {
   const [openingText] = useState(initialText);
+  const latestText = useRef(initialText);
   const [excess, setExcess] = useState(Math.max(0, initialText.length - MAX_LONG_TEXT));
 
   function handleChange(text: string): void {
     setExcess(Math.max(0, text.length - MAX_LONG_TEXT));
+    latestText.current = text;
     onChange(text);
   }
 
   return (
     <View className="gap-1">
-      <Input
-        multiline
-        scrollEnabled={false}
-        defaultValue={openingText}
-        className="rounded-lg bg-card px-4 py-3"
-        style={{ minHeight }}
-        onChangeText={handleChange}
-        onBlur={() => void saveDrafts()}
-        {...rest}
-      />
+      <LockedText isLocked={!!rest.readOnly} getText={() => latestText.current}>
+        <Input
+          multiline
+          scrollEnabled={false}
+          defaultValue={openingText}
+          className="rounded-lg bg-card px-4 py-3"
+          style={{ minHeight }}
+          onChangeText={handleChange}
+          onBlur={() => void saveDrafts()}
+          {...rest}
+        />
+      </LockedText>
       {excess > 0 && <ErrorText message={`${countOf(excess, 'character')} too long to save.`} />}
     </View>
   );

@@ -2,10 +2,9 @@ import { type ReactNode, useState } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 
 import AppText from '@/components/text/AppText';
-import { useTextScale } from '@/device/textScale';
 
 import FieldRow from './FieldRow';
-import Input from './Input';
+import NumberInput from './NumberInput';
 
 type NumberFieldProps<Values extends FieldValues> = {
   control: Control<Values>;
@@ -24,7 +23,6 @@ export default function NumberField<Values extends FieldValues>({
   suffix
 }: NumberFieldProps<Values>): ReactNode {
   const { field, fieldState } = useController({ control, name });
-  const textScale = useTextScale();
   const [text, setText] = useState(String(field.value ?? ''));
 
   function handleChange(typed: string): void {
@@ -34,15 +32,12 @@ export default function NumberField<Values extends FieldValues>({
 
   return (
     <FieldRow label={label} error={fieldState.error?.message}>
-      <Input
+      <NumberInput
         label={label}
         placeholder={placeholder}
-        value={text}
-        inputMode="numeric"
-        selectTextOnFocus
-        className="min-h-11 rounded-md bg-well px-2"
-        style={{ width: (placeholder ? 96 : 64) * textScale, textAlign: 'center' }}
-        onChangeText={handleChange}
+        text={text}
+        width={placeholder ? 96 : 64}
+        onChange={handleChange}
       />
       {!!suffix && (
         <AppText variant="control" tone="quiet" className="pr-2">

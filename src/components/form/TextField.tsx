@@ -3,6 +3,7 @@ import { type Control, type FieldPath, type FieldValues, useController } from 'r
 import { View } from 'react-native';
 
 import ErrorText from '@/components/text/ErrorText';
+import Hint from '@/components/text/Hint';
 
 import Input from './Input';
 
@@ -13,6 +14,8 @@ type TextFieldProps<Values extends FieldValues> = {
   placeholder?: string;
   autoFocus?: boolean;
   multiline?: boolean;
+  /** Shows the label above the field, where the placeholder says something else. */
+  hasCaption?: boolean;
   onSubmit?: () => void;
 };
 
@@ -21,12 +24,14 @@ export default function TextField<Values extends FieldValues>({
   name,
   label,
   placeholder = label,
+  hasCaption,
   onSubmit,
   ...rest
 }: TextFieldProps<Values>): ReactNode {
   const { field, fieldState } = useController({ control, name });
   return (
     <View className="gap-1">
+      {hasCaption && <Hint>{label}</Hint>}
       <Input
         label={label}
         placeholder={placeholder}

@@ -5,14 +5,22 @@ import { useFlag } from '@/hooks/useFlag';
 import { useLiveQuery } from '@/hooks/useQuery';
 import type { CalendarRow } from '@/lib/records/calendar';
 import type { DateRange } from '@/lib/records/fields';
+import { getDatedAnniversaries } from '@/storage/anniversaries';
 import { getHousehold } from '@/storage/calendar/people';
 import { getShownEvents } from '@/storage/calendar/shownEvents';
 import type { Db } from '@/storage/schema';
+import type { DatedAnniversary } from '@/utils/anniversaries';
 import type { ShownEvent } from '@/utils/calendar/shownEvents';
 
-export type CalendarItems = { range: DateRange; events: ShownEvent[]; calendars: CalendarRow[] };
+export type CalendarItems = {
+  range: DateRange;
+  events: ShownEvent[];
+  anniversaries: DatedAnniversary[];
+  calendars: CalendarRow[];
+};
 
 export const OTHERS_FILTER = 'others';
+export const ANNIVERSARIES_FILTER = 'anniversaries';
 
 async function getItems(
   db: Db,
@@ -28,6 +36,9 @@ async function getItems(
     events: events.filter(
       ({ person }) => !household.people.length || !hidden.includes(person?.id ?? OTHERS_FILTER)
     ),
+    anniversaries: hidden.includes(ANNIVERSARIES_FILTER)
+      ? []
+      : await getDatedAnniversaries(db, range),
     calendars: household.calendars
   };
 }

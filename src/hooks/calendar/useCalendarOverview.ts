@@ -2,6 +2,7 @@ import { useAtomValue } from 'jotai';
 
 import { calendarAccessAtom, syncFailureAtom } from '@/atoms/calendar';
 import { useLiveQuery } from '@/hooks/useQuery';
+import { hasAnniversaries } from '@/storage/anniversaries';
 import { getHeldEvents, getQueuedEvents } from '@/storage/calendar/events';
 import { getHousehold } from '@/storage/calendar/people';
 import type { Db } from '@/storage/schema';
@@ -10,6 +11,7 @@ import { getStaleReason, needsAttention } from '@/utils/calendar/status';
 import { countOf } from '@/utils/words';
 
 type Stored = Household & {
+  hasAnniversaries: boolean;
   heldCount: number;
   waitingCount: number;
   stuck: { id: string; title: string }[];
@@ -22,6 +24,7 @@ async function getStored(db: Db): Promise<Stored> {
   const stuck = queued.filter(needsAttention).map(({ id, title }) => ({ id, title }));
   return {
     ...(await getHousehold(db)),
+    hasAnniversaries: await hasAnniversaries(db),
     heldCount: (await getHeldEvents(db)).length,
     waitingCount: queued.length - stuck.length,
     stuck

@@ -4,6 +4,7 @@ import { zoneOffsetAtom } from '@/atoms/clock';
 import { useLiveQuery } from '@/hooks/useQuery';
 import { type FreeWrite, type Session, sessionSchema } from '@/lib/records/journal';
 import type { DayKind, Task } from '@/lib/records/planner';
+import { getAnnouncedOn } from '@/storage/anniversaries';
 import { getHousehold } from '@/storage/calendar/people';
 import { getShownEvents } from '@/storage/calendar/shownEvents';
 import { getEntries } from '@/storage/journal/entries';
@@ -12,7 +13,9 @@ import { getPrompts } from '@/storage/journal/prompts';
 import { getDayLabel, getDayPattern } from '@/storage/planner/days';
 import { getHabitsOnDay, type HabitOnDay } from '@/storage/planner/habits';
 import { getTasksOnDay } from '@/storage/planner/tasks';
+import { getReviewsAround, type ReviewOutline } from '@/storage/reviews/reviews';
 import type { Db } from '@/storage/schema';
+import type { DatedAnniversary } from '@/utils/anniversaries';
 import type { ShownEvent } from '@/utils/calendar/shownEvents';
 import { getWrittenTexts } from '@/utils/entries';
 import { getDayKind } from '@/utils/taskFlags';
@@ -26,6 +29,8 @@ type Day = {
   previews: EntryPreview[];
   habits: HabitOnDay[];
   tasks: Task[];
+  reviews: ReviewOutline[];
+  anniversaries: DatedAnniversary[];
   freeWrites: FreeWrite[];
   events: ShownEvent[];
 };
@@ -56,6 +61,8 @@ async function getDay(db: Db, date: string, _zoneOffset: number): Promise<Day> {
     previews: await getPreviews(db, date),
     habits: await getHabitsOnDay(db, date),
     tasks: await getTasksOnDay(db, date),
+    reviews: await getReviewsAround(db, date),
+    anniversaries: await getAnnouncedOn(db, date),
     freeWrites: await getFreeWrites(db, [date]),
     events: await getShownEvents(db, range, await getHousehold(db))
   };

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { MAX_SCORE } from '@/lib/limits';
+
 import { id, isoDate, longText, shortText, wholeNumber } from './fields';
 
 const PERIOD_KEYS = {
@@ -53,7 +55,7 @@ export const goalSchema = z.object({
 export const wheelScoreSchema = z.object({
   reviewId: id,
   area: wheelAreaSchema,
-  score: wholeNumber('A score', 1, 10)
+  score: wholeNumber('A score', 1, MAX_SCORE)
 });
 
 export type Review = z.infer<typeof reviewSchema>;

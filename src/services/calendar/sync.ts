@@ -5,6 +5,7 @@ import { storePhoneCalendars } from '@/storage/calendar/calendars';
 import { holdUnsentEvents } from '@/storage/calendar/eventEdits';
 import { beginWork, Superseded } from '@/storage/database';
 import type { Db } from '@/storage/schema';
+import { coalesce } from '@/utils/coalesce';
 
 import { pushQueue } from './push';
 import { refreshRange } from './refresh';
@@ -17,15 +18,13 @@ export type CalendarSync = {
   requestAccess: () => Promise<void>;
 };
 
-/** One sync runs at a time. Requests that arrive meanwhile are served by one more after it. */
+/** One sync runs at a time, and never inside a transaction. */
 export function createCalendarSync(
   db: Db,
   phone: DeviceCalendar | null,
   report: (news: SyncReport) => void
 ): CalendarSync {
   let viewed: DateRange | undefined;
-  let running: Promise<void> | null = null;
-  let isWanted = false;
 
   async function syncOnce(): Promise<void> {
     const write = beginWork(db);
@@ -42,26 +41,20 @@ export function createCalendarSync(
       calendars: await write((transaction) => storePhoneCalendars(transaction, listed))
     };
     await pushQueue(pass);
-    if (viewed && (await refreshRange(pass, viewed))) isWanted = true;
+    if (viewed && (await refreshRange(pass, viewed))) void request();
   }
 
-  async function drain(): Promise<void> {
-    while (isWanted) {
-      isWanted = false;
-      try {
-        await syncOnce();
-        report({ failure: null });
-      } catch (error) {
-        if (!(error instanceof Superseded)) report({ failure: getErrorMessage(error) });
-      }
-    }
-    running = null;
-  }
+  const request = coalesce(() =>
+    syncOnce().then(
+      () => report({ failure: null }),
+      (error: unknown) =>
+        report(error instanceof Superseded ? {} : { failure: getErrorMessage(error) })
+    )
+  );
 
   function run(range?: DateRange): Promise<void> {
     viewed = range ?? viewed;
-    isWanted = true;
-    return (running ??= drain());
+    return request();
   }
 
   return {

@@ -35,3 +35,7 @@ export async function getFreeWrite(db: Db, id?: string): Promise<FreeWrite | nul
     ).executeTakeFirst()) ?? null
   );
 }
+
+export async function finishFreeWrite(db: Db, id: string): Promise<void> {
+  await db.updateTable('freeWrites').set({ draft: false }).where('id', '=', id).execute();
+}

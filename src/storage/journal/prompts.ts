@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import { generateId } from '@/device/ids';
 import { getDefaultPrompts } from '@/lib/defaultPrompts';
 import { Refusal } from '@/lib/errors';
@@ -45,4 +47,27 @@ export async function deletePrompt(db: Db, { id, session }: Prompt): Promise<voi
     throw new Refusal('A session needs at least one prompt. Add another first.');
   }
   await db.updateTable('prompts').set({ active: false }).where('id', '=', id).execute();
+}
+
+/** A random free-write prompt. None comes twice until all have been used. */
+export async function getUnusedPrompt(db: Db): Promise<string> {
+  const prompt = await db
+    .selectFrom('prompts')
+    .select('text')
+    .where('session', '=', 'free')
+    .where('active', '=', true)
+    .orderBy('used')
+    .orderBy(sql`random()`)
+    .executeTakeFirst();
+  return prompt?.text ?? 'Write whatever comes.';
+}
+
+/** Using the last one starts a new round, which that one sits out. */
+export async function markPromptUsed(db: Db, text: string): Promise<void> {
+  const free = db.updateTable('prompts').where('session', '=', 'free');
+  const isLast = (await getPrompts(db, 'free')).every(
+    (prompt) => prompt.used || prompt.text === text
+  );
+  if (isLast) await free.set({ used: false }).execute();
+  await free.set({ used: true }).where('text', '=', text).execute();
 }

@@ -1,0 +1,29 @@
+import { type ReactNode, useEffect, useState } from 'react';
+
+import AppText from '@/components/text/AppText';
+import { FREE_WRITE_SECONDS } from '@/lib/limits';
+import { formatSeconds, getElapsedMs, type Stopwatch } from '@/utils/freeWriteClock';
+
+const LOOK_EVERY_MS = 250;
+
+export default function Countdown({ stopwatch }: { stopwatch: Stopwatch }): ReactNode {
+  const [now, setNow] = useState(Date.now);
+
+  useEffect(() => {
+    if (stopwatch.since === null) return;
+    const timer = setInterval(() => setNow(Date.now()), LOOK_EVERY_MS);
+    return () => clearInterval(timer);
+  }, [stopwatch]);
+
+  return (
+    <AppText
+      variant="heading"
+      tone="quiet"
+      role="timer"
+      maxScale={1.3}
+      style={{ fontVariant: ['tabular-nums'] }}
+    >
+      {formatSeconds(FREE_WRITE_SECONDS - Math.floor(getElapsedMs(stopwatch, now) / 1000))}
+    </AppText>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+import Icon from '@/components/Icon';
+import ListRow from '@/components/planner/ListRow';
+import AppText from '@/components/text/AppText';
+import { getReviewTitle } from '@/device/reviewNames';
+import { stepLabels } from '@/lib/labels';
+import { navigation } from '@/lib/routes';
+import type { ReviewOutline } from '@/storage/reviews/reviews';
+import { getStepsOn } from '@/utils/reviewPeriods';
+
+type ReviewStepRowsProps = { date: string; today: string; reviews: ReviewOutline[] };
+
+export default function ReviewStepRows({ date, today, reviews }: ReviewStepRowsProps): ReactNode {
+  return reviews.flatMap((review) =>
+    getStepsOn(review, date, today).map(({ key, done }) => {
+      const title = `${getReviewTitle(review, today)}: ${stepLabels[key].action}`;
+      return (
+        <ListRow
+          key={review.id + key}
+          aria-label={done ? `${title}, done` : title}
+          mark={<Icon name={done ? 'check-circle' : 'compass-outline'} size={24} tone="accent" />}
+          trailing={<Icon name="chevron-right" tone="quiet" />}
+          onPress={() => navigation.navigate('Review', { periodKey: review.periodKey, step: key })}
+        >
+          <AppText tone={done ? 'quiet' : 'text'}>{title}</AppText>
+        </ListRow>
+      );
+    })
+  );
+}

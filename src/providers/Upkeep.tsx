@@ -1,0 +1,78 @@
+import { useAtom, useAtomValue } from 'jotai';
+import { useEffect, useState } from 'react';
+
+import { todayAtom, zoneOffsetAtom } from '@/atoms/clock';
+import { reminderAccessAtom } from '@/atoms/reminders';
+import { onForeground } from '@/device/lifecycle';
+import { reminders } from '@/device/reminders';
+import type { Reminder } from '@/lib/deviceTypes';
+import { armReminders } from '@/services/reminders/armReminders';
+import { catchUp } from '@/services/upkeep';
+import { subscribeToWrites } from '@/storage/changes';
+import type { Db } from '@/storage/schema';
+import { coalesce } from '@/utils/coalesce';
+
+import { useDatabase } from './DatabaseProvider';
+
+type Chores = { catchUp: () => void; arm: () => void; armAfresh: () => void };
+
+const REMINDER_TABLES = ['anniversaries', 'reviews', 'settings'];
+// Long enough for Today to be drawn first.
+const ARMING_DELAY_MS = 600;
+
+// A chore that fails is left for the next launch or foreground, which runs them all again.
+function ignoreFailure(): void {}
+
+function createChores(db: Db): Chores {
+  let armed: Reminder[] = [];
+  let isAfresh = false;
+  const arm = coalesce(async () => {
+    const known = isAfresh ? [] : armed;
+    [armed, isAfresh] = [[], false];
+    if (reminders) armed = await armReminders(db, reminders, new Date(), known).catch(() => []);
+  });
+  return {
+    catchUp: coalesce(() => catchUp(db, new Date()).catch(ignoreFailure)),
+    arm,
+    // The system drops alarms without telling, so now and then each is set again.
+    armAfresh() {
+      isAfresh = true;
+      void arm();
+    }
+  };
+}
+
+/** Creates reviews as their periods start, and keeps the reminders armed. */
+export default function Upkeep(): null {
+  const db = useDatabase();
+  const today = useAtomValue(todayAtom);
+  const zoneOffset = useAtomValue(zoneOffsetAtom);
+  const [access, setAccess] = useAtom(reminderAccessAtom);
+  const [chores] = useState(() => createChores(db));
+  const [returnCount, setReturnCount] = useState(0);
+
+  useEffect(() => onForeground(() => setReturnCount((count) => count + 1)), []);
+
+  useEffect(() => {
+    chores.catchUp();
+    if (reminders) reminders.getPermission().then(setAccess, ignoreFailure);
+    else setAccess('unavailable');
+  }, [chores, today, returnCount, setAccess]);
+
+  useEffect(() => {
+    const timer = setTimeout(chores.armAfresh, ARMING_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [chores, today, zoneOffset, returnCount, access]);
+
+  useEffect(
+    () =>
+      subscribeToWrites((tables) => {
+        // An import may bring settings from before this month began.
+        if (tables.has('settings')) chores.catchUp();
+        if (REMINDER_TABLES.some((table) => tables.has(table))) chores.arm();
+      }),
+    [chores]
+  );
+
+  return null;
+}

@@ -1,0 +1,109 @@
+import { generateId } from '@/device/ids';
+import { Refusal } from '@/lib/errors';
+import { type Review, reviewSchema, type StepKey, wheelAreaSchema } from '@/lib/records/reviews';
+import { getDayPattern } from '@/storage/planner/days';
+import type { Db } from '@/storage/schema';
+import { getSettings, updateSettings } from '@/storage/settings';
+import { addDays, toMonthNumber } from '@/utils/dates';
+import { compareText } from '@/utils/lists';
+import {
+  generateSteps,
+  getNewPeriods,
+  getPeriodRange,
+  getPeriodStartingIn,
+  YEAR_STEP_DAYS
+} from '@/utils/reviewPeriods';
+
+import { getWheel } from './wheel';
+
+export type ReviewOutline = Pick<Review, (typeof OUTLINE)[number]>;
+
+const OUTLINE = ['id', 'period', 'periodKey', 'status', 'setAside', 'steps'] as const;
+
+export async function createDueReviews(db: Db, today: string): Promise<void> {
+  for (const period of getNewPeriods(today, (await getSettings(db)).reviewsCheckedFor)) {
+    const { from } = getPeriodRange(period);
+    const steps = generateSteps(
+      period,
+      await getDayPattern(db, { from, to: addDays(from, YEAR_STEP_DAYS) })
+    );
+    const review = reviewSchema.parse({
+      id: generateId(),
+      ...period,
+      status: 'scheduled',
+      steps,
+      wentWell: '',
+      improve: ''
+    });
+    await db.insertInto('reviews').orIgnore().values(review).execute();
+  }
+  await updateSettings(db, { reviewsCheckedFor: `${today.slice(0, 7)}-01` });
+}
+
+export async function getReview(db: Db, periodKey: string): Promise<Review | null> {
+  return (
+    (await db
+      .selectFrom('reviews')
+      .selectAll()
+      .where('periodKey', '=', periodKey)
+      .executeTakeFirst()) ?? null
+  );
+}
+
+function oldestFirst(reviews: ReviewOutline[]): ReviewOutline[] {
+  return reviews.sort((a, b) => compareText(getPeriodRange(a).from, getPeriodRange(b).from));
+}
+
+export async function getAllReviews(db: Db): Promise<ReviewOutline[]> {
+  return oldestFirst(await db.selectFrom('reviews').select(OUTLINE).execute());
+}
+
+/** Every open review, and the one whose steps fall in the date's month even if it is done. */
+export async function getReviewsAround(db: Db, date: string): Promise<ReviewOutline[]> {
+  const { periodKey } = getPeriodStartingIn(toMonthNumber(date));
+  return oldestFirst(
+    await db
+      .selectFrom('reviews')
+      .select(OUTLINE)
+      .where((row) =>
+        row.or([
+          row('status', 'in', ['scheduled', 'in_progress']).and('setAside', '=', false),
+          row('periodKey', '=', periodKey)
+        ])
+      )
+      .execute()
+  );
+}
+
+/** Any change means that the review has begun. It is done when its steps are. */
+export async function updateReview(
+  db: Db,
+  id: string,
+  getChanges: (review: Review) => Partial<Review>
+): Promise<void> {
+  const stored = await db
+    .selectFrom('reviews')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  const review = reviewSchema.parse({ ...stored, ...getChanges(stored) });
+  const status = review.steps.every(({ done }) => done) ? 'done' : 'in_progress';
+  const { id: _id, ...fields } = review;
+  await db
+    .updateTable('reviews')
+    .set({ ...fields, status })
+    .where('id', '=', id)
+    .execute();
+}
+
+export async function setStepDone(db: Db, id: string, key: StepKey, done: boolean): Promise<void> {
+  if (key === 'wheel' && done) {
+    const wheel = await getWheel(db, id);
+    const unscored = wheelAreaSchema.options.filter((area) => !wheel[area]);
+    if (unscored.length)
+      throw new Refusal(`Give each area a score first. Still open: ${unscored.join(', ')}.`);
+  }
+  await updateReview(db, id, ({ steps }) => ({
+    steps: steps.map((step) => (step.key === key ? { ...step, done } : step))
+  }));
+}
