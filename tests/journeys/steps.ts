@@ -61,3 +61,22 @@ export function check(actual, expected) {
   const [got, wanted] = [actual, expected].map((value) => JSON.stringify(value));
   if (got !== wanted) throw new Error(`Expected ${wanted}, got ${got}`);
 }
+
+export async function labelDay(user, text) {
+  await user.tap('Add day label');
+  await user.type('Day label', text);
+  await save(user);
+}
+
+export async function addAnniversary(user, { name, month, day, year = '', leadDays }) {
+  await user.tap('Add anniversary');
+  await user.type('Name', name);
+  await user.tap(month, 'radio');
+  for (const [field, value] of [
+    ['Day', day],
+    ['Year', year],
+    ['Lead days', leadDays]
+  ])
+    await user.type(field, String(value));
+  await save(user);
+}

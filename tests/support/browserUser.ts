@@ -1,4 +1,6 @@
 // Drives the browser build as a user would, with the same methods as the jest twin.
+import { readFile } from 'node:fs/promises';
+
 import { expect, type Page, test as base } from '@playwright/test';
 
 export function createUser(page: Page) {
@@ -33,6 +35,32 @@ export function createUser(page: Page) {
       await page.goto(path);
       await page.getByRole('heading').first().waitFor();
     },
+    async reinstall() {
+      const { origin } = new URL(page.url());
+      await page.goto('about:blank');
+      const session = await page.context().newCDPSession(page);
+      await session.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
+    },
+    async exportBackup() {
+      const [download] = await Promise.all([
+        page.waitForEvent('download'),
+        byRole('button', 'Export backup').click()
+      ]);
+      await expect(shown('Your backup was made')).toBeVisible();
+      return readFile(await download.path(), 'utf8');
+    },
+    async importBackup(text: string) {
+      const [chooser] = await Promise.all([
+        page.waitForEvent('filechooser'),
+        byRole('button', 'Import backup').click()
+      ]);
+      await chooser.setFiles({
+        name: 'renamed (1).txt',
+        mimeType: 'text/plain',
+        buffer: Buffer.from(text)
+      });
+    },
+    seesLocked: () => expect(page.locator('textarea:visible:not([readonly])')).toHaveCount(0),
     background: () => setVisibility('hidden'),
     foreground: () => setVisibility('visible'),
     tap: (name, role = 'button', group?: string) => byRole(role, name, group).click(),

@@ -2,10 +2,12 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, Linking, Platform } from 'react-native';
+import { createMMKV } from 'react-native-mmkv';
 
 import { discardDrafts } from '@/services/drafts';
 
 import App from '../../app/App';
+import { files } from './files';
 import { phone } from './phone';
 import { disk } from './sqlite';
 
@@ -104,6 +106,27 @@ export const user = {
     await render(<App />);
     isRunning = true;
     await settle();
+  },
+  async reinstall() {
+    await kill();
+    disk.wipe();
+    createMMKV().clearAll();
+  },
+  async exportBackup() {
+    files.shared = null;
+    await user.tap('Export backup');
+    await user.sees('Your backup was made');
+    return files.shared.text;
+  },
+  async importBackup(text: string) {
+    files.toPick = { bytes: Buffer.from(text) };
+    await user.tap('Import backup');
+  },
+  /** No text area takes typing. */
+  async seesLocked() {
+    const open = () =>
+      screen.queryAllByLabelText(/./).filter(({ props }) => props.multiline && !props.readOnly);
+    await eventually(() => expect(open()).toHaveLength(0));
   },
   async followLink(path: string) {
     await act(async () =>

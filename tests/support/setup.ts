@@ -1,4 +1,5 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories cannot use imports */
+import { files } from './files';
 import { resetPhone } from './phone';
 import { disk } from './sqlite';
 
@@ -13,6 +14,11 @@ jest.mock('../../node_modules/expo-sqlite/build/SQLiteDevToolsClient', () => ({
 jest.mock('expo-calendar', () =>
   require('@/device/simulated/calendarLibrary').imitateCalendarLibrary(require('./phone').simulated)
 );
+jest.mock('expo-notifications', () => require('./notifications').notifications);
+jest.mock('expo-file-system', () => require('./files').fileSystem);
+jest.mock('expo-sharing', () => require('./files').sharing);
+jest.mock('expo-document-picker', () => require('./files').documentPicker);
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'en', languageTag: 'en-GB', regionCode: 'GB' }],
@@ -39,6 +45,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 beforeEach(() => {
   disk.wipe();
   resetPhone();
+  files.wipe();
   require('react-native-mmkv').createMMKV().clearAll();
   globalThis.setTimeZone('Europe/Berlin');
 });

@@ -1,0 +1,36 @@
+import { historyAndBackup } from '../journeys/historyAndBackup';
+import { makeUpBackup } from '../support/madeUpYears';
+import { user } from '../support/phoneUser';
+import { disk } from '../support/sqlite';
+
+test.each(Object.entries(historyAndBackup))('%s', (_name, journey) => journey(user));
+
+test('an editor that was open before an import is closed, and History is paged', async () => {
+  await user.launch('/journal/2027-03-10/evening');
+  await user.type('What went well today?', 'Written just before');
+  await user.followLink('/settings/backup');
+  await user.importBackup(JSON.stringify(makeUpBackup({ today: '2027-03-10', days: 29 })));
+  await user.tap('Replace all data');
+  await user.sees('Backup restored');
+  await user.wait(6000);
+  expect(disk.rows("select id from journalEntries where folded like '%just before%'")).toEqual([]);
+  expect(disk.rows("select part from safetyCopy where json like '%just before%'")).toHaveLength(1);
+
+  await user.tap('Back');
+  await user.tap('History', 'tab');
+  await user.sees('30 days');
+  await user.counts('button', /(February|March) · /, 20);
+  await user.tap('Show older');
+  await user.counts('button', /(February|March) · /, 30);
+});
+
+test('a past day shows the ticks of a habit that has since been archived', async () => {
+  await user.launch();
+  disk
+    .open()
+    .exec(
+      `insert into habits values ('h', 'Juggle', 0, 1, '2027-01-01T00:00:00Z'); insert into habitChecks values ('h', '2027-03-01', 1)`
+    );
+  await user.launch('/history/2027-03-01');
+  await user.sees('Juggle');
+});
