@@ -5,6 +5,37 @@ const APP_ID = 'app.guidedjournalplanner';
 // Only a development build reaches the network, to load its code from the developer's computer.
 const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
 
+// Asked for by Expo's template, or by the push, badge and install-referrer libraries that
+// expo-notifications always links. The app uses none of them.
+const UNUSED_PERMISSIONS = [
+  ...[
+    'SYSTEM_ALERT_WINDOW',
+    'READ_EXTERNAL_STORAGE',
+    'WRITE_EXTERNAL_STORAGE',
+    'VIBRATE',
+    'ACCESS_NETWORK_STATE',
+    'WAKE_LOCK',
+    'READ_APP_BADGE'
+  ].map((name) => `android.permission.${name}`),
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE'
+];
+
 module.exports = {
   name: 'Guided Journal',
   slug: 'guided-journal-planner',
@@ -23,11 +54,9 @@ module.exports = {
       backgroundColor: palettes.light.accent
     },
     blockedPermissions: [
-      'SYSTEM_ALERT_WINDOW',
-      'READ_EXTERNAL_STORAGE',
-      'WRITE_EXTERNAL_STORAGE',
-      ...(isDevelopmentBuild ? [] : ['INTERNET'])
-    ].map((name) => `android.permission.${name}`)
+      ...UNUSED_PERMISSIONS,
+      ...(isDevelopmentBuild ? [] : ['android.permission.INTERNET'])
+    ]
   },
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [

@@ -39,14 +39,17 @@ const tasks = {
     run('prettier', ['--check', '.']);
     run('tsc');
     run('depcruise', ['index.ts', 'app', 'src']);
+    run('knip');
     run('jest', extra);
   },
   'test:browser'() {
     buildWeb();
     run('playwright', ['test', ...extra]);
   },
-  'check:phones': () =>
-    run('expo', ['export', '-p', 'ios', '-p', 'android', '--output-dir', 'dist/phones']),
+  'check:phones'() {
+    run('expo', ['export', '-p', 'ios', '-p', 'android', '--output-dir', 'dist/phones']);
+    run('node', ['scripts/checkPhones.mjs']);
+  },
   bench() {
     ensurePackages(path.join(root, 'bench'));
     buildWeb();

@@ -39,21 +39,17 @@ function WeekdayKind({ weekday, weekdayDefaults }: WeekdayKindProps): ReactNode 
 export default function DayTypesPage(): ReactNode {
   const today = useToday();
   const pattern = useLiveQuery(getDayPattern, { from: today, to: LAST_DATE });
+  if (!pattern) return null;
   return (
     <Page title="Day types" subtitle="A tagged task is flagged on a day that doesn’t suit it.">
       <View className="gap-2">
-        {pattern &&
-          orderedWeekdays.map((weekday) => (
-            <WeekdayKind
-              key={weekday}
-              weekday={weekday}
-              weekdayDefaults={pattern.weekdayDefaults}
-            />
-          ))}
+        {orderedWeekdays.map((weekday) => (
+          <WeekdayKind key={weekday} weekday={weekday} weekdayDefaults={pattern.weekdayDefaults} />
+        ))}
       </View>
       <Section title="Exceptions">
         <Group>
-          {pattern?.overrides.map(({ date, type }) => (
+          {pattern.overrides.map(({ date, type }) => (
             <Row
               key={date}
               title={formatDate(date, 'long', today)}

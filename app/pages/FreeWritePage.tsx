@@ -67,17 +67,17 @@ function Session({ opening, resumes }: SessionProps): ReactNode {
       )}
       <SaveState draftKey={FREE_WRITE_DRAFT} isQuiet={phase === 'running' || !hasTyped} />
       <Section title={promptText}>
-        {!hasTyped && phase !== 'finished' && (
-          <TextButton icon="shuffle-variant" label="New prompt" onPress={onNewPrompt} />
-        )}
         <LongText
           label={promptText}
           initialText={opening.session.body}
-          minHeight={280}
+          minHeight={200}
           autoFocus={phase === 'running'}
           readOnly={phase !== 'running' && !isTooLong}
           onChange={onType}
         />
+        {!hasTyped && phase !== 'finished' && (
+          <TextButton icon="shuffle-variant" label="New prompt" onPress={onNewPrompt} />
+        )}
       </Section>
     </Page>
   );

@@ -10,14 +10,15 @@ import { useConfirm } from '@/hooks/useAsk';
 import { useLiveQuery } from '@/hooks/useQuery';
 import { useAction } from '@/hooks/useWrite';
 import { sessionLabels } from '@/lib/labels';
-import { type Session, sessionSchema } from '@/lib/records/journal';
+import { type Prompt, type Session, sessionSchema } from '@/lib/records/journal';
 import { navigation } from '@/lib/routes';
 import { getPrompts, restoreDefaultPrompts, shiftPrompt } from '@/storage/journal/prompts';
 
-function SessionPrompts({ session }: { session: Session }): ReactNode {
+type SessionPromptsProps = { session: Session; prompts: Prompt[] };
+
+function SessionPrompts({ session, prompts }: SessionPromptsProps): ReactNode {
   const act = useAction();
   const confirm = useConfirm();
-  const prompts = useLiveQuery(getPrompts, session);
 
   async function handleRestore(): Promise<void> {
     const message = `Your ${session} prompts will be replaced. Past entries keep theirs.`;
@@ -29,7 +30,7 @@ function SessionPrompts({ session }: { session: Session }): ReactNode {
   return (
     <Section title={sessionLabels[session].title}>
       <Group>
-        {prompts?.map((prompt, index) => (
+        {prompts.map((prompt, index) => (
           <OrderedRow
             key={prompt.id}
             title={prompt.text}
@@ -59,11 +60,17 @@ function SessionPrompts({ session }: { session: Session }): ReactNode {
 }
 
 export default function PromptsPage(): ReactNode {
+  // One read, so that no button moves under a finger as the lists arrive.
+  const lists = useLiveQuery(async (db) => ({
+    morning: await getPrompts(db, 'morning'),
+    evening: await getPrompts(db, 'evening')
+  }));
   return (
     <Page title="Prompts" subtitle="What you have written keeps the wording it had.">
-      {sessionSchema.options.map((session) => (
-        <SessionPrompts key={session} session={session} />
-      ))}
+      {lists &&
+        sessionSchema.options.map((session) => (
+          <SessionPrompts key={session} session={session} prompts={lists[session]} />
+        ))}
     </Page>
   );
 }

@@ -10,7 +10,6 @@ import { formatDate } from '@/device/formats';
 import { generateId } from '@/device/ids';
 import { useConfirm } from '@/hooks/useAsk';
 import { useEditor } from '@/hooks/useEditor';
-import { useInk } from '@/hooks/useInk';
 import { useSnapshot } from '@/hooks/useQuery';
 import { useReminderAccess } from '@/hooks/useReminderAccess';
 import { useToday } from '@/hooks/useToday';
@@ -18,7 +17,6 @@ import { useWrite } from '@/hooks/useWrite';
 import { anniversaryKindLabels } from '@/lib/labels';
 import { type Anniversary, anniversarySchema } from '@/lib/records/anniversaries';
 import type { ScreenProps } from '@/lib/routes';
-import { anniversaryColor } from '@/lib/theme';
 import { deleteAnniversary, getAnniversaries, saveAnniversary } from '@/storage/anniversaries';
 import { generateAnniversary } from '@/utils/anniversaries';
 import { getClampedDate, getYear } from '@/utils/dates';
@@ -29,7 +27,6 @@ const KINDS = anniversarySchema.shape.kind.options.map((value) => ({
 }));
 
 function AnniversaryEditor({ opened }: { opened?: Anniversary }): ReactNode {
-  const ink = useInk();
   const today = useToday();
   const write = useWrite();
   const confirm = useConfirm();
@@ -67,7 +64,6 @@ function AnniversaryEditor({ opened }: { opened?: Anniversary }): ReactNode {
   return (
     <Sheet
       title={opened ? 'Edit anniversary' : 'New anniversary'}
-      tint={ink(anniversaryColor)}
       failure={failure}
       onSave={onSave}
       onDelete={opened && (() => void finishWith(() => remove(opened)))}

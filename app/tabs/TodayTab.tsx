@@ -71,12 +71,13 @@ function Day({ chosenDate, today }: DayProps): ReactNode {
       <EntryCards date={date} previews={day.previews} />
       <View>
         <EventRows date={date} events={day.events} />
-        <ReviewStepRows date={date} today={today} reviews={day.reviews} />
+        <ReviewStepRows date={date} today={today} reviews={day.reviews} areLate={false} />
         <FreeWriteRows sessions={day.freeWrites} />
         {day.tasks.map((task) => (
           <TaskRow key={task.id} task={task} dayKind={day.kind} />
         ))}
         <QuickTask date={chosenDate} />
+        <ReviewStepRows date={date} today={today} reviews={day.reviews} areLate />
         {date === today && <UnfinishedTasks today={today} />}
       </View>
       {isDenied && day.events.length > 0 && <AccessBanner />}

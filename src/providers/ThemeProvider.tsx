@@ -4,8 +4,7 @@ import { createContext, type ReactNode, useContext } from 'react';
 import { useColorScheme, View } from 'react-native';
 import {
   configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
+  DefaultTheme as paperDefaults,
   type MD3Theme,
   PaperProvider
 } from 'react-native-paper';
@@ -22,16 +21,17 @@ type Look = {
 function generateLook(isDark: boolean): Look {
   const palette = isDark ? palettes.dark : palettes.light;
   const inverse = isDark ? palettes.light : palettes.dark;
-  const paper = isDark ? MD3DarkTheme : MD3LightTheme;
   const navigation = isDark ? DarkTheme : DefaultTheme;
   const { accent, card, page, text, quiet, hairline } = palette;
   return {
     palette,
     paper: {
-      ...paper,
+      // Importing Paper's dark theme would bring all of Paper into the bundle.
+      ...paperDefaults,
+      dark: isDark,
       fonts: configureFonts({ config: { fontFamily: fonts.medium, fontWeight: 'normal' } }),
       colors: {
-        ...paper.colors,
+        ...paperDefaults.colors,
         primary: accent,
         onPrimary: palette.onAccent,
         background: page,
@@ -46,7 +46,7 @@ function generateLook(isDark: boolean): Look {
         inverseSurface: inverse.card,
         inverseOnSurface: inverse.text,
         inversePrimary: inverse.accent,
-        elevation: { ...paper.colors.elevation, level2: card, level3: card }
+        elevation: { ...paperDefaults.colors.elevation, level2: card, level3: card }
       }
     },
     navigation: {

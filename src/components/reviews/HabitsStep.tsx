@@ -38,7 +38,7 @@ export default function HabitsStep({ review }: { review: Review }): ReactNode {
   // By age, so that a row stays where it is when its habit is archived.
   const listed = habits
     .filter(({ id, archived }) => !archived || choices.has(id))
-    .sort((a, b) => compareText(a.createdAt + a.id, b.createdAt + b.id));
+    .sort((a, b) => compareText(a.createdAt, b.createdAt) || a.order - b.order);
 
   function handleChoice(id: string, choice: HabitChoice): void {
     if (choice === 'replace') navigation.navigate('Habit', { id, replaceIn: review.id });

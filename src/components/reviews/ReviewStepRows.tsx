@@ -9,23 +9,38 @@ import { navigation } from '@/lib/routes';
 import type { ReviewOutline } from '@/storage/reviews/reviews';
 import { getStepsOn } from '@/utils/reviewPeriods';
 
-type ReviewStepRowsProps = { date: string; today: string; reviews: ReviewOutline[] };
+type ReviewStepRowsProps = {
+  date: string;
+  today: string;
+  reviews: ReviewOutline[];
+  /** Those rolled forward from earlier days, or else those due on the day itself. */
+  areLate: boolean;
+};
 
-export default function ReviewStepRows({ date, today, reviews }: ReviewStepRowsProps): ReactNode {
+export default function ReviewStepRows({
+  date,
+  today,
+  reviews,
+  areLate
+}: ReviewStepRowsProps): ReactNode {
   return reviews.flatMap((review) =>
-    getStepsOn(review, date, today).map(({ key, done }) => {
-      const title = `${getReviewTitle(review, today)}: ${stepLabels[key].action}`;
-      return (
-        <ListRow
-          key={review.id + key}
-          aria-label={done ? `${title}, done` : title}
-          mark={<Icon name={done ? 'check-circle' : 'compass-outline'} size={24} tone="accent" />}
-          trailing={<Icon name="chevron-right" tone="quiet" />}
-          onPress={() => navigation.navigate('Review', { periodKey: review.periodKey, step: key })}
-        >
-          <AppText tone={done ? 'quiet' : 'text'}>{title}</AppText>
-        </ListRow>
-      );
-    })
+    getStepsOn(review, date, today)
+      .filter(({ dueDate }) => dueDate < date === areLate)
+      .map(({ key, done }) => {
+        const title = `${getReviewTitle(review, today)}: ${stepLabels[key].action}`;
+        return (
+          <ListRow
+            key={review.id + key}
+            aria-label={done ? `${title}, done` : title}
+            mark={<Icon name={done ? 'check-circle' : 'compass-outline'} size={24} tone="accent" />}
+            trailing={<Icon name="chevron-right" tone="quiet" />}
+            onPress={() =>
+              navigation.navigate('Review', { periodKey: review.periodKey, step: key })
+            }
+          >
+            <AppText tone={done ? 'quiet' : 'text'}>{title}</AppText>
+          </ListRow>
+        );
+      })
   );
 }

@@ -29,7 +29,7 @@ function PeriodFigures({ review }: { review: Review }): ReactNode {
     labels.slice(0, LABELS_NAMED).join(', ') + (labels.length > LABELS_NAMED ? ', …' : '');
   const lines = [
     `You journalled on ${daysJournalled} of ${dayCount} days, did ${countOf(tasksDone, 'task')} and labelled ${countOf(labels.length, 'day')}${named && ` (${named})`}.`,
-    habits.map(({ name, percent }) => `${name} ${percent}%`).join(' · ')
+    habits.map(({ name, percent }) => `${name}:\u00a0${percent}%`).join(' · ')
   ];
   return <Banner icon="chart-line" message={lines.filter(Boolean).join('\n')} />;
 }

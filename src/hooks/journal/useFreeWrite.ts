@@ -140,6 +140,7 @@ export function useFreeWrite(
     onNewPrompt: () =>
       void act(async (db) => {
         const text = await getUnusedPrompt(db);
+        if (session.current.body) return;
         session.current = { ...session.current, promptText: text };
         setPromptText(text);
         setStopwatch({ bankedMs: 0, since: Date.now() });
