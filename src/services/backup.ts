@@ -8,19 +8,14 @@ import { writeSnapshot } from '@/storage/backup/snapshot';
 import { beginWork, supersedeEarlierWork } from '@/storage/database';
 import type { Db } from '@/storage/schema';
 import { getSettings, updateSettings } from '@/storage/settings';
-import {
-  checkBackupSize,
-  decodeBackup,
-  type OnProgress,
-  parseBackup
-} from '@/utils/backup/parseBackup';
+import { checkBackupSize, type OnProgress, parseBackup } from '@/utils/backup/parseBackup';
 import { getLocalDate, getLocalTime } from '@/utils/dates';
 
 import { discardDrafts, getDraftFailure, saveDrafts } from './drafts';
 
 async function readBackup(file: ReadableFile, onProgress?: OnProgress): Promise<Backup> {
   checkBackupSize(file.getSize());
-  return parseBackup(decodeBackup(await file.readBytes()), onProgress);
+  return parseBackup(await file.readBytes(), onProgress);
 }
 
 /** The tip's flag lives outside the database, and is copied in so that it travels. */
@@ -67,12 +62,20 @@ export async function restoreBackup(
     supersedeEarlierWork();
   });
   discardDrafts();
-  setFlagValue('dictationTipDismissed', !!backup.tables.settings[0]?.dictationTipDismissed);
+  setFlagValue(
+    'dictationTipDismissed',
+    !!backup.tables.settings.batches[0]?.()[0]?.dictationTipDismissed
+  );
   setFlagValue('hiddenCalendarFilters', []);
   setFlagValue('lastCalendarId', null);
 }
 
 /** What it replaces becomes the safety copy in turn, so this too can be taken back. */
 export async function restoreSafetyCopy(db: Db, now: Date, onProgress?: OnProgress): Promise<void> {
-  await restoreBackup(db, await parseBackup(await getSafetyCopy(db)), now, onProgress);
+  await restoreBackup(
+    db,
+    await parseBackup(new TextEncoder().encode(await getSafetyCopy(db))),
+    now,
+    onProgress
+  );
 }

@@ -40,10 +40,8 @@ function foldRun(run: string): string {
 
 /** Makes case, accents, curly quotes and odd spaces stop mattering. */
 export function foldText(text: string): string {
-  return text
-    .replace(/[^ -~]+/g, foldRun)
-    .toLowerCase()
-    .replace(/ {2,}/g, ' ');
+  const folded = text.replace(/[^ -~]+/g, foldRun).toLowerCase();
+  return folded.includes('  ') ? folded.replace(/ {2,}/g, ' ') : folded;
 }
 
 /** Folded text holds no line break, so a query cannot match across two answers. */

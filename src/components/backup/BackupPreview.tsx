@@ -33,7 +33,7 @@ export default function BackupPreview({
           <Row
             key={table}
             title={title}
-            trailing={<AppText variant="strong">{backup.tables[table].length}</AppText>}
+            trailing={<AppText variant="strong">{backup.tables[table].count}</AppText>}
           />
         ))}
       </Group>

@@ -15,7 +15,7 @@ import {
 import { goalSchema, reviewSchema, wheelScoreSchema } from './reviews';
 import { settingsSchema } from './settings';
 
-type TableRules = {
+export type TableRules = {
   schema: z.ZodObject;
   /** Sets of fields that no two rows share. Rows with a null in a set are exempt. */
   unique: string[][];
@@ -67,10 +67,13 @@ export const recordTables = {
 
 export type TableName = keyof typeof recordTables;
 export type Records = { [Name in TableName]: z.infer<(typeof recordTables)[Name]['schema']> };
-export type BackupTables = { [Name in TableName]: Records[Name][] };
 
 export const tableList = Object.entries(recordTables) as [TableName, TableRules][];
 
 export const BACKUP_VERSION = 1;
 
-export type Backup = { schemaVersion: number; exportedAt: string; tables: BackupTables };
+/** A backup that has passed every check. Its rows are handed over in batches. */
+export type Backup = {
+  exportedAt: string;
+  tables: { [Name in TableName]: { count: number; batches: (() => Records[Name][])[] } };
+};

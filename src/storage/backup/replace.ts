@@ -1,16 +1,13 @@
-import { type Backup, type BackupTables, tableList, type TableName } from '@/lib/records/tables';
+import { type Backup, type Records, tableList, type TableName } from '@/lib/records/tables';
 import type { Db } from '@/storage/schema';
 import { insertRows, rowid } from '@/storage/sqlParts';
 import type { OnProgress } from '@/utils/backup/parseBackup';
-import { chunk } from '@/utils/lists';
 import { foldEntry, foldText } from '@/utils/searchText';
 
 import { writeSnapshot } from './snapshot';
 
-const ROWS_PER_BATCH = 1000;
-
 // Derived columns are rebuilt, not backed up.
-const FOLDERS: { [Name in TableName]?: (row: BackupTables[Name][number]) => string } = {
+const FOLDERS: { [Name in TableName]?: (row: Records[Name]) => string } = {
   journalEntries: foldEntry,
   freeWrites: ({ body }) => foldText(body),
   dayLabels: ({ text }) => foldText(text)
@@ -51,11 +48,12 @@ export async function replaceAllData(
   await writeSnapshot(db, now, (json) => insertRows(db, 'safetyCopy', [{ part: 'text', json }]));
 
   for (const [name] of [...tableList].reverse()) await db.deleteFrom(name).execute();
-  const total = tableList.reduce((sum, [name]) => sum + tables[name].length, 0);
+  const total = tableList.reduce((sum, [name]) => sum + tables[name].count, 0);
   let stored = 0;
   for (const [name] of tableList) {
     const fold = FOLDERS[name] as ((row: object) => string) | undefined;
-    for (const rows of chunk<object>(tables[name], ROWS_PER_BATCH)) {
+    for (const read of tables[name].batches) {
+      const rows: object[] = read();
       await insertRows(db, name, fold ? rows.map((row) => ({ ...row, folded: fold(row) })) : rows);
       stored += rows.length;
       await onProgress?.(stored / total);

@@ -4,7 +4,7 @@ import { BACKUP_VERSION, tableList, type TableName } from '@/lib/records/tables'
 import type { Db } from '@/storage/schema';
 import { type AnyTables, rowid } from '@/storage/sqlParts';
 
-const ROWS_PER_PART = 500;
+const ROWS_PER_PART = 200;
 
 const OWN_EVENTS = sql<boolean>`origin = 'app' and state = 'shown'`;
 

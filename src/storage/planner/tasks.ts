@@ -12,7 +12,8 @@ import { findMatchingDay, getEarliestMove, MOVE_REACH_DAYS } from '@/utils/taskF
 import { getDayPattern } from './days';
 
 // Written as literals, because SQLite uses a partial index only for the same text.
-const UNFINISHED = sql<boolean>`done = 0 and seriesId is null`;
+// Without `likely`, it would rather walk every one-off task by way of the series index.
+const UNFINISHED = sql<boolean>`done = 0 and likely(seriesId is null)`;
 const SERIES_END = sql<string>`ifnull(endDate, '9999')`;
 
 export async function createTask(

@@ -4,16 +4,19 @@ import { Refusal } from '@/lib/errors';
 import { MAX_BACKUP_MB, MAX_HABITS, MAX_PROMPTS } from '@/lib/limits';
 import { instant } from '@/lib/records/fields';
 import { sessionSchema } from '@/lib/records/journal';
-import { type Backup, BACKUP_VERSION, type BackupTables, tableList } from '@/lib/records/tables';
+import { type Backup, BACKUP_VERSION, tableList, type TableRules } from '@/lib/records/tables';
 
-type Row = Record<string, unknown>;
+import { createRowChecker, type Row } from './rowChecker';
+import { type SplitJson, splitJson } from './splitJson';
+
 type UncheckedTables = Record<string, unknown>;
 
 /** Awaited between batches, so that a screen can draw its progress. */
 export type OnProgress = (fraction: number) => Promise<void> | void;
 
 const BYTES_PER_MB = 1_000_000;
-const ROWS_PER_BATCH = 5000;
+const FEW_ROWS = 100;
+const OPENING_BYTES = 1000;
 
 const envelopeSchema = z.object({ exportedAt: instant, tables: z.record(z.string(), z.unknown()) });
 const versionSchema = z.object({ schemaVersion: z.int().positive() });
@@ -25,26 +28,18 @@ export function checkBackupSize(bytes: number): void {
   );
 }
 
-export function decodeBackup(bytes: Uint8Array): string {
+/** Runs a step of reading JSON, and words its failure for the user. */
+function readJson<Result>(bytes: Uint8Array, read: () => Result): Result {
   try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw new Refusal(
-      'The file is not JSON in UTF-8. It may be cut short, or saved in another encoding.'
-    );
-  }
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    if (!/\S/.test(text)) throw new Refusal('The file is empty.');
-    throw new Refusal(
-      /^\s*\{/.test(text)
-        ? 'The file is not valid JSON: it is cut short or damaged.'
-        : 'The file is not JSON, so it is not a backup.'
-    );
+    return read();
+  } catch (error) {
+    const opening = new TextDecoder().decode(bytes.subarray(0, OPENING_BYTES)).trim();
+    if (!opening) throw new Refusal('The file is empty.');
+    if (!opening.startsWith('{'))
+      throw new Refusal('The file is not JSON in UTF-8, so it is not a backup.');
+    if ((error as Error).name === 'SyntaxError')
+      throw new Refusal('The file is not valid JSON: it is cut short or damaged.');
+    throw new Refusal('The file is not in UTF-8. Save it as UTF-8, or use the original export.');
   }
 }
 
@@ -63,41 +58,15 @@ function parseEnvelope(json: unknown): { exportedAt: string; tables: UncheckedTa
   );
 }
 
-function refuseRow(table: string, index: number, field: string, fault: string): never {
-  throw new Refusal(`In “${table}”, row ${index + 1}${field && `, field “${field}”`}: ${fault}`);
-}
-
-function checkTies(tables: Record<string, Row[]>): void {
-  for (const [name, { unique, references = {}, singleRow }] of tableList) {
-    const rows = tables[name] ?? [];
-    if (singleRow && rows.length !== 1)
-      throw new Refusal(`“${name}” must have exactly one row, and has ${rows.length}.`);
-    for (const fields of unique) {
-      const seen = new Set<string>();
-      rows.forEach((row, index) => {
-        const values = fields.map((field) => row[field]);
-        if (values.includes(null)) return;
-        const key = values.join('\n');
-        if (seen.has(key))
-          refuseRow(name, index, fields.join('” and “'), 'An earlier row has the same value.');
-        seen.add(key);
-      });
-    }
-    for (const [field, parent] of Object.entries(references)) {
-      const ids = new Set([null, ...(tables[parent] ?? []).map(({ id }) => id)]);
-      const index = rows.findIndex((row) => !ids.has(row[field]));
-      if (index >= 0)
-        refuseRow(name, index, field, `A broken reference: “${parent}” has no such row.`);
-    }
-  }
-}
-
-function checkCaps({ habits, prompts }: BackupTables): void {
-  const habitCount = habits.filter(({ archived }) => !archived).length;
+function checkCaps({ habits, prompts }: Backup['tables']): void {
+  const habitCount = habits.batches
+    .flatMap((read) => read())
+    .filter(({ archived }) => !archived).length;
   if (habitCount > MAX_HABITS)
     throw new Refusal(`The backup has ${habitCount} active habits, and the app allows five.`);
+  const inUse = prompts.batches.flatMap((read) => read()).filter(({ active }) => active);
   for (const session of sessionSchema.options) {
-    const count = prompts.filter((prompt) => prompt.active && prompt.session === session).length;
+    const count = inUse.filter((prompt) => prompt.session === session).length;
     if (count < 1 || count > MAX_PROMPTS)
       throw new Refusal(
         `The backup has ${count} ${session} prompts, and the app needs 1 to ${MAX_PROMPTS}.`
@@ -105,41 +74,46 @@ function checkCaps({ habits, prompts }: BackupTables): void {
   }
 }
 
-async function checkRows(
-  unchecked: UncheckedTables,
-  onProgress?: OnProgress
-): Promise<BackupTables> {
-  const tables: Record<string, Row[]> = {};
-  for (const [name] of tableList) {
-    const rows = unchecked[name];
-    if (!Array.isArray(rows)) throw new Refusal(`The backup is missing its “${name}” table.`);
-    tables[name] = rows;
-  }
-  const total = Object.values(tables).reduce((sum, rows) => sum + rows.length, 0);
+/** Checks everything that an import relies on. A refusal names its cause. */
+export async function parseBackup(bytes: Uint8Array, onProgress?: OnProgress): Promise<Backup> {
+  const { outline, readBatch } = readJson(bytes, () => splitJson(bytes));
+  const { exportedAt, tables: outlined } = parseEnvelope(outline);
+  const missing = tableList.find(([name]) => !Array.isArray(outlined[name]));
+  if (missing) throw new Refusal(`The backup is missing its “${missing[0]}” table.`);
+  const total = tableList.flatMap(([name]) => outlined[name]).length;
+
+  const tables: Record<string, { count: number; batches: (() => Row[])[] }> = {};
+  const ids = new Map<string, Set<unknown>>();
   let checked = 0;
-  for (const [name, { schema }] of tableList) {
-    const rows = tables[name] ?? [];
-    for (let index = 0; index < rows.length; index++) {
-      const { data, error } = schema.safeParse(rows[index]);
-      if (error)
-        refuseRow(
-          name,
-          index,
-          error.issues[0]?.path.join('.') ?? '',
-          error.issues[0]?.message ?? ''
-        );
-      // In place, so that a large backup is never held twice.
-      rows[index] = data;
-      if (++checked % ROWS_PER_BATCH === 0) await onProgress?.(checked / total);
+  for (const [name, rules] of tableList) {
+    const checkRow = createRowChecker(name, rules, ids);
+    const table: (typeof tables)[string] = (tables[name] = { count: 0, batches: [] });
+    for (const batch of outlined[name] as number[]) {
+      const rows = readJson(bytes, () => readBatch(batch)).map((row) =>
+        checkRow(row, table.count++)
+      );
+      // Long rows are costly to hold and cheap to read again; short ones are the reverse.
+      table.batches.push(
+        rows.length > FEW_ROWS ? hold(rows) : rereadLater(rules, readBatch, batch)
+      );
+      await onProgress?.(++checked / total);
     }
+    if (rules.singleRow && table.count !== 1)
+      throw new Refusal(`“${name}” must have exactly one row, and has ${table.count}.`);
   }
-  checkTies(tables);
-  checkCaps(tables as BackupTables);
-  return tables as BackupTables;
+  checkCaps(tables as Backup['tables']);
+  return { exportedAt, tables: tables as Backup['tables'] };
 }
 
-/** Checks everything that an import relies on. A refusal names its cause. */
-export async function parseBackup(text: string, onProgress?: OnProgress): Promise<Backup> {
-  const { exportedAt, tables } = parseEnvelope(parseJson(text));
-  return { schemaVersion: BACKUP_VERSION, exportedAt, tables: await checkRows(tables, onProgress) };
+// Made out here, because a closure in the loop would keep its batch's rows alive either way.
+function hold(rows: Row[]): () => Row[] {
+  return () => rows;
+}
+
+function rereadLater(
+  { schema }: TableRules,
+  readBatch: SplitJson['readBatch'],
+  batch: number
+): () => Row[] {
+  return () => readBatch(batch).map((row) => schema.parse(row));
 }
