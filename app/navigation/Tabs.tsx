@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { enableScreens } from 'react-native-screens';
 
 import CrashGuard from '@/components/feedback/CrashGuard';
 import UnsavedBanner from '@/components/feedback/UnsavedBanner';
@@ -12,11 +13,15 @@ import ReviewsTab from '../tabs/ReviewsTab';
 import SettingsTab from '../tabs/SettingsTab';
 import TodayTab from '../tabs/TodayTab';
 
+// Already so on phones. In a browser it takes hidden tabs out of the keyboard's and layout's way.
+enableScreens();
+
 const { Navigator, Screen } = createBottomTabNavigator<TabRoutes>();
 
 export default function Tabs(): ReactNode {
   return (
     <Navigator
+      detachInactiveScreens
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
       tabBar={(props) => (

@@ -138,7 +138,11 @@ describe('a refusal names its cause and touches nothing', () => {
     ['cut short', JSON.stringify(sample()).slice(0, 9000), 'cut short'],
     ['empty', '', 'is empty'],
     ['not JSON', 'date,text\n2027-01-01,hello', 'not JSON'],
-    ['in another encoding', Buffer.from(JSON.stringify(sample()).replace(/[^ -~]/g, 'é'), 'latin1'), 'UTF-8'],
+    [
+      'in another encoding',
+      Buffer.from(JSON.stringify(sample()).replace(/[^ -~]/g, 'é'), 'latin1'),
+      'UTF-8'
+    ],
     ['someone else’s JSON', { entries: [] }, 'not a backup'],
     ['a bare list', [], 'not a backup'],
     ['newer', { schemaVersion: 2, everything: 'changed' }, 'Update the app'],

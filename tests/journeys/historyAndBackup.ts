@@ -8,7 +8,7 @@ export const historyAndBackup = {
     await user.tap('Back');
     await user.tap('History', 'tab');
     await user.sees('1 day');
-    await user.tap(/9 March.*Walked back by the canal/);
+    await user.tap(/^9 Mar 2027.*Walked back by the canal/);
     await user.sees('Backfilled');
     await user.counts('textbox', 'What went well today?', 0);
     await user.tap('Edit');
@@ -27,7 +27,7 @@ export const historyAndBackup = {
     await user.tap('By dates', 'checkbox');
     await user.pick('From', '2027-03-01');
     await user.counts('button', /Wedding plans/, 0);
-    await user.counts('button', /10 March.*Wedding day/, 1);
+    await user.counts('button', /^10 Mar 2027.*Wedding day/, 1);
     await user.tap('By label', 'checkbox');
     await user.type('Label', 'plans');
     await user.sees('Nothing matches');

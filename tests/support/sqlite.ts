@@ -1,4 +1,8 @@
 // Stands in for expo-sqlite's native half with Node's SQLite. Its JavaScript half is the real one.
+import { copyFileSync, mkdtempSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
 const { DatabaseSync } = process.getBuiltinModule('node:sqlite');
 
 let files = new Map();
@@ -14,6 +18,12 @@ export const disk = {
   open(name = 'journal.db') {
     if (!files.has(name)) files.set(name, new DatabaseSync(':memory:'));
     return files.get(name);
+  },
+  /** Starts from a copy of a database file. */
+  load(file: string) {
+    const copy = path.join(mkdtempSync(path.join(tmpdir(), 'journal-')), 'journal.db');
+    copyFileSync(file, copy);
+    files.set('journal.db', new DatabaseSync(copy));
   },
   rows: (sql: string) =>
     disk
@@ -39,8 +49,8 @@ async function admit(sql: string, params: unknown[]) {
 
 class NativeDatabase {
   file;
-  constructor(path: string) {
-    this.file = disk.open(path.split('/').at(-1));
+  constructor(location: string) {
+    this.file = disk.open(path.basename(location));
   }
   async initAsync() {}
   async closeAsync() {}

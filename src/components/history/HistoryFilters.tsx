@@ -46,7 +46,7 @@ export default function HistoryFilters({ filter, onChange }: HistoryFiltersProps
     <View className="gap-1">
       <Input
         label="Search"
-        placeholder="Search your writing and labels"
+        placeholder="Words or a label"
         value={text}
         onChangeText={(typed) => onChange({ text: typed })}
         {...SEARCH_BOX}
@@ -72,7 +72,7 @@ export default function HistoryFilters({ filter, onChange }: HistoryFiltersProps
       {hasLabel && (
         <Input
           label="Label"
-          placeholder="The label contains…"
+          placeholder="Label contains"
           autoFocus
           value={label}
           onChangeText={(typed) => onChange({ label: typed })}

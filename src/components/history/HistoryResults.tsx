@@ -38,7 +38,7 @@ function HistoryRow({ date, label, snippet }: HistoryDay): ReactNode {
   return (
     <Tap
       aria-label={joinParts(
-        formatDate(date, 'long', today),
+        `${formatDate(date, 'dayMonthShort')} ${getYear(date)}`,
         toPlainText(label),
         toPlainText(snippet)
       )}

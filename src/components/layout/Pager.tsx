@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
 
 type PagerProps = {
@@ -12,6 +12,8 @@ type PagerProps = {
 const SLOTS = [0, 1, 2];
 const SWIPE_SLOP = 12;
 const PAGE_MARGINS = 32;
+// In a browser the carousel tells screen readers which page is current only when its size changes.
+const WIDTH_NUDGE = Platform.OS === 'web' ? 0.01 : 0;
 
 /** Swipes without end in both directions: three looping slots take turns at being the current page. */
 export default function Pager({ height, renderPage, onTurn }: PagerProps): ReactNode {
@@ -38,7 +40,7 @@ export default function Pager({ height, renderPage, onTurn }: PagerProps): React
       <Carousel
         loop
         data={SLOTS}
-        style={{ width, height }}
+        style={{ width: width - currentSlot * WIDTH_NUDGE, height }}
         onConfigurePanGesture={(pan) =>
           pan.activeOffsetX([-SWIPE_SLOP, SWIPE_SLOP]).failOffsetY([-SWIPE_SLOP, SWIPE_SLOP])
         }

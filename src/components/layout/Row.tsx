@@ -4,6 +4,7 @@ import { type PressableProps, View } from 'react-native';
 import Tap from '@/components/buttons/Tap';
 import Icon, { type IconName } from '@/components/Icon';
 import AppText from '@/components/text/AppText';
+import { useTextScale } from '@/device/textScale';
 
 type RowProps = Pick<
   PressableProps,
@@ -26,6 +27,7 @@ export default function Row({
   trailing,
   ...rest
 }: RowProps): ReactNode {
+  const hasRoom = useTextScale() < 1.5;
   const Container = rest.onPress ? Tap : View;
   return (
     <Container
@@ -44,7 +46,7 @@ export default function Row({
       </View>
       {trailing !== undefined
         ? trailing
-        : rest.onPress && <Icon name="chevron-right" tone="quiet" />}
+        : rest.onPress && hasRoom && <Icon name="chevron-right" tone="quiet" />}
     </Container>
   );
 }

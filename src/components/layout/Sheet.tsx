@@ -52,7 +52,7 @@ export default function Sheet({
         <View className="gap-2 px-4 pb-3 pt-4">
           <View className="flex-row items-center gap-2">
             <RoundButton icon="close" label="Close" onPress={handleClose} />
-            <AppText variant="heading" role="heading" className="flex-1 text-center">
+            <AppText variant="heading" role="heading" maxScale={1.4} className="flex-1 text-center">
               {title}
             </AppText>
             {onSave ? (

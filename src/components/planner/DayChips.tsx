@@ -19,7 +19,7 @@ export default function DayChips({ date, kind, label }: DayChipsProps): ReactNod
       />
       <Chip
         icon={label ? 'tag-outline' : 'tag-plus-outline'}
-        label={label || 'Add label'}
+        label={label || 'Add day label'}
         aria-label={label ? `Day label: ${label}` : 'Add day label'}
         isQuiet={!label}
         onPress={() => navigation.navigate('DayLabel', { date })}

@@ -48,9 +48,7 @@ export default function HabitCircles({ habits }: { habits: HabitOnDay[] }): Reac
       {habits.length < MAX_HABITS && (
         <Tap
           aria-label="Add habit"
-          className={
-            isEmpty ? 'flex-1 flex-row items-center gap-3 px-2' : `items-center gap-1 ${width}`
-          }
+          className={`items-center gap-1 ${width}`}
           onPress={() => navigation.navigate('Habit')}
         >
           <View
@@ -58,10 +56,15 @@ export default function HabitCircles({ habits }: { habits: HabitOnDay[] }): Reac
           >
             <Icon name="plus" tone={isEmpty ? 'accent' : 'quiet'} />
           </View>
-          <AppText variant={isEmpty ? 'control' : 'small'} tone="quiet" className="shrink">
-            {isEmpty ? 'Add your first habit: one small thing to do each day.' : 'Add habit'}
+          <AppText variant="small" tone={isEmpty ? 'accent' : 'quiet'}>
+            Add habit
           </AppText>
         </Tap>
+      )}
+      {isEmpty && (
+        <AppText variant="control" tone="quiet" className="flex-1 px-2">
+          Add your first habit: one small thing to do each day.
+        </AppText>
       )}
     </View>
   );

@@ -62,7 +62,7 @@ export default function WeekStrip({ date }: { date: string }): ReactNode {
   });
 
   return (
-    <View className="w-full max-w-full rounded-lg bg-card pb-2">
+    <View className="rounded-lg bg-card pb-2 max-[359px]:-mx-2.5">
       <View className="flex-row items-center pl-3.5">
         <AppText variant="caption" className="flex-1" numberOfLines={1} maxScale={1.3}>
           {formatDate(date, 'monthYear')}

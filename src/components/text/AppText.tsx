@@ -33,7 +33,11 @@ export default function AppText({
   return (
     <Text
       maxFontSizeMultiplier={maxScale}
-      style={[getTextStyle(variant, maxScale), { color: color ?? palette[tone] }, style]}
+      style={[
+        getTextStyle(variant, maxScale),
+        { color: color ?? palette[tone], minWidth: 0 },
+        style
+      ]}
       {...rest}
     />
   );

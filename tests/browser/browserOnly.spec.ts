@@ -1,0 +1,56 @@
+import { expect } from '@playwright/test';
+
+import { addEvent, addQuickTask } from '../journeys/steps';
+import { test } from '../support/browserUser';
+
+test('a plain browser keeps events locally, and apart from the simulated phone’s', async ({
+  user,
+  page
+}) => {
+  await user.launch('/calendar/2027-03');
+  await user.sees('needs the phone app');
+  await addEvent(user, 'Picnic');
+  await user.counts('button', /^Picnic/, 1);
+  expect(await page.evaluate(() => typeof window.phone)).toBe('undefined');
+
+  await user.launch('/calendar/2027-03?phone=android');
+  await user.sees('Simulated phone');
+  await user.sees('Nothing planned');
+  await user.phone('addCalendar', { title: 'Family' });
+  await user.launch('/settings/calendars');
+  await user.tap('Allow calendar access');
+  await user.counts('switch', 'Family', 1);
+});
+
+test('the demo opens on a made-up family, once', async ({ user }) => {
+  for (const address of ['/?phone=demo', '/']) {
+    await user.launch(address);
+    await user.sees('made-up sample data');
+    await user.counts('button', /^School trip · Mia/, 1);
+    await user.eventually(async () =>
+      expect(
+        (await user.phone('events')).filter(({ title }) => title === 'School trip')
+      ).toHaveLength(1)
+    );
+  }
+});
+
+test('a second tab is told so, and the first is left alone', async ({ user, context }) => {
+  await user.launch();
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(second.getByText('already open in another tab')).toBeVisible();
+  await addQuickTask(user, 'Still works');
+  await user.counts('checkbox', 'Still works', 1);
+});
+
+test('swiping the grid turns the month', async ({ user, page }) => {
+  await user.launch('/calendar/2027-03');
+  const { y } = await page.getByRole('radio', { name: /17 March/ }).boundingBox();
+  await page.mouse.move(340, y);
+  await page.mouse.down();
+  await page.mouse.move(60, y, { steps: 12 });
+  await page.mouse.up();
+  await expect(page).toHaveURL(/calendar\/2027-04$/);
+  await user.counts('radio', /^Friday,? 16 April/, 1);
+});

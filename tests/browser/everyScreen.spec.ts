@@ -1,0 +1,171 @@
+// Opens every screen and sheet, empty and crowded, at the edges of size, theme and text.
+// SHOTS=folder also saves a picture of each. All names and text are made up.
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+import { test } from '../support/browserUser';
+import { makeUpBackup, makeUpText } from '../support/madeUpYears';
+
+const LONG = 'Wolfeschlegelsteinhausen-Bergerdorff Jr';
+const first =
+  (name, role = 'button') =>
+  (page) =>
+    page.getByRole(role, { name }).first().click();
+const radio = (name) => first(name, 'radio');
+
+// A screen is an address, or some taps on from the screen before it.
+const ALWAYS = {
+  today: ['/'],
+  task: [first('Add task'), radio('Weeks')],
+  label: [first('Close'), first('Discard'), first(/day label/i)],
+  dayType: [first('Close'), first('Day type')],
+  jump: [first('Close'), first('Jump to a day')],
+  entry: ['/journal/2027-04-05/evening'],
+  calendar: ['/calendar/2027-04'],
+  event: [first('Add event'), first('All day', 'switch')],
+  question: [first('Close')],
+  reviews: [first('Discard'), first('Reviews', 'tab')],
+  goal: [first('Add goal')],
+  history: [
+    first('Close'),
+    first('History', 'tab'),
+    first('By dates', 'checkbox'),
+    first('By label', 'checkbox')
+  ],
+  settings: [first('Settings', 'tab')],
+  habits: [first('Habits')],
+  habit: [first('Add habit')],
+  prompts: ['/settings/prompts'],
+  prompt: [first('Add prompt')],
+  dayTypes: ['/settings/day-types'],
+  exception: [first('Add exception')],
+  people: ['/settings/people'],
+  person: [first('Add person')],
+  calendars: ['/settings/calendars'],
+  anniversaries: ['/anniversaries'],
+  anniversary: [first('Add anniversary')],
+  notifications: ['/settings/notifications'],
+  backup: ['/settings/backup'],
+  wentWell: ['/reviews/2027-Q2'],
+  goals: [radio('Goals')],
+  wheel: [radio('Wheel of Life')],
+  habitReview: [radio('Habit review')],
+  pastDay: ['/history/2027-04-05'],
+  freeWrite: ['/free-write'],
+  notFound: ['/nowhere']
+};
+
+const CROWDED_ONLY = {
+  repeating: ['/calendar/2027-04', first(/^Lesson/)],
+  editEvent: [first('Close'), first(/^Festival/)]
+};
+
+async function crowd(user) {
+  await user.launch('/settings/backup');
+  const backup = makeUpBackup({
+    today: '2027-04-06',
+    days: 12,
+    anniversaryCount: 60,
+    makeText: (random, length) =>
+      makeUpText(random, length < 13 ? 39 : length < 31 ? 40 + (length % 8 ? 0 : 70) : length)
+  });
+  backup.tables.people[0].name = LONG;
+  backup.tables.habits[0].name = LONG;
+  await user.phone('setPermission', 'granted');
+  const family = await user.phone('addCalendar', { title: 'Family' });
+  await user.phone('addCalendar', { title: `${LONG} and family`, readOnly: true });
+  await user.phone('addEvent', family, {
+    title: `Lesson with ${LONG}`,
+    allDay: true,
+    start: '2027-04-06',
+    end: '2027-04-06',
+    seriesId: 'lessons'
+  });
+  await user.phone('addEvent', family, {
+    title: `Festival of ${LONG}`,
+    allDay: false,
+    start: '2027-04-03T10:00:00Z',
+    end: '2027-04-13T10:00:00Z'
+  });
+  await user.importBackup(JSON.stringify(backup));
+  await user.sees('Replace all data');
+  await inspect(user.page, 'preview');
+  await user.tap('Replace all data');
+  await user.sees('Backup restored');
+}
+
+/** Runs in the page. */
+function findLayoutFaults() {
+  const isShown = (element) =>
+    element.checkVisibility() && !element.closest('[aria-hidden=true], svg');
+  const nameOf = (element) => (element.ariaLabel ?? element.textContent).slice(0, 40);
+  const controls = [
+    ...document.querySelectorAll(
+      'button, input, textarea, [role=checkbox], [role=radio], [role=switch], [role=tab]'
+    )
+  ].filter(isShown);
+  const texts = [...document.querySelectorAll('[dir=auto]')]
+    .filter(isShown)
+    .filter(({ textContent }) => textContent.trim());
+  const small = controls.filter((each) => Math.min(each.offsetWidth, each.offsetHeight) < 44);
+  const outside = [...controls, ...texts].filter((each) => {
+    const { left, right } = each.getBoundingClientRect();
+    return left < -1 || right > innerWidth + 1;
+  });
+  const cut = texts.filter(
+    (each) =>
+      each.scrollWidth > each.clientWidth + 1 &&
+      each.clientWidth &&
+      getComputedStyle(each).textOverflow !== 'ellipsis'
+  );
+  return Object.entries({ small, outside, cut }).flatMap(([fault, elements]) =>
+    elements.map((each) => `${fault}: ${nameOf(each)}`)
+  );
+}
+
+async function inspect(page, name) {
+  await page.waitForTimeout(400);
+  if (process.env.SHOTS)
+    await page.screenshot({
+      path: `${process.env.SHOTS}/${test.info().titlePath.slice(1).join(' ')}/${name}.png`
+    });
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  const faults = [
+    ...grave.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`),
+    ...(await page.evaluate(findLayoutFaults))
+  ];
+  expect.soft([...new Set(faults)], name).toEqual([]);
+}
+
+for (const [width, colorScheme, textSize, content] of [
+  [320, 'light', 200, 'crowded'],
+  [430, 'dark', 100, 'crowded'],
+  [320, 'dark', 100, 'empty'],
+  [430, 'light', 200, 'empty']
+]) {
+  test.describe(`${width} ${colorScheme} ${textSize}`, () => {
+    test.use({
+      platform: 'android',
+      colorScheme,
+      viewport: { width, height: width === 320 ? 640 : 932 }
+    });
+    test(content, async ({ user, page }) => {
+      test.slow();
+      const session = await page.context().newCDPSession(page);
+      await session.send('Page.setFontSizes', { fontSizes: { standard: (16 * textSize) / 100 } });
+      await user.setClock('2027-04-06T09:00');
+      if (content === 'crowded') await crowd(user);
+      for (const [name, steps] of Object.entries({
+        ...ALWAYS,
+        ...(content === 'crowded' && CROWDED_ONLY)
+      })) {
+        for (const step of steps) await (typeof step === 'string' ? user.launch(step) : step(page));
+        await inspect(page, name);
+      }
+    });
+  });
+}
