@@ -34,7 +34,7 @@ export type EventExtras = { location: string | null; url: string | null; alarms:
 
 export type EventWrite = Pick<DeviceEvent, 'title' | 'when' | 'notes'> & Partial<EventExtras>;
 
-export type EventLookup =
+type EventLookup =
   { kind: 'found'; event: DeviceEvent; extras: EventExtras } | { kind: 'missing' | 'unknown' };
 
 export type DeviceCalendar = {

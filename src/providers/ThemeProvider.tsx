@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
 import { vars } from 'nativewind';
-import { createContext, type ReactNode, useContext } from 'react';
+import { createContext, type ReactNode, useContext, useMemo } from 'react';
 import { useColorScheme, View } from 'react-native';
 import {
   configureFonts,
@@ -8,6 +8,7 @@ import {
   type MD3Theme,
   PaperProvider
 } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { fonts, type Palette, palettes } from '@/lib/theme';
 
@@ -74,10 +75,13 @@ export function useLook(): Look {
 
 export default function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
   const look = LOOKS[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  // Paper looks at the system's motion setting only when it is given no theme.
+  const scale = useReducedMotion() ? 0 : 1;
+  const paper = useMemo(() => ({ ...look.paper, animation: { scale } }), [look, scale]);
   return (
     <LookContext value={look}>
       <View className="flex-1 bg-page" style={look.variables}>
-        <PaperProvider theme={look.paper}>{children}</PaperProvider>
+        <PaperProvider theme={paper}>{children}</PaperProvider>
       </View>
     </LookContext>
   );

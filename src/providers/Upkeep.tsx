@@ -18,7 +18,7 @@ type Chores = { catchUp: () => void; arm: () => void; armAfresh: () => void };
 
 const REMINDER_TABLES = ['anniversaries', 'reviews', 'settings'];
 // Long enough for Today to be drawn first.
-const ARMING_DELAY_MS = 600;
+const ARMING_DELAY_MS = 1000;
 
 // A chore that fails is left for the next launch or foreground, which runs them all again.
 function ignoreFailure(): void {}

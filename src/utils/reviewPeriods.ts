@@ -27,6 +27,10 @@ function getFirstMonth({ period, periodKey }: ReviewPeriod): number {
   );
 }
 
+export function comparePeriods(a: ReviewPeriod, b: ReviewPeriod): number {
+  return getFirstMonth(a) - getFirstMonth(b);
+}
+
 export function getPeriodRange(period: ReviewPeriod): DateRange {
   const first = getFirstMonth(period);
   return {

@@ -135,7 +135,7 @@ async function inspect(page, name) {
     .analyze();
   const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   const faults = [
-    ...grave.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`),
+    ...grave.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 120)}`)),
     ...(await page.evaluate(findLayoutFaults))
   ];
   expect.soft([...new Set(faults)], name).toEqual([]);

@@ -232,6 +232,19 @@ test('16: what family adds to the original during a move comes along too', async
   });
 });
 
+test.each(['update', 'createEvent'])(
+  '16: a delete during a move’s %s leaves nothing behind',
+  async (call) => {
+    phone.addEvent(family, allDay('Trip', '2027-06-10'));
+    await app.sync.run();
+    await app.edit('Trip', { calendarId: work });
+    const resume = await pauseAt(call, 'after');
+    await app.remove('Trip');
+    await resume();
+    expect([await app.titles(), onPhone()]).toEqual([[], []]);
+  }
+);
+
 test('16: an event with guests is not moved, since they would be lost', async () => {
   await addShared({ guests: ['Gran'] });
   await app.edit('Trip', { calendarId: work });

@@ -49,11 +49,11 @@ test('tapping a reminder opens its screen, also from a cold start', async () => 
 test('reminders that the system dropped are set again on return, in the new zone', async () => {
   phone.setNotificationPermission('granted');
   await user.launch();
-  await user.wait(1000);
+  await user.wait(1500);
   expect(phone.reminders()[0].fireAt).toBe('2027-04-01T07:00:00.000Z');
   await user.background();
   globalThis.setTimeZone('Asia/Tokyo');
   await user.foreground();
-  await user.wait(1000);
+  await user.wait(1500);
   expect(phone.reminders()[0].fireAt).toBe('2027-04-01T00:00:00.000Z');
 });

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, type Page, test as base } from '@playwright/test';
 
-export function createUser(page: Page) {
+function createUser(page: Page) {
   const byRole = (role, name, group?: string) =>
     (group ? page.getByRole('radiogroup', { name: group, exact: true }) : page).getByRole(role, {
       name,
@@ -84,7 +84,10 @@ export const test = base.extend({
   platform: [null, { option: true }],
   async user({ page, context, baseURL, platform }, provide) {
     if (platform)
-      await page.addInitScript((name) => sessionStorage.setItem('simulatedPhone', name), platform);
+      await page.addInitScript(
+        (name) => location.host && sessionStorage.setItem('simulatedPhone', name),
+        platform
+      );
     const faults: string[] = [];
     page.on('pageerror', (error) => faults.push(error.message));
     context.on('request', (request) => {

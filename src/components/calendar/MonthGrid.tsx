@@ -37,14 +37,15 @@ const styles = StyleSheet.create({
     textAlign: 'center'
   },
   more: { ...getTextStyle('tiny'), position: 'absolute', bottom: 2 },
+  // Only a view lets taps through on Android; a text does not.
+  bars: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
   bar: {
     ...getTextStyle('tiny'),
     position: 'absolute',
     marginHorizontal: 1,
     paddingHorizontal: 3,
     borderRadius: 4,
-    overflow: 'hidden',
-    pointerEvents: 'none'
+    overflow: 'hidden'
   }
 });
 
@@ -93,27 +94,28 @@ function MonthGrid({ grid, items, today, chosenDate, onChoose }: MonthGridProps)
           )}
         </Pressable>
       ))}
-      {bars.map(({ item, column, length, lane }) => (
-        <Text
-          key={`${lane}:${column}`}
-          aria-hidden
-          numberOfLines={1}
-          ellipsizeMode="clip"
-          maxFontSizeMultiplier={tiny.maxScale}
-          style={[
-            styles.bar,
-            {
-              top: sizes.number + lane * sizes.lane,
-              left: `${column * COLUMN_PERCENT}%`,
-              right: `${(7 - column - length) * COLUMN_PERCENT}%`,
-              color: palette.onAccent,
-              backgroundColor: getInk(item.color, palette)
-            }
-          ]}
-        >
-          {item.title}
-        </Text>
-      ))}
+      <View aria-hidden style={styles.bars}>
+        {bars.map(({ item, column, length, lane }) => (
+          <Text
+            key={`${lane}:${column}`}
+            numberOfLines={1}
+            ellipsizeMode="clip"
+            maxFontSizeMultiplier={tiny.maxScale}
+            style={[
+              styles.bar,
+              {
+                top: sizes.number + lane * sizes.lane,
+                left: `${column * COLUMN_PERCENT}%`,
+                right: `${(7 - column - length) * COLUMN_PERCENT}%`,
+                color: palette.onAccent,
+                backgroundColor: getInk(item.color, palette)
+              }
+            ]}
+          >
+            {item.title}
+          </Text>
+        ))}
+      </View>
     </View>
   ));
 }

@@ -61,7 +61,7 @@ export default function SyncBanners({
         <Banner
           icon="alert-outline"
           tone="warning"
-          message={`“${firstStuck.title}” needs attention${stuck.length > 1 ? `, and so do ${stuck.length - 1} more` : ''}.`}
+          message={`“${firstStuck.title}” needs attention${stuck.length > 1 ? `, along with ${countOf(stuck.length - 1, 'other')}` : ''}.`}
         >
           <TextButton
             label="Sort it out"

@@ -23,13 +23,15 @@ export default function Banner({
 }: BannerProps): ReactNode {
   return (
     <View className="rounded-lg bg-card pl-3">
-      <View className={`flex-row items-center gap-3 ${trailing ? '' : 'pr-3'}`}>
+      <View
+        className={`flex-row items-center gap-3 ${trailing ? '' : 'pr-3'} ${children ? 'pt-3' : ''}`}
+      >
         <Icon name={icon} tone={tone} />
         <AppText
           variant="caption"
           tone={tone === 'accent' ? 'quiet' : tone}
           role={tone === 'danger' ? 'alert' : undefined}
-          className={`flex-1 pt-3 ${children ? '' : 'pb-3'}`}
+          className={`flex-1 ${children ? '' : 'py-3'}`}
         >
           {message}
         </AppText>

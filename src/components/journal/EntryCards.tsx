@@ -42,21 +42,34 @@ function EntryCards({ date, previews }: EntryCardsProps): ReactNode {
       <View className={`gap-2 ${isStacked ? '' : 'flex-row'}`}>
         {previews.map(({ session, text, isWritten }) => {
           const { name, title, icon, tone } = sessionLabels[session];
+          const handleOpen = (): void => navigation.navigate('Entry', { date, session });
           return (
+            // The whole card takes a tap, while a screen reader meets a button and then the words.
             <Tap
               key={session}
-              aria-label={isWritten ? `${title}, written` : title}
-              className={`gap-1 rounded-lg bg-card p-3 ${isStacked ? '' : 'flex-1'}`}
-              onPress={() => navigation.navigate('Entry', { date, session })}
+              role="none"
+              accessible={false}
+              tabIndex={-1}
+              className={`rounded-lg bg-card ${isStacked ? '' : 'flex-1'}`}
+              onPress={handleOpen}
             >
-              <View className="flex-row items-center gap-1.5">
+              <Tap
+                aria-label={isWritten ? `${title}, written` : title}
+                className="flex-row items-center gap-1.5 px-3"
+                onPress={handleOpen}
+              >
                 <Icon name={icon} size={20} tone={tone} />
                 <AppText variant="strong" className="flex-1" numberOfLines={1}>
                   {name}
                 </AppText>
                 {isWritten && <Icon name="check-circle" size={18} tone="accent" />}
-              </View>
-              <AppText variant="caption" tone="quiet" numberOfLines={2} className="min-h-10">
+              </Tap>
+              <AppText
+                variant="caption"
+                tone="quiet"
+                numberOfLines={2}
+                className="mx-3 -mt-1.5 mb-3 min-h-10"
+              >
                 {text}
               </AppText>
             </Tap>

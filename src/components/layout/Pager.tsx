@@ -12,8 +12,8 @@ type PagerProps = {
 const SLOTS = [0, 1, 2];
 const SWIPE_SLOP = 12;
 const PAGE_MARGINS = 32;
-// In a browser the carousel tells screen readers which page is current only when its size changes.
-const WIDTH_NUDGE = Platform.OS === 'web' ? 0.01 : 0;
+// In a browser the carousel tells screen readers which page is current only as it mounts.
+const REMOUNTS = Platform.OS === 'web';
 
 /** Swipes without end in both directions: three looping slots take turns at being the current page. */
 export default function Pager({ height, renderPage, onTurn }: PagerProps): ReactNode {
@@ -21,6 +21,8 @@ export default function Pager({ height, renderPage, onTurn }: PagerProps): React
   const [width, setWidth] = useState(useWindowDimensions().width - PAGE_MARGINS);
   const [currentSlot, setCurrentSlot] = useState(0);
   const [isSwiping, setIsSwiping] = useState(false);
+
+  const mountedSlot = REMOUNTS ? currentSlot : 0;
 
   function getOffset(slot: number): number {
     return ((slot - currentSlot + 4) % SLOTS.length) - 1;
@@ -38,9 +40,11 @@ export default function Pager({ height, renderPage, onTurn }: PagerProps): React
       onLayout={({ nativeEvent: { layout } }) => layout.width && setWidth(layout.width)}
     >
       <Carousel
+        key={mountedSlot}
+        defaultIndex={mountedSlot}
         loop
         data={SLOTS}
-        style={{ width: width - currentSlot * WIDTH_NUDGE, height }}
+        style={{ width, height }}
         onConfigurePanGesture={(pan) =>
           pan.activeOffsetX([-SWIPE_SLOP, SWIPE_SLOP]).failOffsetY([-SWIPE_SLOP, SWIPE_SLOP])
         }

@@ -11,7 +11,7 @@ import { chooseBackup, exportBackup, restoreBackup, restoreSafetyCopy } from '@/
 import { hasDrafts } from '@/services/drafts';
 import type { OnProgress } from '@/utils/backup/parseBackup';
 
-export type BackupPhase =
+type BackupPhase =
   | { kind: 'idle' }
   | { kind: 'working'; label: string; fraction: number }
   | { kind: 'preview'; backup: Backup }

@@ -6,7 +6,7 @@ import { added, id, instant, isoDate, shortText, wholeNumber } from './fields';
 
 export const tagSchema = z.enum(['work', 'hybrid', 'home']);
 export const dayKindSchema = z.enum([...tagSchema.options, 'off']);
-export const unitSchema = z.enum(['day', 'week', 'month']);
+const unitSchema = z.enum(['day', 'week', 'month']);
 
 const END_BEFORE_START = { path: ['endDate'], message: 'The end can’t be before the start.' };
 

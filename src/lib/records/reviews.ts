@@ -65,4 +65,3 @@ export type StepKey = z.infer<typeof stepKeySchema>;
 export type HabitChoice = Review['habitChoices'][number]['choice'];
 export type Goal = z.infer<typeof goalSchema>;
 export type WheelArea = z.infer<typeof wheelAreaSchema>;
-export type WheelScore = z.infer<typeof wheelScoreSchema>;

@@ -27,7 +27,7 @@ export type TableRules = {
 const byId = ['id'];
 
 /** Every table that a backup holds, parents before children. Export and import follow this list. */
-export const recordTables = {
+const recordTables = {
   settings: { schema: settingsSchema, unique: [], singleRow: true },
   prompts: { schema: promptSchema, unique: [byId] },
   journalEntries: { schema: journalEntrySchema, unique: [byId, ['date', 'session']] },

@@ -128,7 +128,9 @@ async function takeStep(pass: SyncPass, id: string, shared: SearchMemory): Promi
     const eventId = await carryOut(pass.phone, step.write);
     const outcome = step.after?.(eventId);
     // An event that was edited while its delete was under way is kept, and offers "Add again".
-    await record(pass, id, ({ state }) => outcome ?? (state === 'deleting' ? null : {}));
+    await record(pass, id, ({ state }) =>
+      outcome === null && state === 'deleting' ? null : (outcome ?? {})
+    );
   }
   return !step.isLast;
 }

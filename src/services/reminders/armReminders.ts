@@ -35,7 +35,8 @@ export async function armReminders(
 
   const before = new Map(armed.map((reminder) => [reminder.id, reminder]));
   const after: Reminder[] = [];
-  for (const reminder of wanted) {
+  for (const { build } of wanted) {
+    const reminder = build();
     const { id, fireAt, title, body } = reminder;
     // One that the phone refuses must not keep the others from being set.
     const outcome = dequal(before.get(id), reminder)

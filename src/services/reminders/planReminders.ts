@@ -26,7 +26,7 @@ import { getRelativeLabel, joinParts } from '@/utils/words';
 
 type Sources = { anniversaries: Anniversary[]; reviews: ReviewOutline[]; reminderTime: string };
 
-/** Words are made only for those that are kept, since formatting a date is slow on a phone. */
+/** Words are made one reminder at a time, as it is armed: hundreds at once would stall a phone. */
 type Candidate = { id: string; date: string; describe: () => [title: string, body: string] };
 
 const MONTHS_AHEAD = 24;
@@ -79,7 +79,11 @@ function listCandidates(
 }
 
 /** The soonest reminders of the next two years, as many as the phone can hold. */
-export function planReminders(sources: Sources, now: Date, capacity: number): Reminder[] {
+export function planReminders(
+  sources: Sources,
+  now: Date,
+  capacity: number
+): { id: string; build: () => Reminder }[] {
   const today = getLocalDate(now);
   const horizon = getClampedDate(toMonthNumber(today) + MONTHS_AHEAD, getDayOfMonth(today));
   const isTodayOver = +toLocalMoment(today, sources.reminderTime) < +now + MARGIN_MS;
@@ -88,8 +92,11 @@ export function planReminders(sources: Sources, now: Date, capacity: number): Re
     .filter(({ date }) => date >= first && date <= horizon)
     .sort((a, b) => compareText(a.date, b.date) || compareText(a.id, b.id))
     .slice(0, capacity)
-    .map(({ id, date, describe }) => {
-      const [title, body] = describe();
-      return { id, fireAt: toLocalMoment(date, sources.reminderTime), title, body };
-    });
+    .map(({ id, date, describe }) => ({
+      id,
+      build() {
+        const [title, body] = describe();
+        return { id, fireAt: toLocalMoment(date, sources.reminderTime), title, body };
+      }
+    }));
 }

@@ -1,10 +1,11 @@
+import { sql } from 'kysely';
+
 import { generateId } from '@/device/ids';
 import { Refusal } from '@/lib/errors';
 import { MAX_HABITS } from '@/lib/limits';
 import { type Habit, habitSchema } from '@/lib/records/planner';
 import { saveOrder, shiftRow } from '@/storage/ordering';
 import type { Db } from '@/storage/schema';
-import { groupBy } from '@/utils/lists';
 
 export type HabitOnDay = Pick<Habit, 'id' | 'name' | 'archived'> & { date: string; done: boolean };
 export type HabitRecord = Habit & { doneDates: string[] };
@@ -63,16 +64,17 @@ export async function getHabitsOnDay(
 export async function getHabitRecords(db: Db): Promise<HabitRecord[]> {
   const habits = await getAllHabits(db);
   const activeIds = habits.filter(({ archived }) => !archived).map(({ id }) => id);
-  const checks = await db
+  // Joined, because years of ticks cross from the database far faster as one value.
+  const ticks = await db
     .selectFrom('habitChecks')
-    .select(['habitId', 'date'])
+    .select(['habitId', sql<string>`group_concat(date)`.as('dates')])
     .where('habitId', 'in', activeIds)
     .where('done', '=', true)
+    .groupBy('habitId')
     .execute();
-  const byHabit = groupBy(checks, ({ habitId }) => habitId);
   return habits.map((habit) => ({
     ...habit,
-    doneDates: byHabit.get(habit.id)?.map(({ date }) => date) ?? []
+    doneDates: ticks.find(({ habitId }) => habitId === habit.id)?.dates.split(',') ?? []
   }));
 }
 

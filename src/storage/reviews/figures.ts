@@ -5,7 +5,7 @@ import { getWrittenSlots } from '@/storage/journal/entries';
 import type { Db } from '@/storage/schema';
 import { getDaysBetween, getLocalDate } from '@/utils/dates';
 
-export type HabitRate = { id: string; name: string; percent: number };
+type HabitRate = { id: string; name: string; percent: number };
 
 export type Figures = {
   dayCount: number;

@@ -5,8 +5,8 @@ import { getDayPattern } from '@/storage/planner/days';
 import type { Db } from '@/storage/schema';
 import { getSettings, updateSettings } from '@/storage/settings';
 import { addDays, toMonthNumber } from '@/utils/dates';
-import { compareText } from '@/utils/lists';
 import {
+  comparePeriods,
   generateSteps,
   getNewPeriods,
   getPeriodRange,
@@ -50,29 +50,24 @@ export async function getReview(db: Db, periodKey: string): Promise<Review | nul
   );
 }
 
-function oldestFirst(reviews: ReviewOutline[]): ReviewOutline[] {
-  return reviews.sort((a, b) => compareText(getPeriodRange(a).from, getPeriodRange(b).from));
-}
-
 export async function getAllReviews(db: Db): Promise<ReviewOutline[]> {
-  return oldestFirst(await db.selectFrom('reviews').select(OUTLINE).execute());
+  return (await db.selectFrom('reviews').select(OUTLINE).execute()).sort(comparePeriods);
 }
 
 /** Every open review, and the one whose steps fall in the date's month even if it is done. */
 export async function getReviewsAround(db: Db, date: string): Promise<ReviewOutline[]> {
   const { periodKey } = getPeriodStartingIn(toMonthNumber(date));
-  return oldestFirst(
-    await db
-      .selectFrom('reviews')
-      .select(OUTLINE)
-      .where((row) =>
-        row.or([
-          row('status', 'in', ['scheduled', 'in_progress']).and('setAside', '=', false),
-          row('periodKey', '=', periodKey)
-        ])
-      )
-      .execute()
-  );
+  const reviews = await db
+    .selectFrom('reviews')
+    .select(OUTLINE)
+    .where((row) =>
+      row.or([
+        row('status', 'in', ['scheduled', 'in_progress']).and('setAside', '=', false),
+        row('periodKey', '=', periodKey)
+      ])
+    )
+    .execute();
+  return reviews.sort(comparePeriods);
 }
 
 /** Any change means that the review has begun. It is done when its steps are. */

@@ -1,8 +1,7 @@
 import { type WheelArea, wheelScoreSchema } from '@/lib/records/reviews';
 import type { Db } from '@/storage/schema';
 import { fromIncoming } from '@/storage/sqlParts';
-import { compareText } from '@/utils/lists';
-import { getPeriodRange, type ReviewPeriod } from '@/utils/reviewPeriods';
+import { comparePeriods, type ReviewPeriod } from '@/utils/reviewPeriods';
 
 export type Wheel = Partial<Record<WheelArea, number>>;
 
@@ -36,8 +35,8 @@ export async function getEarlierWheel(db: Db, period: ReviewPeriod): Promise<Whe
     .where('id', 'in', db.selectFrom('wheelScores').select('reviewId'))
     .execute();
   const latest = scored
-    .map((review) => ({ id: review.id, start: getPeriodRange(review).from }))
-    .filter(({ start }) => start < getPeriodRange(period).from)
-    .sort((a, b) => compareText(b.start, a.start))[0];
+    .filter((review) => comparePeriods(review, period) < 0)
+    .sort(comparePeriods)
+    .at(-1);
   return latest ? getWheel(db, latest.id) : null;
 }

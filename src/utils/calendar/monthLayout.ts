@@ -10,7 +10,7 @@ import {
 
 export type GridItem = DateRange & { title: string; color: string | null };
 
-export type Bar = { item: GridItem; column: number; length: number; lane: number };
+type Bar = { item: GridItem; column: number; length: number; lane: number };
 
 export type WeekLayout = {
   days: { date: string; count: number; hiddenCount: number }[];
