@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { enableScreens } from 'react-native-screens';
+import { enableScreens, screensEnabled } from 'react-native-screens';
 
 import CrashGuard from '@/components/feedback/CrashGuard';
 import UnsavedBanner from '@/components/feedback/UnsavedBanner';
@@ -14,7 +14,7 @@ import SettingsTab from '../tabs/SettingsTab';
 import TodayTab from '../tabs/TodayTab';
 
 // Already so on phones. In a browser it takes hidden tabs out of the keyboard's and layout's way.
-enableScreens();
+if (!screensEnabled()) enableScreens();
 
 const { Navigator, Screen } = createBottomTabNavigator<TabRoutes>();
 

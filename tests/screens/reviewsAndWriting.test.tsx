@@ -17,6 +17,17 @@ test('review text that is typed just before a kill in the background is kept', a
   await user.seesValue('What went well in February?', 'The snow day');
 });
 
+test('the wheel shows the previous one behind it', async () => {
+  await user.setClock('2027-04-01T09:00');
+  await user.launch('/reviews/2027-Q2?step=wheel');
+  await user.type('Health', '4');
+  await user.seesNo('dashed');
+  await user.setClock('2027-07-01T09:00');
+  await user.launch('/reviews/2027-Q3?step=wheel');
+  await user.sees('Health (was 4)');
+  await user.sees('The dashed shape is your last wheel');
+});
+
 test('a free write that is killed with no warning keeps its time to within five seconds', async () => {
   await user.launch('/free-write');
   await user.type(/./, 'Then I sat and thought');

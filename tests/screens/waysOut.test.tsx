@@ -1,5 +1,5 @@
 import { act } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Keyboard, Platform, ScrollView, TextInput } from 'react-native';
 
 import { user } from '../support/phoneUser';
 import { disk } from '../support/sqlite';
@@ -56,6 +56,17 @@ test.each([
     await user.seesValue(field, 'Half a thought');
   }
 );
+
+test('when the keyboard opens, a sheet scrolls to the field being typed in', async () => {
+  const listen = jest.spyOn(Keyboard, 'addListener');
+  await user.launch('/anniversaries');
+  await user.tap('Add anniversary');
+  jest
+    .spyOn(TextInput.State, 'currentlyFocusedInput')
+    .mockReturnValueOnce({ measureLayout: (_within, report) => report(0, 400) });
+  listen.mock.calls.findLast(([name]) => name === 'keyboardDidShow')[1]();
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 344 });
+});
 
 test('a screen that throws offers a way out, and what was typed is kept', async () => {
   const quiet = jest.spyOn(console, 'error').mockImplementation(() => {});

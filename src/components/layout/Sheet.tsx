@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +7,8 @@ import RoundButton from '@/components/buttons/RoundButton';
 import AppText from '@/components/text/AppText';
 import ErrorText from '@/components/text/ErrorText';
 import { navigation } from '@/lib/routes';
+
+import SheetBody from './SheetBody';
 
 type SheetProps = {
   title: string;
@@ -70,19 +72,12 @@ export default function Sheet({
           </View>
           <ErrorText message={failure} />
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
-          <View className="gap-3 px-4" style={{ paddingBottom: insets.bottom + 20 }}>
-            {children}
-            {onDelete && (
-              <RoundButton
-                icon="trash-can-outline"
-                label="Delete"
-                tone="danger"
-                onPress={onDelete}
-              />
-            )}
-          </View>
-        </ScrollView>
+        <SheetBody>
+          {children}
+          {onDelete && (
+            <RoundButton icon="trash-can-outline" label="Delete" tone="danger" onPress={onDelete} />
+          )}
+        </SheetBody>
       </View>
     </KeyboardAvoidingView>
   );

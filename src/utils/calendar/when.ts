@@ -17,7 +17,7 @@ export function getWhen(event: WhenColumns): When {
   const start =
     event.startAt ?? toLocalMoment(event.startDate, event.startTime ?? '00:00').toISOString();
   const end = event.endAt ?? toLocalMoment(event.endDate, event.endTime ?? '00:00').toISOString();
-  return { allDay: false, start, end: end < start ? start : end };
+  return { allDay: false, start, end: Date.parse(end) < Date.parse(start) ? start : end };
 }
 
 export function toWhenColumns({ allDay, start, end }: When): WhenColumns {
