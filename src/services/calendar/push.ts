@@ -20,7 +20,7 @@ import {
   type Step
 } from '@/utils/calendar/planWrite';
 import { getAttemptTrace, getTrace, type Sighting, type Trace } from '@/utils/calendar/recognise';
-import { getRealChanges } from '@/utils/calendar/rows';
+import { getRealChanges } from '@/utils/changes';
 
 import { lookUp, search, type SearchMemory, type SyncPass } from './locate';
 

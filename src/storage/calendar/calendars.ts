@@ -5,7 +5,7 @@ import type { CalendarRow } from '@/lib/records/calendar';
 import type { Db } from '@/storage/schema';
 import { rowid } from '@/storage/sqlParts';
 import { matchCalendars } from '@/utils/calendar/matchCalendars';
-import { getRealChanges } from '@/utils/calendar/rows';
+import { getRealChanges } from '@/utils/changes';
 
 import { getQueuedEvents, updateEventRow } from './events';
 

@@ -12,8 +12,9 @@ import type { Db } from '@/storage/schema';
 import { getDefaultCalendarId, getFormWhen, isUsable } from '@/utils/calendar/eventForm';
 import { mergeEvent } from '@/utils/calendar/merge';
 import { generateMarker } from '@/utils/calendar/noteLine';
-import { generateRow, getRealChanges } from '@/utils/calendar/rows';
+import { generateRow } from '@/utils/calendar/rows';
 import { getContent, toContentColumns } from '@/utils/calendar/when';
+import { getRealChanges } from '@/utils/changes';
 
 import { assignPerson, getAssignedPeople } from './assignments';
 import { getCalendars } from './calendars';

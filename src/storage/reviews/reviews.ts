@@ -4,6 +4,7 @@ import { type Review, reviewSchema, type StepKey, wheelAreaSchema } from '@/lib/
 import { getDayPattern } from '@/storage/planner/days';
 import type { Db } from '@/storage/schema';
 import { getSettings, updateSettings } from '@/storage/settings';
+import { getRealChanges } from '@/utils/changes';
 import { addDays, toMonthNumber } from '@/utils/dates';
 import {
   comparePeriods,
@@ -83,12 +84,8 @@ export async function updateReview(
     .executeTakeFirstOrThrow();
   const review = reviewSchema.parse({ ...stored, ...getChanges(stored) });
   const status = review.steps.every(({ done }) => done) ? 'done' : 'in_progress';
-  const { id: _id, ...fields } = review;
-  await db
-    .updateTable('reviews')
-    .set({ ...fields, status })
-    .where('id', '=', id)
-    .execute();
+  const changes = getRealChanges(stored, { ...review, status });
+  if (changes) await db.updateTable('reviews').set(changes).where('id', '=', id).execute();
 }
 
 export async function setStepDone(db: Db, id: string, key: StepKey, done: boolean): Promise<void> {

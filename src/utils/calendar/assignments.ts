@@ -1,8 +1,7 @@
 import type { DeviceEvent } from '@/lib/deviceTypes';
 import type { EventPersonRow } from '@/lib/records/calendar';
+import { getRealChanges } from '@/utils/changes';
 import { groupBy } from '@/utils/lists';
-
-import { getRealChanges } from './rows';
 
 type Anchor = Omit<EventPersonRow, 'id' | 'personId'>;
 

@@ -1,6 +1,7 @@
 import type { DeviceEvent } from '@/lib/deviceTypes';
 import type { EventRow } from '@/lib/records/calendar';
 import type { DateRange } from '@/lib/records/fields';
+import { getRealChanges } from '@/utils/changes';
 
 import {
   chooseMatch,
@@ -13,7 +14,7 @@ import {
   type Sighting,
   type Trace
 } from './recognise';
-import { generateRow, getRealChanges, isCached } from './rows';
+import { generateRow, isCached } from './rows';
 import { getSpan, getWhen, isSameWhen, overlaps, toContentColumns } from './when';
 
 /** What the phone returned. Only the calendars whose read succeeded are named. */

@@ -2,11 +2,11 @@ import { dequal } from 'dequal';
 
 import type { DeviceEvent, EventExtras, EventWrite } from '@/lib/deviceTypes';
 import type { CalendarRow, EventProblem, EventRow } from '@/lib/records/calendar';
+import { getRealChanges } from '@/utils/changes';
 
 import { mergeEvent } from './merge';
 import { generateNextMarker, readNoteLine, writeNoteLine } from './noteLine';
 import { getLink, getPhoneContent, getTrace, type Sighting } from './recognise';
-import { getRealChanges } from './rows';
 import { getContent, toContentColumns } from './when';
 
 type Changes = Partial<EventRow>;

@@ -1,5 +1,3 @@
-import { dequal } from 'dequal';
-
 import type { EventContent, EventRow } from '@/lib/records/calendar';
 
 import { toContentColumns } from './when';
@@ -31,17 +29,6 @@ export function generateRow(id: string, content: EventContent): EventRow {
 /** Someone else's event with no change queued: only a copy of what the phone holds. */
 export function isCached({ origin, pending }: EventRow): boolean {
   return origin === 'phone' && !pending;
-}
-
-/** The part of `changes` that would change something, or null when none would. */
-export function getRealChanges<Row extends object>(
-  row: Row,
-  changes: Partial<Row>
-): Partial<Row> | null {
-  const real = Object.entries(changes).filter(
-    ([name, value]) => !dequal(row[name as keyof Row], value)
-  );
-  return real.length ? (Object.fromEntries(real) as Partial<Row>) : null;
 }
 
 /** Repeating events are assigned a person as a whole series. */
