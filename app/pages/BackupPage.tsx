@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ProgressBar } from 'react-native-paper';
+import { View } from 'react-native';
 
 import BackupPreview from '@/components/backup/BackupPreview';
 import TextButton from '@/components/buttons/TextButton';
@@ -62,11 +62,20 @@ export default function BackupPage(): ReactNode {
     >
       {phase.kind === 'working' ? (
         <Section title={phase.label}>
-          <ProgressBar
+          <View
+            accessible
+            role="progressbar"
             aria-label={phase.label}
-            animatedValue={phase.fraction}
-            style={{ height: 8, borderRadius: 4 }}
-          />
+            aria-valuenow={Math.round(phase.fraction * 100)}
+            aria-valuemin={0}
+            aria-valuemax={100}
+            className="h-2 overflow-hidden rounded-full bg-card"
+          >
+            <View
+              className="h-2 min-w-2 rounded-full bg-accent"
+              style={{ width: `${phase.fraction * 100}%` }}
+            />
+          </View>
         </Section>
       ) : phase.kind === 'preview' ? (
         <BackupPreview

@@ -145,6 +145,11 @@ export async function playStory(moves) {
       return db.deleteFrom('events').where('id', '=', row.id).execute();
     }
     expect(fact.life).not.toBe('alive');
+    if (fact.isOwn && row.origin === 'phone') {
+      // A delete that lost track of its event left it in place, as if it were someone else's.
+      expect([fact.life, mayLoseTrack(fact)]).toEqual(['deleted', true]);
+      fact.isOwn = false;
+    }
     Object.assign(fact, { life: 'alive', notes: [], extras: undefined });
     acceptAsIs(fact, row.title, getWhen(row));
     return resolveProblem(db, row.id, 'addAgain');
