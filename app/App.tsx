@@ -42,6 +42,7 @@ function Screens(): ReactNode {
 
   return (
     <Overlays>
+      <Upkeep hasScreens={isReady} />
       <SimulatedPhoneMark />
       <NavigationContainer
         ref={navigation}
@@ -74,7 +75,6 @@ export default function App(): ReactNode {
                 }
               >
                 <DraftKeeper />
-                <Upkeep />
                 <SyncProvider>
                   <CrashGuard>{canDraw && <Screens />}</CrashGuard>
                 </SyncProvider>

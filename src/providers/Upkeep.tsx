@@ -17,7 +17,7 @@ import { useDatabase } from './DatabaseProvider';
 type Chores = { catchUp: () => void; arm: () => void; armAfresh: () => void };
 
 const REMINDER_TABLES = ['anniversaries', 'reviews', 'settings'];
-// Long enough for Today to be drawn first.
+// Counted from when the screens appear, so that Today is read and drawn first.
 const ARMING_DELAY_MS = 1000;
 
 // A chore that fails is left for the next launch or foreground, which runs them all again.
@@ -43,7 +43,7 @@ function createChores(db: Db): Chores {
 }
 
 /** Creates reviews as their periods start, and keeps the reminders armed. */
-export default function Upkeep(): null {
+export default function Upkeep({ hasScreens }: { hasScreens: boolean }): null {
   const db = useDatabase();
   const today = useAtomValue(todayAtom);
   const zoneOffset = useAtomValue(zoneOffsetAtom);
@@ -60,9 +60,10 @@ export default function Upkeep(): null {
   }, [chores, today, returnCount, setAccess]);
 
   useEffect(() => {
+    if (!hasScreens) return;
     const timer = setTimeout(chores.armAfresh, ARMING_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [chores, today, zoneOffset, returnCount, access]);
+  }, [chores, today, zoneOffset, returnCount, access, hasScreens]);
 
   useEffect(
     () =>
