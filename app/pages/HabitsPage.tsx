@@ -9,7 +9,7 @@ import OrderedRow from '@/components/layout/OrderedRow';
 import Page from '@/components/layout/Page';
 import Row from '@/components/layout/Row';
 import Section from '@/components/layout/Section';
-import HabitWeeks from '@/components/planner/HabitWeeks';
+import HabitWeeks, { getFirstShownDate } from '@/components/planner/HabitWeeks';
 import { useLiveQuery } from '@/hooks/useQuery';
 import { useToday } from '@/hooks/useToday';
 import { useAction } from '@/hooks/useWrite';
@@ -22,26 +22,26 @@ import { countOf } from '@/utils/words';
 export default function HabitsPage(): ReactNode {
   const act = useAction();
   const today = useToday();
-  const habits = useLiveQuery(getHabitRecords);
+  const habits = useLiveQuery(getHabitRecords, getFirstShownDate(today));
 
   const active = habits?.filter(({ archived }) => !archived) ?? [];
   const archived = habits?.filter((habit) => habit.archived) ?? [];
+
+  function handleAdd(): void {
+    navigation.navigate('Habit');
+  }
 
   return (
     <Page
       title="Habits"
       subtitle={`${active.length} of ${MAX_HABITS} in use`}
-      corner={
-        <RoundButton
-          icon="plus"
-          look="filled"
-          label="Add habit"
-          onPress={() => navigation.navigate('Habit')}
-        />
-      }
+      corner={<RoundButton icon="plus" look="filled" label="Add habit" onPress={handleAdd} />}
     >
       {habits && !active.length && (
-        <EmptyState message="Start with one small thing to do each day." />
+        <EmptyState
+          message="Start with one small thing to do each day."
+          action={{ label: 'Start a habit', onPress: handleAdd }}
+        />
       )}
       {active.map(({ id, name, doneDates }, index) => {
         const done = new Set(doneDates);

@@ -5,6 +5,7 @@ import Chip from '@/components/buttons/Chip';
 import TextButton from '@/components/buttons/TextButton';
 import { describeEventOn } from '@/components/calendar/eventWords';
 import BadAddress from '@/components/feedback/BadAddress';
+import EmptyState from '@/components/feedback/EmptyState';
 import Passage from '@/components/history/Passage';
 import Group from '@/components/layout/Group';
 import Page from '@/components/layout/Page';
@@ -94,6 +95,9 @@ function PastDay({ date }: { date: string }): ReactNode {
                 ))}
               </Group>
             </Section>
+          )}
+          {entries.length + day.freeWrites.length === 0 && (
+            <EmptyState message="Nothing was written on this day." />
           )}
         </>
       )}

@@ -14,6 +14,8 @@ export const historyAndBackup = {
     await user.tap('Edit');
     await user.tap('Evening reflection, written');
     await user.seesValue('What went well today?', 'Walked back by the canal.');
+    await user.launch('/history/2027-03-08');
+    await user.sees('Nothing was written on this day');
   },
 
   async 'acceptance 11: a label is found by searching, and by the filters'(user) {

@@ -4,10 +4,18 @@ import { beginWork, openDatabase } from '@/storage/database';
 import { getEntry, saveEntry } from '@/storage/journal/entries';
 import { createPrompt, getPrompts } from '@/storage/journal/prompts';
 import { setDayOverride } from '@/storage/planner/days';
-import { archiveHabit, createHabit, getActiveHabits, shiftHabit } from '@/storage/planner/habits';
+import {
+  archiveHabit,
+  createHabit,
+  getActiveHabits,
+  getHabitRecords,
+  setHabitDone,
+  shiftHabit
+} from '@/storage/planner/habits';
 import { deleteTask, moveTasks, saveTaskForm } from '@/storage/planner/taskEdits';
 import { findMoveDate, getTaskInSeries, getTasksOnDay, updateTask } from '@/storage/planner/tasks';
 import { listDates } from '@/utils/dates';
+import { getCurrentRun } from '@/utils/habitRuns';
 import { toTaskForm } from '@/utils/occurrences';
 
 import { sampling } from '../support/property';
@@ -188,4 +196,29 @@ test('overlapping transactions queue, and one that fails takes only its own work
   ]);
   expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
   expect(disk.rows('select name from habits')).toEqual([{ name: 'Kept' }, { name: 'Also kept' }]);
+});
+
+test('a habit’s recent ticks and whole run are read without its older years', async () => {
+  const id = await createHabit(db, 'Walk', new Date());
+  const dates = listDates('2027-01-01', 70);
+  const [from, today] = [dates[45], dates[69]];
+  await fc.assert(
+    fc.asyncProperty(
+      fc.uniqueArray(fc.constantFrom(...dates), { maxLength: 4 }),
+      async (missed) => {
+        for (const date of dates) await setHabitDone(db, { id, date }, !missed.includes(date));
+        const done = dates.filter((date) => !missed.includes(date));
+        const [{ doneDates }] = await getHabitRecords(db, from);
+        const lastTick = done.findLast((date) => date <= from);
+        const lastGap =
+          missed
+            .filter((date) => date < lastTick)
+            .sort()
+            .at(-1) ?? '';
+        expect(doneDates.sort()).toEqual(done.filter((date) => date > lastGap));
+        expect(getCurrentRun(new Set(doneDates), today)).toBe(getCurrentRun(new Set(done), today));
+      }
+    ),
+    sampling(30)
+  );
 });

@@ -11,10 +11,13 @@ type HabitWeeksProps = { doneDates: Set<string>; today: string };
 
 const WEEKS = 4;
 
+export function getFirstShownDate(today: string): string {
+  return addDays(getWeekStart(today, region.firstWeekday), -7 * (WEEKS - 1));
+}
+
 /** The last four weeks as rows of dots: filled when ticked, a ring when not. */
 export default function HabitWeeks({ doneDates, today }: HabitWeeksProps): ReactNode {
-  const first = addDays(getWeekStart(today, region.firstWeekday), -7 * (WEEKS - 1));
-  const dates = listDates(first, WEEKS * 7);
+  const dates = listDates(getFirstShownDate(today), WEEKS * 7);
   const passed = dates.filter((date) => date <= today);
   const doneCount = passed.filter((date) => doneDates.has(date)).length;
 

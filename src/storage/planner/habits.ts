@@ -60,22 +60,34 @@ export async function getHabitsOnDay(
   return rows.map((row) => ({ ...row, date, done: row.done ?? false }));
 }
 
-/** Every habit; the active ones come with each date on which they were ticked. */
-export async function getHabitRecords(db: Db): Promise<HabitRecord[]> {
-  const habits = await getAllHabits(db);
-  const activeIds = habits.filter(({ archived }) => !archived).map(({ id }) => id);
-  // Joined, because years of ticks cross from the database far faster as one value.
-  const ticks = await db
-    .selectFrom('habitChecks')
-    .select(['habitId', sql<string>`group_concat(date)`.as('dates')])
-    .where('habitId', 'in', activeIds)
-    .where('done', '=', true)
-    .groupBy('habitId')
-    .execute();
-  return habits.map((habit) => ({
-    ...habit,
-    doneDates: ticks.find(({ habitId }) => habitId === habit.id)?.dates.split(',') ?? []
-  }));
+/** From the start of the last run that began by `from`, so that no run is cut short. */
+async function getDoneDates(db: Db, habitId: string, from: string): Promise<string[]> {
+  const ticks = db
+    .selectFrom('habitChecks as tick')
+    .select('date')
+    .where('habitId', '=', habitId)
+    .where('done', '=', true);
+  const runStart = await ticks
+    .where('date', '<=', from)
+    .where(
+      sql<boolean>`not exists (select 1 from habitChecks
+        where habitId = tick.habitId and date = date(tick.date, '-1 day') and done)`
+    )
+    .orderBy('date', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  const rows = await ticks.where('date', '>=', runStart?.date ?? from).execute();
+  return rows.map(({ date }) => date);
+}
+
+/** Every habit; the active ones come with their ticks since `from`, and the runs that lead there. */
+export async function getHabitRecords(db: Db, from: string): Promise<HabitRecord[]> {
+  return Promise.all(
+    (await getAllHabits(db)).map(async (habit) => ({
+      ...habit,
+      doneDates: habit.archived ? [] : await getDoneDates(db, habit.id, from)
+    }))
+  );
 }
 
 export async function setHabitDone(
