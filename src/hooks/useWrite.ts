@@ -4,13 +4,14 @@ import { useCallback } from 'react';
 import { showNoticeAtom } from '@/atoms/overlays';
 import { getSaveMessage, isRefusal } from '@/lib/errors';
 import { useDatabase } from '@/providers/DatabaseProvider';
+import { trackWrite } from '@/services/writesUnderWay';
 import { beginWork, type Write } from '@/storage/database';
 import type { Db } from '@/storage/schema';
 
 /** One transaction. It rejects on failure, for callers that show the error themselves. */
 export function useWrite(): Write {
   const db = useDatabase();
-  return useCallback((work) => beginWork(db)(work), [db]);
+  return useCallback((work) => trackWrite(beginWork(db)(work)), [db]);
 }
 
 /** One transaction for a single tap. A failure is shown with Retry, and answers false. */

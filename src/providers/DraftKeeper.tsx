@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { guardClosing } from '@/device/closeGuard';
 import { onForeground, onLeaving } from '@/device/lifecycle';
 import { hasDrafts, saveDrafts } from '@/services/drafts';
+import { hasWritesUnderWay } from '@/services/writesUnderWay';
 
 /** Saves pending text as the app leaves, and retries what failed when it comes back. */
 export default function DraftKeeper(): null {
@@ -12,7 +13,7 @@ export default function DraftKeeper(): null {
     () =>
       guardClosing(() => {
         void saveDrafts();
-        return hasDrafts();
+        return hasDrafts() || hasWritesUnderWay();
       }),
     []
   );

@@ -44,6 +44,25 @@ test('a second tab is told so, and the first is left alone', async ({ user, cont
   await user.counts('checkbox', 'Still works', 1);
 });
 
+test('closing the tab asks first only while a tick is on its way to disk', async ({
+  user,
+  page
+}) => {
+  await user.launch();
+  await addQuickTask(user, 'Post the letter');
+  const task = page.getByRole('checkbox', { name: 'Post the letter' });
+  const wouldAsk = (ticksFirst) =>
+    task.evaluate((box, ticks) => {
+      if (ticks) box.click();
+      return !dispatchEvent(new Event('beforeunload', { cancelable: true }));
+    }, ticksFirst);
+  await expect.poll(() => wouldAsk(false)).toBe(false);
+  expect(await wouldAsk(true)).toBe(true);
+  await expect.poll(() => wouldAsk(false)).toBe(false);
+  await page.reload();
+  await user.seesChecked('Post the letter');
+});
+
 test('swiping the grid turns the month', async ({ user, page }) => {
   await user.launch('/calendar/2027-03');
   const { y } = await page.getByRole('radio', { name: /17 March/ }).boundingBox();
