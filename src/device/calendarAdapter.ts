@@ -10,8 +10,8 @@ import type {
 } from '@/lib/deviceTypes';
 import type { When } from '@/lib/records/calendar';
 import { palettes } from '@/lib/theme';
-import { getSpan, isSameWhen, overlaps, ZONE_SLACK_DAYS } from '@/utils/calendar/when';
-import { addDays, getLocalDate, toLocalMoment, widenRange } from '@/utils/dates';
+import { getSpan, isSameWhen, overlaps, toWholeDays, ZONE_SLACK_DAYS } from '@/utils/calendar/when';
+import { addDays, getLocalDate, widenRange } from '@/utils/dates';
 
 /** The part of expo-calendar that the app calls, and that the simulated phone imitates. */
 export type CalendarLibrary = Pick<
@@ -23,8 +23,6 @@ export type CalendarLibrary = Pick<
 
 type NativeEvent = Library.ExpoCalendarEvent;
 type NativeFields = Parameters<NativeEvent['update']>[0];
-
-const SECOND_MS = 1000;
 
 function toPermission({
   granted,
@@ -61,15 +59,13 @@ function readWhen(platform: PhonePlatform, { allDay, startDate, endDate }: Nativ
   return { allDay: true, start: toDate(first), end: toDate(last) };
 }
 
-function writeWhen(platform: PhonePlatform, { allDay, start, end }: When): NativeFields {
-  const [startDate, endDate] =
-    allDay && platform === 'ios'
-      ? [
-          toLocalMoment(start, '00:00'),
-          new Date(+toLocalMoment(addDays(end, 1), '00:00') - SECOND_MS)
-        ]
-      : [new Date(start), new Date(allDay ? addDays(end, 1) : end)];
-  return { allDay, startDate, endDate };
+function writeWhen(platform: PhonePlatform, when: When): NativeFields {
+  const { start, end } = !when.allDay
+    ? when
+    : platform === 'ios'
+      ? toWholeDays(when.start, when.end)
+      : { start: when.start, end: addDays(when.end, 1) };
+  return { allDay: when.allDay, startDate: new Date(start), endDate: new Date(end) };
 }
 
 function getZoneFields(platform: PhonePlatform, allDay: boolean): object {

@@ -157,6 +157,31 @@ test.each([
   expect([await app.titles(), onPhone()]).toEqual([[title], [title]]);
 });
 
+describe('a change from all-day to timed that is killed after its first write', () => {
+  beforeEach(async () => {
+    await addShared();
+    await app.edit('Trip', { allDay: false, startTime: '09:00', endTime: '10:30' });
+    await pauseAt('update', 'after');
+    await app.launch();
+  });
+
+  test('is finished, and not taken for family’s', async () => {
+    await app.sync.run();
+    expect((await app.status('Trip')).kind).toBe('saved');
+    expect(theEvent()).toMatchObject({
+      start: '2027-06-10T07:00:00.000Z',
+      end: '2027-06-10T08:30:00.000Z'
+    });
+  });
+
+  test('can still be deleted after a resync', async () => {
+    await app.remove('Trip');
+    phone.renumber();
+    await app.sync.run();
+    expect(onPhone()).toEqual([]);
+  });
+});
+
 test('14: a change that arrives while the editor is open is not overwritten unasked', async () => {
   await addShared();
   const { row } = await app.find('Trip');

@@ -2,7 +2,7 @@ import { dequal } from 'dequal';
 
 import type { EventContent, EventRow } from '@/lib/records/calendar';
 
-import { getContent } from './when';
+import { getContent, toWhenColumns, toWholeDays } from './when';
 
 type Merge = {
   /** What the app shows from now on. On a conflict it keeps the user's side. */
@@ -16,12 +16,20 @@ type Merge = {
 
 const FIELDS = ['title', 'when', 'noteName'] as const;
 
+/** What an unconfirmed update may have left. From all-day to timed, iOS goes by way of whole days. */
+export function getSentOutcomes({ sent, synced }: EventRow): Partial<EventContent>[] {
+  if (!sent) return [];
+  if (!sent.when || sent.when.allDay || !synced?.when.allDay) return [sent];
+  const { startDate, endDate } = toWhenColumns(sent.when);
+  return [sent, { ...sent, when: toWholeDays(startDate, endDate) }];
+}
+
 /** Merges field by field, against the copy that app and phone last agreed on. */
 export function mergeEvent(row: EventRow, theirs: EventContent): Merge {
   const mine = getContent(row);
   const merge: Merge = { content: { ...mine }, synced: { ...theirs }, outgoing: {}, conflicts: [] };
   for (const field of FIELDS) {
-    const hasLanded = !!row.sent && field in row.sent && dequal(row.sent[field], theirs[field]);
+    const hasLanded = getSentOutcomes(row).some((sent) => dequal(sent[field], theirs[field]));
     const base = hasLanded ? theirs[field] : (row.synced ?? mine)[field];
     if (dequal(mine[field], theirs[field]) || dequal(mine[field], base)) {
       Object.assign(merge.content, { [field]: theirs[field] });

@@ -1,6 +1,7 @@
 import type { DeviceEvent, EventExtras } from '@/lib/deviceTypes';
 import type { EventContent, EventRow } from '@/lib/records/calendar';
 
+import { getSentOutcomes } from './merge';
 import { getStem, readNoteLine } from './noteLine';
 import { getContent, isSameWhen } from './when';
 
@@ -36,7 +37,7 @@ export function getTrace(row: EventRow): Trace {
     calendarId: row.linked ? row.deviceCalendarId : (row.targetCalendarId ?? row.deviceCalendarId),
     marker: row.marker,
     otherMarker: row.attempt?.marker,
-    looks: row.sent ? [agreed, { ...agreed, ...row.sent }] : [agreed],
+    looks: [agreed, ...getSentOutcomes(row).map((sent) => ({ ...agreed, ...sent }))],
     wasLinked: row.linked,
     isForDeletion: row.state === 'deleting'
   };

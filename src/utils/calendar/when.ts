@@ -1,6 +1,6 @@
 import type { Event, EventContent, When } from '@/lib/records/calendar';
 import type { DateRange } from '@/lib/records/fields';
-import { getLocalDate, getLocalTime, toLocalMoment } from '@/utils/dates';
+import { addDays, getLocalDate, getLocalTime, toLocalMoment } from '@/utils/dates';
 
 type WhenColumns = Pick<
   Event,
@@ -10,6 +10,8 @@ type ContentColumns = WhenColumns & Pick<Event, 'title' | 'noteName'>;
 
 /** Zones are up to 26 hours apart, so a stored local date can be off by this many days. */
 export const ZONE_SLACK_DAYS = 2;
+
+const SECOND_MS = 1000;
 
 /** A timed event without instants is read on the phone's present clock. */
 export function getWhen(event: WhenColumns): When {
@@ -57,6 +59,16 @@ export function getSpan({ allDay, start, end }: When): DateRange {
   if (allDay) return { from: start, to: end };
   const lastMoment = Math.max(Date.parse(start), Date.parse(end) - 1);
   return { from: getLocalDate(new Date(start)), to: getLocalDate(new Date(lastMoment)) };
+}
+
+/** From the first day's local midnight to the last day's last second, as iOS holds all-day events. */
+export function toWholeDays(first: string, last: string): When {
+  const end = new Date(+toLocalMoment(addDays(last, 1), '00:00') - SECOND_MS);
+  return {
+    allDay: false,
+    start: toLocalMoment(first, '00:00').toISOString(),
+    end: end.toISOString()
+  };
 }
 
 export function overlaps(a: DateRange, b: DateRange): boolean {
