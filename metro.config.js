@@ -13,7 +13,7 @@ config.resolver.blockList = [config.resolver.blockList, new RegExp(`^${ownNode}`
 const UNUSED = [
   {
     library: 'zod',
-    part: /\/(locales\/index|compile|serialize|deserialize|from-json-schema)\.c?js$/
+    part: /\/(locales\/index|serialize|deserialize|from-json-schema)\.c?js$/
   },
   { library: 'kysely', part: /^\.\/dialect\/(mssql|mysql|postgres)\// }
 ];

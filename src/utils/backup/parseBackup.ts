@@ -4,7 +4,7 @@ import { Refusal } from '@/lib/errors';
 import { MAX_BACKUP_MB, MAX_HABITS, MAX_PROMPTS } from '@/lib/limits';
 import { instant } from '@/lib/records/fields';
 import { sessionSchema } from '@/lib/records/journal';
-import { type Backup, BACKUP_VERSION, tableList, type TableRules } from '@/lib/records/tables';
+import { type Backup, BACKUP_VERSION, tableList } from '@/lib/records/tables';
 
 import { createRowChecker, type Row } from './rowChecker';
 import { type SplitJson, splitJson } from './splitJson';
@@ -86,7 +86,9 @@ export async function parseBackup(bytes: Uint8Array, onProgress?: OnProgress): P
   const ids = new Map<string, Set<unknown>>();
   let checked = 0;
   for (const [name, rules] of tableList) {
-    const checkRow = createRowChecker(name, rules, ids);
+    // Without a JIT, uncompiled checks cost about as much as storing the rows.
+    const schema = z.compile(rules.schema);
+    const checkRow = createRowChecker(name, { ...rules, schema }, ids);
     const table: (typeof tables)[string] = (tables[name] = { count: 0, batches: [] });
     for (const batch of outlined[name] as number[]) {
       const rows = readJson(bytes, () => readBatch(batch)).map((row) =>
@@ -94,7 +96,7 @@ export async function parseBackup(bytes: Uint8Array, onProgress?: OnProgress): P
       );
       // Long rows are costly to hold and cheap to read again; short ones are the reverse.
       table.batches.push(
-        rows.length > FEW_ROWS ? hold(rows) : rereadLater(rules, readBatch, batch)
+        rows.length > FEW_ROWS ? hold(rows) : rereadLater(schema, readBatch, batch)
       );
       await onProgress?.(++checked / total);
     }
@@ -111,7 +113,7 @@ function hold(rows: Row[]): () => Row[] {
 }
 
 function rereadLater(
-  { schema }: TableRules,
+  schema: z.ZodObject,
   readBatch: SplitJson['readBatch'],
   batch: number
 ): () => Row[] {

@@ -28,7 +28,7 @@ export function splitJson(bytes: Uint8Array): SplitJson {
   const batches: Uint8Array[] = [];
   let [outline, start, depth, isInList] = ['', 0, 0, false];
 
-  for (let at = 0; at < bytes.length; at++) {
+  for (let at = 0, end = bytes.length; at < end; at++) {
     const byte = bytes[at];
     if (byte === QUOTE) {
       at = findClosingQuote(bytes, at);
