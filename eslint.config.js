@@ -57,8 +57,17 @@ module.exports = defineConfig([
         {
           selector: 'JSXAttribute[name.name="style"] > JSXExpressionContainer > :function',
           message: 'On phones NativeWind drops a style that is a function.'
+        },
+        {
+          selector:
+            'MemberExpression[property.name=/^[gs]et(FullYear|Month|Date|Day|Hours|Minutes|TimezoneOffset)$/]',
+          message: 'After travel, Hermes answers in the old zone. Use utils/dates.'
         }
       ]
     }
+  },
+  {
+    files: ['src/utils/timeZone.ts', 'src/device/simulated/nativeDates.ts'],
+    rules: { 'no-restricted-syntax': 'off' }
   }
 ]);

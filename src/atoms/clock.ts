@@ -1,14 +1,14 @@
 import { atom } from 'jotai';
 
-import { getLocalDate } from '@/utils/dates';
+import { getLocalDate, getLocalTime } from '@/utils/dates';
 
-const NIGHT_ENDS_AT_HOUR = 4;
+const NIGHT_ENDS_AT = '04:00';
 
 export const nowAtom = atom(new Date());
 
 export const todayAtom = atom((get) => getLocalDate(get(nowAtom)));
 
-export const isSmallHoursAtom = atom((get) => get(nowAtom).getHours() < NIGHT_ENDS_AT_HOUR);
+export const isSmallHoursAtom = atom((get) => getLocalTime(get(nowAtom)) < NIGHT_ENDS_AT);
 
-/** Changes with travel and with clock changes; whatever shows a timed event follows it. */
-export const zoneOffsetAtom = atom((get) => get(nowAtom).getTimezoneOffset());
+/** The time zone's name. Whatever shows a timed event follows it. */
+export const zoneAtom = atom('');

@@ -12,6 +12,7 @@ import type { When } from '@/lib/records/calendar';
 import { palettes } from '@/lib/theme';
 import { getSpan, isSameWhen, overlaps, toWholeDays, ZONE_SLACK_DAYS } from '@/utils/calendar/when';
 import { addDays, getLocalDate, widenRange } from '@/utils/dates';
+import { getPhoneZone } from '@/utils/timeZone';
 
 /** The part of expo-calendar that the app calls, and that the simulated phone imitates. */
 export type CalendarLibrary = Pick<
@@ -69,7 +70,7 @@ function writeWhen(platform: PhonePlatform, when: When): NativeFields {
 }
 
 function getZoneFields(platform: PhonePlatform, allDay: boolean): object {
-  const timeZone = allDay ? 'UTC' : new Intl.DateTimeFormat().resolvedOptions().timeZone;
+  const timeZone = allDay ? 'UTC' : getPhoneZone();
   return platform === 'android'
     ? { timeZone, endTimeZone: timeZone }
     : { timeZone: allDay ? null : timeZone };

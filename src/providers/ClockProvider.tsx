@@ -1,16 +1,22 @@
 import { createStore, Provider } from 'jotai';
 import { type ReactNode, useEffect, useState } from 'react';
 
-import { nowAtom } from '@/atoms/clock';
+import { nowAtom, zoneAtom } from '@/atoms/clock';
 import { onForeground } from '@/device/lifecycle';
+import { followPhoneZone } from '@/utils/timeZone';
 
 const MINUTE_MS = 60_000;
 
-/** Holds the app's atoms, and keeps the one that says what time it is up to date. */
+function readClockInto(store: ReturnType<typeof createStore>): void {
+  store.set(zoneAtom, followPhoneZone());
+  store.set(nowAtom, new Date());
+}
+
+/** Holds the app's atoms, and keeps those that say what time it is up to date. */
 export default function ClockProvider({ children }: { children: ReactNode }): ReactNode {
   const [store] = useState(() => {
     const fresh = createStore();
-    fresh.set(nowAtom, new Date());
+    readClockInto(fresh);
     return fresh;
   });
 
@@ -19,7 +25,7 @@ export default function ClockProvider({ children }: { children: ReactNode }): Re
     let timer: ReturnType<typeof setTimeout>;
     function look(): void {
       clearTimeout(timer);
-      store.set(nowAtom, new Date());
+      readClockInto(store);
       timer = setTimeout(look, MINUTE_MS - (Date.now() % MINUTE_MS));
     }
     look();

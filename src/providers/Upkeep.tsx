@@ -1,7 +1,7 @@
 import { useAtom, useAtomValue } from 'jotai';
 import { useEffect, useState } from 'react';
 
-import { todayAtom, zoneOffsetAtom } from '@/atoms/clock';
+import { todayAtom, zoneAtom } from '@/atoms/clock';
 import { reminderAccessAtom } from '@/atoms/reminders';
 import { onForeground } from '@/device/lifecycle';
 import { reminders } from '@/device/reminders';
@@ -46,7 +46,7 @@ function createChores(db: Db): Chores {
 export default function Upkeep({ hasScreens }: { hasScreens: boolean }): null {
   const db = useDatabase();
   const today = useAtomValue(todayAtom);
-  const zoneOffset = useAtomValue(zoneOffsetAtom);
+  const zone = useAtomValue(zoneAtom);
   const [access, setAccess] = useAtom(reminderAccessAtom);
   const [chores] = useState(() => createChores(db));
   const [returnCount, setReturnCount] = useState(0);
@@ -63,7 +63,7 @@ export default function Upkeep({ hasScreens }: { hasScreens: boolean }): null {
     if (!hasScreens) return;
     const timer = setTimeout(chores.armAfresh, ARMING_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [chores, today, zoneOffset, returnCount, access, hasScreens]);
+  }, [chores, today, zone, returnCount, access, hasScreens]);
 
   useEffect(
     () =>

@@ -2,9 +2,10 @@ import { DateTime } from 'luxon';
 
 import type { DateRange } from '@/lib/records/fields';
 
+import { DAY_MS, fromWallTime, toWallTime } from './timeZone';
+
 // Plain dates are counted as whole days in UTC, where no clock ever changes. luxon stays out of
 // this arithmetic because it runs once per row, and the phone's engine has no JIT.
-const DAY_MS = 86_400_000;
 const monthLengths = new Map<number, number>();
 
 function pad(value: number): string {
@@ -76,16 +77,15 @@ export function getMonthRange(month: string): DateRange {
 }
 
 export function getLocalDate(moment: Date): string {
-  return `${moment.getFullYear()}-${pad(moment.getMonth() + 1)}-${pad(moment.getDate())}`;
+  return fromDayNumber(Math.floor(toWallTime(+moment) / DAY_MS));
 }
 
 export function getLocalTime(moment: Date): string {
-  return `${pad(moment.getHours())}:${pad(moment.getMinutes())}`;
+  const wall = new Date(toWallTime(+moment));
+  return `${pad(wall.getUTCHours())}:${pad(wall.getUTCMinutes())}`;
 }
 
 /** The moment at which the phone's clock shows that date and `HH:mm` time. */
 export function toLocalMoment(date: string, time: string): Date {
-  const month = Number(date.slice(5, 7)) - 1;
-  const [hour, minute] = time.split(':').map(Number);
-  return new Date(getYear(date), month, getDayOfMonth(date), hour, minute);
+  return new Date(fromWallTime(Date.parse(`${date}T${time}:00Z`)));
 }

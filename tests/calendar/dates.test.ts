@@ -1,6 +1,7 @@
 import { DateTime } from 'luxon';
 
 import { getMonthRange } from '@/utils/dates';
+import { followPhoneZone } from '@/utils/timeZone';
 
 import { allDay, app, setUpFamily } from '../support/calendarApp';
 import { phone } from '../support/phone';
@@ -74,6 +75,7 @@ test('a timed event keeps its instant after travel, even before any refresh', as
     endTime: '21:00'
   });
   globalThis.setTimeZone('Pacific/Auckland');
+  followPhoneZone();
   expect(await app.events({ from: '2027-06-11', to: '2027-06-11' })).toMatchObject([
     { startTime: '06:00' }
   ]);

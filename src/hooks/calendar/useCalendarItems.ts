@@ -1,6 +1,6 @@
 import { useAtomValue } from 'jotai';
 
-import { zoneOffsetAtom } from '@/atoms/clock';
+import { zoneAtom } from '@/atoms/clock';
 import { useFlag } from '@/hooks/useFlag';
 import { useLiveQuery } from '@/hooks/useQuery';
 import type { CalendarRow } from '@/lib/records/calendar';
@@ -26,7 +26,7 @@ async function getItems(
   db: Db,
   range: DateRange,
   hidden: string[],
-  _zoneOffset: number
+  _zone: string
 ): Promise<CalendarItems> {
   const household = await getHousehold(db);
   const events = await getShownEvents(db, range, household);
@@ -45,10 +45,5 @@ async function getItems(
 
 /** What the Calendar tab shows for a range, after the filter. */
 export function useCalendarItems(range: DateRange): CalendarItems | undefined {
-  return useLiveQuery(
-    getItems,
-    range,
-    useFlag('hiddenCalendarFilters'),
-    useAtomValue(zoneOffsetAtom)
-  );
+  return useLiveQuery(getItems, range, useFlag('hiddenCalendarFilters'), useAtomValue(zoneAtom));
 }

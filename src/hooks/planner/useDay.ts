@@ -1,6 +1,6 @@
 import { useAtomValue } from 'jotai';
 
-import { zoneOffsetAtom } from '@/atoms/clock';
+import { zoneAtom } from '@/atoms/clock';
 import { useLiveQuery } from '@/hooks/useQuery';
 import { type FreeWrite, type Session, sessionSchema } from '@/lib/records/journal';
 import type { DayKind, Task } from '@/lib/records/planner';
@@ -52,7 +52,7 @@ async function getPreviews(db: Db, date: string): Promise<EntryPreview[]> {
   return previews;
 }
 
-async function getDay(db: Db, date: string, _zoneOffset: number): Promise<Day> {
+async function getDay(db: Db, date: string, _zone: string): Promise<Day> {
   const range = { from: date, to: date };
   return {
     date,
@@ -70,5 +70,5 @@ async function getDay(db: Db, date: string, _zoneOffset: number): Promise<Day> {
 
 /** One read, so that the whole screen turns to a new day at once. */
 export function useDay(date: string): Day | undefined {
-  return useLiveQuery(getDay, date, useAtomValue(zoneOffsetAtom));
+  return useLiveQuery(getDay, date, useAtomValue(zoneAtom));
 }

@@ -6,6 +6,7 @@ import { holdUnsentEvents } from '@/storage/calendar/eventEdits';
 import { beginWork, Superseded } from '@/storage/database';
 import type { Db } from '@/storage/schema';
 import { coalesce } from '@/utils/coalesce';
+import { followPhoneZone } from '@/utils/timeZone';
 
 import { pushQueue } from './push';
 import { refreshRange } from './refresh';
@@ -33,6 +34,8 @@ export function createCalendarSync(
     report({ access });
     if (access !== 'granted') return write(holdUnsentEvents);
 
+    // iOS gives all-day events in its present zone, which the clock may not have noticed yet.
+    followPhoneZone();
     const listed = await phone.listCalendars();
     const pass = {
       db,
