@@ -23,7 +23,7 @@ function generateLook(isDark: boolean): Look {
   const palette = isDark ? palettes.dark : palettes.light;
   const inverse = isDark ? palettes.light : palettes.dark;
   const navigation = isDark ? DarkTheme : DefaultTheme;
-  const { accent, card, page, text, quiet, hairline } = palette;
+  const { accent, card, page, text, quiet, divider } = palette;
   return {
     palette,
     paper: {
@@ -41,7 +41,7 @@ function generateLook(isDark: boolean): Look {
         onSurface: text,
         onSurfaceVariant: quiet,
         outline: quiet,
-        outlineVariant: hairline,
+        outlineVariant: divider,
         error: palette.danger,
         backdrop: palette.scrim,
         inverseSurface: inverse.card,
@@ -58,7 +58,7 @@ function generateLook(isDark: boolean): Look {
         background: page,
         card,
         text,
-        border: hairline
+        border: divider
       }
     },
     variables: vars(palette)

@@ -26,7 +26,7 @@ export default function DatedRow({ date, today, children }: DatedRowProps): Reac
     </AppText>
   );
   return isStacked ? (
-    <View className="border-b border-hairline pt-2">
+    <View className="border-b border-divider pt-2">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
         {day}
         {countdown}
@@ -34,7 +34,7 @@ export default function DatedRow({ date, today, children }: DatedRowProps): Reac
       {children}
     </View>
   ) : (
-    <View className="flex-row gap-2 border-b border-hairline">
+    <View className="flex-row gap-2 border-b border-divider">
       {day}
       <View className="flex-1">{children}</View>
       {countdown}

@@ -42,7 +42,7 @@ function HistoryRow({ date, label, snippet }: HistoryDay): ReactNode {
         toPlainText(label),
         toPlainText(snippet)
       )}
-      className={`gap-x-2 border-b border-hairline py-3 ${isStacked ? '' : 'flex-row'}`}
+      className={`gap-x-2 border-b border-divider py-3 ${isStacked ? '' : 'flex-row'}`}
       onPress={() => navigation.navigate('PastDay', { date })}
     >
       <View className={isStacked ? '' : 'w-16'}>

@@ -49,7 +49,7 @@ export default function Sheet({
         aria-modal
         aria-label={title}
         onAccessibilityEscape={handleClose}
-        className="shrink rounded-t-xl border-t border-hairline bg-sheet"
+        className="shrink rounded-t-xl border-t border-divider bg-sheet"
       >
         <View className="gap-2 px-4 pb-3 pt-4">
           <View className="flex-row items-center gap-2">

@@ -52,7 +52,7 @@ export default function HabitCircles({ habits }: { habits: HabitOnDay[] }): Reac
           onPress={() => navigation.navigate('Habit')}
         >
           <View
-            className={`${CIRCLE} border-dashed ${isEmpty ? 'border-accent' : 'border-hairline'}`}
+            className={`${CIRCLE} border-dashed ${isEmpty ? 'border-accent' : 'border-divider'}`}
           >
             <Icon name="plus" tone={isEmpty ? 'accent' : 'quiet'} />
           </View>

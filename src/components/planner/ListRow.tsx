@@ -21,7 +21,7 @@ export default function ListRow({
   ...rest
 }: ListRowProps): ReactNode {
   return (
-    <View className="flex-row flex-wrap items-center justify-end border-b border-hairline">
+    <View className="flex-row flex-wrap items-center justify-end border-b border-divider">
       <Tap className="min-h-12 grow basis-1/2 flex-row items-center gap-3 py-2" {...rest}>
         <View className="w-6 items-center">{mark}</View>
         <View className="flex-1">{children}</View>

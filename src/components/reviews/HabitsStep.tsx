@@ -57,7 +57,7 @@ export default function HabitsStep({ review }: { review: Review }): ReactNode {
         const outcome = choice && OUTCOMES[choice];
         const rate = rates?.find((each) => each.id === id);
         return (
-          <View key={id} className="border-b border-hairline pb-2">
+          <View key={id} className="border-b border-divider pb-2">
             <AppText className="px-1">
               {name}
               {rate && (

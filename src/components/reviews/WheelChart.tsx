@@ -27,7 +27,7 @@ function getOutline(wheel: Wheel): string {
 }
 
 export default function WheelChart({ wheel, earlier }: WheelChartProps): ReactNode {
-  const { accent, hairline, quiet, text } = usePalette();
+  const { accent, divider, quiet, text } = usePalette();
   const description = AREAS.map((area) => `${area} ${wheel[area] ?? 'not scored'}`).join(', ');
   return (
     <View
@@ -38,11 +38,11 @@ export default function WheelChart({ wheel, earlier }: WheelChartProps): ReactNo
     >
       <Svg viewBox="-170 -135 340 270" width="100%" height={270}>
         {RINGS.map((score) => (
-          <Circle key={score} r={(score / MAX_SCORE) * RADIUS} fill="none" stroke={hairline} />
+          <Circle key={score} r={(score / MAX_SCORE) * RADIUS} fill="none" stroke={divider} />
         ))}
         {AREAS.map((area, index) => {
           const { x, y } = getPoint(index, MAX_SCORE);
-          return <Line key={area} x2={x} y2={y} stroke={hairline} />;
+          return <Line key={area} x2={x} y2={y} stroke={divider} />;
         })}
         {earlier && (
           <Polygon
