@@ -13,6 +13,7 @@ import { palettes } from '@/lib/theme';
 import { getSpan, isSameWhen, overlaps, toWholeDays, ZONE_SLACK_DAYS } from '@/utils/calendar/when';
 import { addDays, getLocalDate, widenRange } from '@/utils/dates';
 import { getPhoneZone } from '@/utils/timeZone';
+import { toStorableText } from '@/utils/words';
 
 /** The part of expo-calendar that the app calls, and that the simulated phone imitates. */
 export type CalendarLibrary = Pick<
@@ -82,7 +83,7 @@ function toDeviceEvent(platform: PhonePlatform, event: NativeEvent): DeviceEvent
   return {
     id,
     calendarId: event.calendarId,
-    title: event.title ?? '',
+    title: toStorableText(event.title ?? ''),
     when: readWhen(platform, event),
     notes: event.notes ?? '',
     seriesId: event.originalId || (event.recurrenceRule || event.isDetached ? id : null),

@@ -10,12 +10,15 @@ import {
   SqliteQueryCompiler
 } from 'kysely';
 
+import { toStorableText } from '@/utils/words';
+
 import { announceWrite } from './changes';
 import { columnKinds } from './schema';
 
 const WRITTEN_TABLE = /^(?:insert (?:or \w+ )?into|update|delete from) "(\w+)"/;
 
 function encode(value: unknown): SQLiteBindValue {
+  if (typeof value === 'string') return toStorableText(value);
   return (typeof value === 'object' && value ? JSON.stringify(value) : value) as SQLiteBindValue;
 }
 

@@ -297,6 +297,14 @@ test('17: a title edit writes only the title, and a new person only the app’s 
   });
 });
 
+test('an event whose title holds a NUL shows whole, and takes an edit', async () => {
+  phone.addEvent(family, allDay('School\0trip', '2027-06-10'));
+  await app.sync.run();
+  await app.edit('School\ufffdtrip', { startDate: '2027-06-11', endDate: '2027-06-11' });
+  await app.sync.run();
+  expect(theEvent()).toMatchObject({ title: 'School\0trip', ...NEXT_DAY });
+});
+
 test('21: a target that became read-only parks its item, and the queue goes on', async () => {
   await app.add('Trip', '2027-06-10', family);
   await app.add('Audit', '2027-06-11', work);

@@ -161,6 +161,11 @@ describe('a refusal names its cause and touches nothing', () => {
       spoilt(({ journalEntries }) => (journalEntries[2].answers[1].answer = 7)),
       'row 3, field “answers.1.answer”'
     ],
+    [
+      'with a colour that cannot be drawn',
+      spoilt(({ calendars }) => (calendars[0].color = 'bluish')),
+      '“calendars”, row 1, field “color”'
+    ],
     ['with a null row', spoilt(({ goals }) => goals.push(null)), '“goals”, row 2'],
     [
       'with 31 April',

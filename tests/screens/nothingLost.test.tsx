@@ -87,6 +87,17 @@ test('text over the limit is refused at once and never cut', async () => {
   expect(stored()[0].text).toHaveLength(100_000);
 });
 
+test('pasted text is not cut at a NUL', async () => {
+  await user.launch(MORNING);
+  await user.tap('Add notes');
+  await user.type('Notes', 'From a PDF\0 and the rest');
+  await user.sees('Saved');
+  await user.launch(MORNING);
+  await user.seesValue('Notes', 'From a PDF\ufffd and the rest');
+  await user.launch('/history?q=the rest');
+  await user.sees('1 day');
+});
+
 test('a failed write keeps a typed task, and takes back a tick', async () => {
   await user.launch();
   failWrites();

@@ -71,7 +71,10 @@ class NativeStatement {
   prepared;
   rest = [];
   async runAsync(database: NativeDatabase, primitives: object) {
-    const params = Object.values(primitives);
+    // The real module passes text as C strings, which end at a NUL.
+    const params = Object.values(primitives).map((value) =>
+      typeof value === 'string' ? value.split('\0')[0] : value
+    );
     await admit(this.sql, params);
     this.prepared = database.file.prepare(this.sql);
     this.prepared.setReturnArrays(true);

@@ -2,10 +2,12 @@ import { z } from 'zod';
 
 import { added, clockTime, id, instant, isoDate, shortText } from './fields';
 
+const color = z.string().regex(/^#[0-9a-f]{6}$/i, 'Expected a colour such as #005FD1.');
+
 export const personSchema = z.object({
   id,
   name: shortText('name', 40),
-  color: z.string().regex(/^#[0-9a-f]{6}$/i, 'Expected a colour such as #005FD1.'),
+  color,
   deviceCalendarId: id.nullable()
 });
 
@@ -15,7 +17,7 @@ export const calendarSchema = z.object({
   title: z.string(),
   account: z.string(),
   accountType: z.string(),
-  color: z.string(),
+  color,
   shown: z.boolean()
 });
 
