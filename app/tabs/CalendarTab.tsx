@@ -5,6 +5,7 @@ import RoundButton from '@/components/buttons/RoundButton';
 import TextButton from '@/components/buttons/TextButton';
 import Agenda from '@/components/calendar/Agenda';
 import MonthCard from '@/components/calendar/MonthCard';
+import MonthControls from '@/components/calendar/MonthControls';
 import PersonFilter from '@/components/calendar/PersonFilter';
 import SyncBanners from '@/components/calendar/SyncBanners';
 import BadAddress from '@/components/feedback/BadAddress';
@@ -89,31 +90,17 @@ function Month({ month, startsToday }: MonthProps): ReactNode {
             chosenDate={chosenDate}
             onChoose={handleChoose}
             onTurn={handleTurn}
-          />
-          <View className="-my-2 flex-row items-center">
-            <RoundButton
-              icon="chevron-left"
-              look="bare"
-              label="Previous month"
-              onPress={() => handleTurn(-1)}
-            />
-            <RoundButton
-              icon="chevron-right"
-              look="bare"
-              label="Next month"
-              onPress={() => handleTurn(1)}
-            />
-            <View className="flex-1 flex-row justify-end">
+          >
+            <MonthControls onTurn={handleTurn} onRefresh={handleRefresh}>
               {!today.startsWith(month) ? (
                 <TextButton label="This month" onPress={() => handleChoose(today)} />
               ) : (
                 agendaStart !== first && (
-                  <TextButton label="Earlier days" onPress={() => setTapped(first)} />
+                  <TextButton label="List all days" onPress={() => setTapped(first)} />
                 )
               )}
-            </View>
-            <RoundButton icon="refresh" look="bare" label="Refresh" onPress={handleRefresh} />
-          </View>
+            </MonthControls>
+          </MonthCard>
           <Agenda range={{ from: agendaStart, to: last }} />
         </View>
       )}

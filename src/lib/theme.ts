@@ -41,6 +41,7 @@ export const personColors = [
 ] as const;
 
 export const anniversaryColor = palettes.light.danger;
+export const nobodyColor = palettes.light.quiet;
 
 export const fonts = { heavy: 'Nunito-800', medium: 'Nunito-600', plain: 'Inter-400' };
 

@@ -73,3 +73,15 @@ test('swiping the grid turns the month', async ({ user, page }) => {
   await expect(page).toHaveURL(/calendar\/2027-04$/);
   await user.counts('radio', /^Friday,? 16 April/, 1);
 });
+
+test('Next month stays under the finger, through months of five and six weeks', async ({
+  user,
+  page
+}) => {
+  await user.launch('/calendar/2027-04');
+  const { x, y } = await page.getByRole('button', { name: 'Next month' }).boundingBox();
+  for (const month of ['May', 'June', 'July', 'August', 'September']) {
+    await page.mouse.click(x + 22, y + 22);
+    await user.counts('heading', month, 1);
+  }
+});

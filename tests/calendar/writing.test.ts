@@ -330,3 +330,13 @@ test('21: a delete that cannot be made shows the event again, with the reason', 
   await app.sync.run();
   expect([(await app.status('Trip')).kind, onPhone()]).toEqual(['saved', ['Trip']]);
 });
+
+test('a delete that waits for a lost calendar can be kept on this phone instead', async () => {
+  await addShared();
+  await app.remove('Trip');
+  phone.removeCalendar(family);
+  await app.sync.run();
+  await app.resolve('Trip', 'keepLocal');
+  await app.sync.run();
+  expect((await app.status('Trip')).kind).toBe('local');
+});

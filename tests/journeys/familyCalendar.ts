@@ -140,6 +140,25 @@ export const familyCalendar = {
     await phoneHolds(user, []);
   },
 
+  async 'what is typed before “Add again” stays in the editor, to be saved'(user) {
+    await connectFamily(user);
+    await user.launch('/calendar/2027-03');
+    await addEvent(user, 'Picnic');
+    await phoneHolds(user, ['Picnic']);
+    await user.tap(/^Picnic/);
+    await user.type('Title', 'Picnic at noon');
+    await user.phone('removeEvent', (await user.phone('events'))[0].id);
+    await save(user);
+
+    await user.tap('Sort it out');
+    await user.type('Title', 'Picnic at one');
+    await user.tap('Add again');
+    await user.sees('Saved to Family');
+    await user.seesValue('Title', 'Picnic at one');
+    await save(user);
+    await phoneHolds(user, ['Picnic at one']);
+  },
+
   async 'events made before access are published only when the user says so'(user) {
     await user.launch('/calendar/2027-03');
     await addEvent(user, 'Picnic');

@@ -19,7 +19,11 @@ type MonthPageProps = {
   chosenDate: string | null;
   onChoose: (date: string) => void;
 };
-type MonthCardProps = MonthPageProps & { onTurn: (by: number) => void };
+type MonthCardProps = MonthPageProps & {
+  /** Goes above the weeks, where it stays under the finger however many a month has. */
+  children: ReactNode;
+  onTurn: (by: number) => void;
+};
 
 function toGridItem({ anniversary, date }: DatedAnniversary): GridItem {
   return { title: anniversary.name, from: date, to: date, color: anniversaryColor };
@@ -39,12 +43,13 @@ function MonthPage({ month, ...rest }: MonthPageProps): ReactNode {
   );
 }
 
-export default function MonthCard({ month, onTurn, ...rest }: MonthCardProps): ReactNode {
+export default function MonthCard({ month, children, onTurn, ...rest }: MonthCardProps): ReactNode {
   const sizes = useWeekSizes();
   const { from, to } = getGridRange(month, region.firstWeekday);
   return (
     <View className="rounded-lg bg-card pb-1 max-[359px]:-mx-2.5">
-      <View aria-hidden className="flex-row pb-1 pt-2.5 min-[360px]:px-1">
+      {children}
+      <View aria-hidden className="flex-row pb-1 min-[360px]:px-1">
         {orderedWeekdays.map((weekday) => (
           <AppText key={weekday} variant="weekday" tone="quiet" className="flex-1 text-center">
             {formatWeekday(weekday, 'weekdayShort').toUpperCase()}

@@ -7,11 +7,11 @@ import { ANNIVERSARIES_FILTER, OTHERS_FILTER } from '@/hooks/calendar/useCalenda
 import { useFlag } from '@/hooks/useFlag';
 import { useInk } from '@/hooks/useInk';
 import type { Person } from '@/lib/records/calendar';
-import { anniversaryColor, palettes } from '@/lib/theme';
+import { anniversaryColor, nobodyColor } from '@/lib/theme';
 
 type PersonFilterProps = { people: Person[]; hasAnniversaries: boolean };
 
-const OTHERS = { id: OTHERS_FILTER, name: 'Others', color: palettes.light.quiet };
+const OTHERS = { id: OTHERS_FILTER, name: 'Others', color: nobodyColor };
 const ANNIVERSARIES = { id: ANNIVERSARIES_FILTER, name: 'Birthdays', color: anniversaryColor };
 
 export default function PersonFilter({ people, hasAnniversaries }: PersonFilterProps): ReactNode {

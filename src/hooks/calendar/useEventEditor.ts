@@ -80,8 +80,12 @@ export function useEventEditor(
       followsPerson.current = false;
     },
     onResolve(resolution) {
-      if (opened)
-        void editor.finishWith(() => write((db) => resolveProblem(db, opened.row.id, resolution)));
+      if (!opened) return;
+      void editor.finishWith(async () => {
+        await write((db) => resolveProblem(db, opened.row.id, resolution));
+        // What was typed meanwhile is still to be saved.
+        return !editor.form.formState.isDirty;
+      });
     },
     onDelete: opened ? () => void editor.finishWith(() => remove(opened)) : undefined
   };

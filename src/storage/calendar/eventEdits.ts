@@ -142,7 +142,7 @@ async function detach(db: Db, row: EventRow): Promise<Partial<EventRow>> {
 export async function resolveProblem(db: Db, id: string, resolution: Resolution): Promise<void> {
   const row = await getEventRow(db, id);
   if (!row?.problem) return;
-  const changes: Partial<EventRow> = { ...QUEUED };
+  const changes: Partial<EventRow> = { ...QUEUED, state: 'shown' };
   if (resolution === 'addAgain') {
     Object.assign(changes, await detach(db, row), {
       targetCalendarId: row.targetCalendarId ?? row.deviceCalendarId
@@ -153,8 +153,7 @@ export async function resolveProblem(db: Db, id: string, resolution: Resolution)
     Object.assign(changes, toContentColumns(row.synced ?? getContent(row)), {
       targetCalendarId: null,
       sent: null,
-      attempt: null,
-      state: 'shown'
+      attempt: null
     });
   } else if (row.theirs) {
     const { theirs } = row;

@@ -1,5 +1,6 @@
 import type { CalendarRow, EventRow, Person } from '@/lib/records/calendar';
 import type { DateRange } from '@/lib/records/fields';
+import { nobodyColor } from '@/lib/theme';
 import { getDaysBetween, getLocalTime } from '@/utils/dates';
 import { compareText } from '@/utils/lists';
 import { foldText } from '@/utils/searchText';
@@ -16,7 +17,7 @@ export type ShownEvent = DateRange & {
   /** Null for an all-day event. */
   startTime: string | null;
   person: Person | null;
-  /** Null when it has neither a person nor a calendar. */
+  /** Null stands for the accent. */
   color: string | null;
 };
 
@@ -49,13 +50,15 @@ export function toShownEvent(
   const assignedId =
     row.origin === 'app' ? row.personId : (assigned.get(getAssignmentKey(row)) ?? null);
   const person = findPerson(row, assignedId, calendarId, people);
+  // The accent is also the first person's colour.
+  const plainColor = people.length ? nobodyColor : null;
   return {
     row,
     ...getSpan(when),
     title: row.title.trim() || 'Untitled',
     startTime: when.allDay ? null : getLocalTime(new Date(when.start)),
     person,
-    color: person?.color ?? calendars.find(({ id }) => id === calendarId)?.color ?? null
+    color: person?.color ?? calendars.find(({ id }) => id === calendarId)?.color ?? plainColor
   };
 }
 
