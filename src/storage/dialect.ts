@@ -14,6 +14,7 @@ import { toStorableText } from '@/utils/words';
 
 import { announceWrite } from './changes';
 import { columnKinds } from './schema';
+import { createStatementRunner } from './statements';
 
 const WRITTEN_TABLE = /^(?:insert (?:or \w+ )?into|update|delete from) "(\w+)"/;
 
@@ -35,11 +36,12 @@ function decodeInPlace(rows: Record<string, unknown>[]): void {
 
 /** Kysely lends the one connection to one query or transaction at a time: that is the queue. */
 function createDriver(sqlite: SQLiteDatabase): Driver {
+  const run = createStatementRunner(sqlite);
   let written = new Set<string>();
 
   const connection: DatabaseConnection = {
     async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
-      const rows = await sqlite.getAllAsync<Record<string, unknown>>(sql, parameters.map(encode));
+      const rows = await run(sql, parameters.map(encode));
       const table = WRITTEN_TABLE.exec(sql)?.[1];
       if (table) written.add(table);
       decodeInPlace(rows);

@@ -22,7 +22,7 @@ import { getDayKind } from '@/utils/taskFlags';
 
 export type EntryPreview = { session: Session; text: string; isWritten: boolean };
 
-type Day = {
+export type Day = {
   date: string;
   kind: DayKind;
   label: string;
