@@ -210,6 +210,17 @@ test.each(['own', 'family’s'])(
   }
 );
 
+test('15: an event that was deleted before its move is added again where it was going', async () => {
+  const id = phone.addEvent(family, allDay('Trip', '2027-06-10'));
+  await app.sync.run();
+  await app.edit('Trip', { calendarId: work });
+  phone.removeEvent(id);
+  await app.sync.run();
+  await app.resolve('Trip', 'addAgain');
+  await app.sync.run();
+  expect(theEvent().calendarId).toBe(work);
+});
+
 describe.each(['own', 'family’s'])('16: moving an event (%s) to another calendar', (whose) => {
   test.each(
     [

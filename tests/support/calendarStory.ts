@@ -152,6 +152,9 @@ export async function playStory(moves) {
     }
     Object.assign(fact, { life: 'alive', notes: [], extras: undefined });
     acceptAsIs(fact, row.title, getWhen(row));
+    // An event that was lost track of has two rows, and comes back where this one says.
+    if (mayLoseTrack(fact))
+      fact.calendar = titleOfCalendar(row.targetCalendarId ?? row.deviceCalendarId);
     return resolveProblem(db, row.id, 'addAgain');
   }
 
