@@ -144,6 +144,7 @@ async function inspect(page, name) {
 for (const [width, colorScheme, textSize, content] of [
   [320, 'light', 200, 'crowded'],
   [430, 'dark', 100, 'crowded'],
+  [320, 'light', 100, 'crowded'],
   [320, 'dark', 100, 'empty'],
   [430, 'light', 200, 'empty']
 ]) {

@@ -19,9 +19,9 @@ test('an editor that was open before an import is closed, and History is paged',
   await user.tap('Back');
   await user.tap('History', 'tab');
   await user.sees('30 days');
-  await user.counts('button', / 2027 · /, 20);
+  await user.counts('button', /^\d+ \w+ 2027 /, 20);
   await user.tap('Show older');
-  await user.counts('button', / 2027 · /, 30);
+  await user.counts('button', /^\d+ \w+ 2027 /, 30);
 });
 
 test('a past day shows the ticks of a habit that has since been archived', async () => {

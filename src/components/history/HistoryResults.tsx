@@ -13,13 +13,8 @@ import { navigation } from '@/lib/routes';
 import { describeDays, type HistoryDay, type HistoryFilter } from '@/storage/journal/history';
 import { getYear } from '@/utils/dates';
 import type { Snippet } from '@/utils/searchText';
-import { joinParts } from '@/utils/words';
 
 type HistoryResultsProps = { dates: string[]; filter: HistoryFilter };
-
-function toPlainText(snippet: Snippet | null): string {
-  return snippet ? snippet.before + snippet.match + snippet.after : '';
-}
 
 function Marked({ before, match, after }: Snippet): ReactNode {
   const { accent, onAccent } = usePalette();
@@ -37,17 +32,12 @@ function HistoryRow({ date, label, snippet }: HistoryDay): ReactNode {
   const isStacked = useTextScale() > 1.2;
   return (
     <Tap
-      aria-label={joinParts(
-        `${formatDate(date, 'dayMonthShort')} ${getYear(date)}`,
-        toPlainText(label),
-        toPlainText(snippet)
-      )}
       className={`gap-x-2 border-b border-divider py-3 ${isStacked ? '' : 'flex-row'}`}
       onPress={() => navigation.navigate('PastDay', { date })}
     >
       <View className={isStacked ? '' : 'w-16'}>
-        <AppText variant="strong" tone={date === today ? 'accent' : 'quiet'}>
-          {formatDate(date, 'dayMonthShort').toUpperCase()}
+        <AppText variant="strong" tone={date === today ? 'accent' : 'quiet'} className="uppercase">
+          {formatDate(date, 'dayMonthShort')}
         </AppText>
         <AppText variant="small" tone="quiet">
           {getYear(date)}

@@ -11,14 +11,18 @@ type PagerProps = {
 
 const SLOTS = [0, 1, 2];
 const SWIPE_SLOP = 12;
-const PAGE_MARGINS = 32;
 // In a browser the carousel tells screen readers which page is current only as it mounts.
 const REMOUNTS = Platform.OS === 'web';
+
+/** On narrow phones a pager's card reaches into the margins, so that seven days stay 44 wide. */
+function getLikelyWidth(windowWidth: number): number {
+  return windowWidth - (windowWidth < 360 ? 12 : 32);
+}
 
 /** Swipes without end in both directions: three looping slots take turns at being the current page. */
 export default function Pager({ height, renderPage, onTurn }: PagerProps): ReactNode {
   // The carousel draws nothing until it has a width, so it starts from the likely one.
-  const [width, setWidth] = useState(useWindowDimensions().width - PAGE_MARGINS);
+  const [width, setWidth] = useState(getLikelyWidth(useWindowDimensions().width));
   const [currentSlot, setCurrentSlot] = useState(0);
   const [isSwiping, setIsSwiping] = useState(false);
 
