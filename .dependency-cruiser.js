@@ -9,6 +9,7 @@ const floors = [
     'services',
     'storage',
     'device',
+    'rules',
     'utils',
     'lib'
   ].map((floor) => `src/${floor}`)
@@ -27,6 +28,12 @@ module.exports = {
       from: { path: `^${floor}/` },
       to: { path: `^(${floors.slice(0, index + 1).join('|')})/` }
     })),
+    {
+      name: 'screens-reach-data-through-hooks',
+      severity: 'error',
+      from: { path: '^(app|src/components)/' },
+      to: { path: '^src/(storage|services)/' }
+    },
     {
       name: 'device-libraries-stay-in-device',
       severity: 'error',

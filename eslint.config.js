@@ -55,6 +55,10 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         {
+          selector: 'CallExpression[callee.name=/^use(Steady|Week)?Read(Ahead)?$/] > :function',
+          message: 'The cache knows a read by its function. Declare it at the top of a module.'
+        },
+        {
           selector: 'JSXAttribute[name.name="style"] > JSXExpressionContainer > :function',
           message: 'On phones NativeWind drops a style that is a function.'
         },

@@ -2,7 +2,7 @@ const { defineConfig } = require('@playwright/test');
 
 const { chromiumPath } = require('./tests/support/chromium');
 
-const PORT = 8391;
+const PORT = Number(process.env.PORT ?? 8391);
 
 module.exports = defineConfig({
   testDir: 'tests/browser',

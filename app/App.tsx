@@ -10,14 +10,15 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import DatabaseRecovery from '@/components/backup/DatabaseRecovery';
 import CrashGuard from '@/components/feedback/CrashGuard';
 import Overlays from '@/components/feedback/Overlays';
-import Recovery from '@/components/feedback/Recovery';
 import SimulatedPhoneMark from '@/components/feedback/SimulatedPhoneMark';
 import { navigation } from '@/lib/routes';
 import { fonts } from '@/lib/theme';
 import ClockProvider from '@/providers/ClockProvider';
-import DatabaseProvider from '@/providers/DatabaseProvider';
+import DatabaseProvider, { useReadCache } from '@/providers/DatabaseProvider';
+import DemoSeeder from '@/providers/DemoSeeder';
 import DraftKeeper from '@/providers/DraftKeeper';
 import SyncProvider from '@/providers/SyncProvider';
 import ThemeProvider, { useLook } from '@/providers/ThemeProvider';
@@ -36,6 +37,7 @@ const FONT_FILES = {
 
 function Screens(): ReactNode {
   const look = useLook();
+  const { catchUp } = useReadCache();
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => (isReady ? followReminderTaps() : undefined), [isReady]);
@@ -43,12 +45,14 @@ function Screens(): ReactNode {
   return (
     <Overlays>
       <Upkeep hasScreens={isReady} />
+      <DemoSeeder />
       <SimulatedPhoneMark />
       <NavigationContainer
         ref={navigation}
         linking={linking}
         theme={look.navigation}
         documentTitle={{ enabled: false }}
+        onStateChange={() => void catchUp()}
         onReady={() => setIsReady(true)}
       >
         <RootStack />
@@ -68,11 +72,7 @@ export default function App(): ReactNode {
             <ThemeProvider>
               <StatusBar style="auto" />
               <DatabaseProvider
-                renderFailure={(cause, onRetry) =>
-                  canDraw && (
-                    <Recovery title="Your journal didn’t open" cause={cause} onRetry={onRetry} />
-                  )
-                }
+                renderFailure={(failure) => canDraw && <DatabaseRecovery {...failure} />}
               >
                 <DraftKeeper />
                 <SyncProvider>

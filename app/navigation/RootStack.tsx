@@ -1,5 +1,5 @@
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { Animated } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -8,32 +8,10 @@ import CrashGuard from '@/components/feedback/CrashGuard';
 import { usePalette } from '@/hooks/usePalette';
 import type { StackRoutes } from '@/lib/routes';
 
-import AnniversariesPage from '../pages/AnniversariesPage';
-import BackupPage from '../pages/BackupPage';
-import CalendarsPage from '../pages/CalendarsPage';
-import DayTypesPage from '../pages/DayTypesPage';
-import EntryPage from '../pages/EntryPage';
-import FreeWritePage from '../pages/FreeWritePage';
-import HabitsPage from '../pages/HabitsPage';
-import NotificationsPage from '../pages/NotificationsPage';
-import PastDayPage from '../pages/PastDayPage';
-import PeoplePage from '../pages/PeoplePage';
-import PromptsPage from '../pages/PromptsPage';
-import ReviewPage from '../pages/ReviewPage';
-import AnniversarySheet from '../sheets/AnniversarySheet';
-import DayLabelSheet from '../sheets/DayLabelSheet';
-import DayOverrideSheet from '../sheets/DayOverrideSheet';
-import DayTypeSheet from '../sheets/DayTypeSheet';
-import EventSheet from '../sheets/EventSheet';
-import GoalSheet from '../sheets/GoalSheet';
-import GoToDateSheet from '../sheets/GoToDateSheet';
-import HabitSheet from '../sheets/HabitSheet';
-import PersonSheet from '../sheets/PersonSheet';
-import PromptSheet from '../sheets/PromptSheet';
-import TaskSheet from '../sheets/TaskSheet';
+import { stackScreens } from './screens';
 import Tabs from './Tabs';
 
-const { Navigator, Group, Screen } = createStackNavigator<StackRoutes>();
+const { Navigator, Screen } = createStackNavigator<StackRoutes>();
 
 function getSheetOptions(scrim: string): StackNavigationOptions {
   return {
@@ -59,7 +37,7 @@ function getSheetOptions(scrim: string): StackNavigationOptions {
 }
 
 export default function RootStack(): ReactNode {
-  const palette = usePalette();
+  const sheetOptions = getSheetOptions(usePalette().scrim);
   const motion = useReducedMotion() ? ({ animation: 'none' } as const) : {};
   return (
     <Navigator
@@ -72,32 +50,15 @@ export default function RootStack(): ReactNode {
       )}
     >
       <Screen name="Tabs" component={Tabs} />
-      <Screen name="Entry" component={EntryPage} />
-      <Screen name="Habits" component={HabitsPage} />
-      <Screen name="Prompts" component={PromptsPage} />
-      <Screen name="DayTypes" component={DayTypesPage} />
-      <Screen name="People" component={PeoplePage} />
-      <Screen name="Calendars" component={CalendarsPage} />
-      <Screen name="PastDay" component={PastDayPage} />
-      <Screen name="Backup" component={BackupPage} />
-      <Screen name="FreeWrite" component={FreeWritePage} />
-      <Screen name="Review" component={ReviewPage} />
-      <Screen name="Anniversaries" component={AnniversariesPage} />
-      <Screen name="Notifications" component={NotificationsPage} />
       <Screen name="NotFound">{() => <BadAddress />}</Screen>
-      <Group screenOptions={getSheetOptions(palette.scrim)}>
-        <Screen name="Task" component={TaskSheet} />
-        <Screen name="Habit" component={HabitSheet} />
-        <Screen name="Prompt" component={PromptSheet} />
-        <Screen name="DayLabel" component={DayLabelSheet} />
-        <Screen name="DayType" component={DayTypeSheet} />
-        <Screen name="DayOverride" component={DayOverrideSheet} />
-        <Screen name="GoToDate" component={GoToDateSheet} />
-        <Screen name="Event" component={EventSheet} />
-        <Screen name="Person" component={PersonSheet} />
-        <Screen name="Goal" component={GoalSheet} />
-        <Screen name="Anniversary" component={AnniversarySheet} />
-      </Group>
+      {stackScreens.map(({ name, load, isSheet }) => (
+        <Screen
+          key={name}
+          name={name}
+          getComponent={load as () => ComponentType}
+          options={isSheet ? sheetOptions : undefined}
+        />
+      ))}
     </Navigator>
   );
 }

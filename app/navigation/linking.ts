@@ -1,7 +1,9 @@
 import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 
 import type { StackRoutes } from '@/lib/routes';
-import { getDateFault } from '@/utils/addresses';
+import { getDateFault } from '@/rules/addresses';
+
+import { stackScreens } from './screens';
 
 const config = {
   initialRouteName: 'Tabs',
@@ -15,19 +17,9 @@ const config = {
         Settings: 'settings'
       }
     },
-    Entry: 'journal/:date/:session',
-    Habits: 'settings/habits',
-    Prompts: 'settings/prompts',
-    DayTypes: 'settings/day-types',
-    People: 'settings/people',
-    Calendars: 'settings/calendars',
-    Event: 'event/:id',
-    PastDay: 'history/:date',
-    Backup: 'settings/backup',
-    FreeWrite: 'free-write',
-    Review: 'reviews/:periodKey',
-    Anniversaries: 'anniversaries',
-    Notifications: 'settings/notifications',
+    ...Object.fromEntries(
+      stackScreens.flatMap(({ name, address }) => (address ? [[name, address]] : []))
+    ),
     NotFound: '*'
   }
 } satisfies LinkingOptions<StackRoutes>['config'];

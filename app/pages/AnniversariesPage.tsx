@@ -2,17 +2,17 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import AnniversaryLine from '@/components/anniversaries/AnniversaryLine';
-import ReminderBanner from '@/components/anniversaries/ReminderBanner';
 import RoundButton from '@/components/buttons/RoundButton';
 import DatedRow from '@/components/calendar/DatedRow';
 import EmptyState from '@/components/feedback/EmptyState';
 import Page from '@/components/layout/Page';
-import { useLiveQuery } from '@/hooks/useQuery';
+import ReminderBanner from '@/components/reminders/ReminderBanner';
+import { useRead } from '@/hooks/useRead';
 import { useToday } from '@/hooks/useToday';
 import type { Anniversary } from '@/lib/records/anniversaries';
 import { navigation } from '@/lib/routes';
-import { getAnniversaries } from '@/storage/anniversaries';
-import { getNextDate } from '@/utils/anniversaries';
+import { getNextDate } from '@/rules/anniversaries/yearlyDates';
+import { getAnniversaries } from '@/storage/anniversaries/anniversaries';
 import { getYear } from '@/utils/dates';
 import { compareText, groupBy } from '@/utils/lists';
 import { joinParts } from '@/utils/words';
@@ -24,7 +24,7 @@ function describe({ year, month, day }: Anniversary, today: string): string {
 
 export default function AnniversariesPage(): ReactNode {
   const today = useToday();
-  const anniversaries = useLiveQuery(getAnniversaries);
+  const anniversaries = useRead(getAnniversaries);
   const byDate = [...groupBy(anniversaries ?? [], (each) => getNextDate(each, today))].sort(
     ([a], [b]) => compareText(a, b)
   );

@@ -11,7 +11,7 @@ import { formatDate, formatMoment } from '@/device/formats';
 import { useBackup } from '@/hooks/backup/useBackup';
 import { useLastBackup } from '@/hooks/backup/useLastBackup';
 import { useConfirm } from '@/hooks/useAsk';
-import { useLiveQuery } from '@/hooks/useQuery';
+import { useRead } from '@/hooks/useRead';
 import { useToday } from '@/hooks/useToday';
 import { useAction } from '@/hooks/useWrite';
 import { deleteSafetyCopy, getSafetyCopyDate } from '@/storage/backup/replace';
@@ -19,7 +19,7 @@ import { deleteSafetyCopy, getSafetyCopyDate } from '@/storage/backup/replace';
 function SafetyCopy({ onRestore }: { onRestore: () => void }): ReactNode {
   const act = useAction();
   const confirm = useConfirm();
-  const madeAt = useLiveQuery(getSafetyCopyDate);
+  const madeAt = useRead(getSafetyCopyDate);
 
   async function handleRemove(): Promise<void> {
     if (await confirm('Remove the safety copy?', 'What it holds can’t be brought back.', 'Remove'))

@@ -9,13 +9,13 @@ import Page from '@/components/layout/Page';
 import Section from '@/components/layout/Section';
 import Hint from '@/components/text/Hint';
 import { useSyncedRange } from '@/hooks/calendar/useSyncedRange';
-import { useLiveQuery } from '@/hooks/useQuery';
+import { useRead } from '@/hooks/useRead';
 import { navigation } from '@/lib/routes';
 import { getHousehold } from '@/storage/calendar/people';
 
 export default function CalendarsPage(): ReactNode {
   const access = useAtomValue(calendarAccessAtom);
-  const household = useLiveQuery(getHousehold);
+  const household = useRead(getHousehold);
   useSyncedRange();
 
   const listed = household?.calendars.filter(({ present, shown }) => present || shown) ?? [];

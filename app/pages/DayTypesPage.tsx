@@ -10,9 +10,9 @@ import Section from '@/components/layout/Section';
 import AppText from '@/components/text/AppText';
 import { formatDate, formatWeekday, orderedWeekdays } from '@/device/formats';
 import { useInstantValue } from '@/hooks/useInstantValue';
-import { useLiveQuery } from '@/hooks/useQuery';
+import { useRead } from '@/hooks/useRead';
 import { useToday } from '@/hooks/useToday';
-import { dayKindLabels, getKindChoices } from '@/lib/labels';
+import { dayKindLabels, getKindChoices } from '@/lib/labels/planner';
 import { LAST_DATE } from '@/lib/limits';
 import { dayKindSchema, type DayType, type Weekday } from '@/lib/records/planner';
 import { navigation } from '@/lib/routes';
@@ -38,7 +38,7 @@ function WeekdayKind({ weekday, weekdayDefaults }: WeekdayKindProps): ReactNode 
 
 export default function DayTypesPage(): ReactNode {
   const today = useToday();
-  const pattern = useLiveQuery(getDayPattern, { from: today, to: LAST_DATE });
+  const pattern = useRead(getDayPattern, { from: today, to: LAST_DATE });
   if (!pattern) return null;
   return (
     <Page title="Day types" subtitle="A tagged task is flagged on a day that doesn’t suit it.">

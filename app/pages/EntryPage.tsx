@@ -10,18 +10,18 @@ import Heading from '@/components/layout/Heading';
 import Page from '@/components/layout/Page';
 import AppText from '@/components/text/AppText';
 import { formatDate } from '@/device/formats';
-import { getEntryDraftKey, getOpeningText } from '@/hooks/journal/useEntryEditor';
-import { useLiveQuery, useSnapshot } from '@/hooks/useQuery';
+import { getEntryDraftKey, useOpeningText } from '@/hooks/journal/useEntryEditor';
+import { useRead } from '@/hooks/useRead';
 import { useToday } from '@/hooks/useToday';
-import { sessionLabels } from '@/lib/labels';
+import { sessionLabels } from '@/lib/labels/journal';
 import { sessionSchema } from '@/lib/records/journal';
 import type { ScreenProps } from '@/lib/routes';
+import { getDateFault } from '@/rules/addresses';
 import { type EntrySlot, getEntry } from '@/storage/journal/entries';
-import { getDateFault } from '@/utils/addresses';
 
 function EntryDate({ slot }: { slot: EntrySlot }): ReactNode {
   const today = useToday();
-  const isBackfilled = useLiveQuery(async (db, at) => (await getEntry(db, at))?.backfilled, slot);
+  const isBackfilled = useRead(getEntry, slot)?.backfilled;
   return (
     <View className="min-h-9 flex-row flex-wrap items-center gap-x-2">
       <AppText variant="caption" tone="quiet">
@@ -33,7 +33,7 @@ function EntryDate({ slot }: { slot: EntrySlot }): ReactNode {
 }
 
 function Entry({ slot }: { slot: EntrySlot }): ReactNode {
-  const opening = useSnapshot(getOpeningText, slot);
+  const opening = useOpeningText(slot);
   return (
     <Page corner={<SaveState draftKey={getEntryDraftKey(slot)} />}>
       <View className="-mb-2">

@@ -13,13 +13,12 @@ import KeepAwake from '@/device/KeepAwake';
 import {
   FREE_WRITE_DRAFT,
   type FreeWriteOpening,
-  getFreeWriteOpening,
-  useFreeWrite
+  useFreeWrite,
+  useFreeWriteOpening
 } from '@/hooks/journal/useFreeWrite';
-import { useSnapshot } from '@/hooks/useQuery';
 import { FREE_WRITE_SECONDS } from '@/lib/limits';
 import type { ScreenProps } from '@/lib/routes';
-import { formatSeconds } from '@/utils/freeWriteClock';
+import { formatSeconds } from '@/rules/journal/freeWriteClock';
 
 type SessionProps = { opening: FreeWriteOpening; resumes: boolean };
 
@@ -84,6 +83,6 @@ function Session({ opening, resumes }: SessionProps): ReactNode {
 }
 
 export default function FreeWritePage({ route: { params } }: ScreenProps<'FreeWrite'>): ReactNode {
-  const opening = useSnapshot(getFreeWriteOpening, params?.id);
+  const opening = useFreeWriteOpening(params?.id);
   return opening && <Session opening={opening} resumes={params?.resumes === true} />;
 }

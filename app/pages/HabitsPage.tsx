@@ -10,19 +10,19 @@ import Page from '@/components/layout/Page';
 import Row from '@/components/layout/Row';
 import Section from '@/components/layout/Section';
 import HabitWeeks, { getFirstShownDate } from '@/components/planner/HabitWeeks';
-import { useLiveQuery } from '@/hooks/useQuery';
+import { useRead } from '@/hooks/useRead';
 import { useToday } from '@/hooks/useToday';
 import { useAction } from '@/hooks/useWrite';
 import { MAX_HABITS } from '@/lib/limits';
 import { navigation } from '@/lib/routes';
+import { getCurrentRun } from '@/rules/planner/habitRuns';
 import { getHabitRecords, shiftHabit, unarchiveHabit } from '@/storage/planner/habits';
-import { getCurrentRun } from '@/utils/habitRuns';
 import { countOf } from '@/utils/words';
 
 export default function HabitsPage(): ReactNode {
   const act = useAction();
   const today = useToday();
-  const habits = useLiveQuery(getHabitRecords, getFirstShownDate(today));
+  const habits = useRead(getHabitRecords, getFirstShownDate(today));
 
   const active = habits?.filter(({ archived }) => !archived) ?? [];
   const archived = habits?.filter((habit) => habit.archived) ?? [];

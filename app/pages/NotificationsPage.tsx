@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 
-import ReminderBanner from '@/components/anniversaries/ReminderBanner';
 import Banner from '@/components/feedback/Banner';
 import DateTimeInput from '@/components/form/DateTimeInput';
 import FieldRow from '@/components/form/FieldRow';
 import Group from '@/components/layout/Group';
 import Page from '@/components/layout/Page';
+import ReminderBanner from '@/components/reminders/ReminderBanner';
 import Hint from '@/components/text/Hint';
+import { useReminderAccess } from '@/hooks/reminders/useReminderAccess';
 import { useInstantValue } from '@/hooks/useInstantValue';
-import { useLiveQuery } from '@/hooks/useQuery';
-import { useReminderAccess } from '@/hooks/useReminderAccess';
+import { useRead } from '@/hooks/useRead';
 import { getSettings, updateSettings } from '@/storage/settings';
 
 function ReminderTime({ stored }: { stored: string }): ReactNode {
@@ -28,7 +28,7 @@ function ReminderTime({ stored }: { stored: string }): ReactNode {
 }
 
 export default function NotificationsPage(): ReactNode {
-  const settings = useLiveQuery(getSettings);
+  const settings = useRead(getSettings);
   const { access } = useReminderAccess();
   return (
     <Page title="Notifications">

@@ -14,22 +14,23 @@ import Section from '@/components/layout/Section';
 import { formatDate } from '@/device/formats';
 import { useDay } from '@/hooks/planner/useDay';
 import { useInk } from '@/hooks/useInk';
-import { useLiveQuery } from '@/hooks/useQuery';
+import { useRead } from '@/hooks/useRead';
 import { useToday } from '@/hooks/useToday';
-import { dayKindLabels, sessionLabels } from '@/lib/labels';
+import { sessionLabels } from '@/lib/labels/journal';
+import { dayKindLabels } from '@/lib/labels/planner';
 import { openDay, type ScreenProps } from '@/lib/routes';
+import { getDateFault } from '@/rules/addresses';
+import { describeFreeWrite } from '@/rules/journal/freeWriteClock';
 import { getEntries } from '@/storage/journal/entries';
 import { getHabitsOnDay } from '@/storage/planner/habits';
-import { getDateFault } from '@/utils/addresses';
-import { describeFreeWrite } from '@/utils/freeWriteClock';
 import { getRelativeLabel, joinParts } from '@/utils/words';
 
 function PastDay({ date }: { date: string }): ReactNode {
   const ink = useInk();
   const today = useToday();
   const day = useDay(date);
-  const entries = useLiveQuery(getEntries, [date]);
-  const archived = useLiveQuery(getHabitsOnDay, date, true);
+  const entries = useRead(getEntries, [date]);
+  const archived = useRead(getHabitsOnDay, date, true);
 
   const ticked = [...(day?.habits ?? []), ...(archived ?? [])].filter(({ done }) => done);
 

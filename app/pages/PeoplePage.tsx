@@ -6,13 +6,13 @@ import Page from '@/components/layout/Page';
 import Row from '@/components/layout/Row';
 import Hint from '@/components/text/Hint';
 import { useInk } from '@/hooks/useInk';
-import { useLiveQuery } from '@/hooks/useQuery';
+import { useRead } from '@/hooks/useRead';
 import { navigation } from '@/lib/routes';
 import { getHousehold } from '@/storage/calendar/people';
 
 export default function PeoplePage(): ReactNode {
   const ink = useInk();
-  const household = useLiveQuery(getHousehold);
+  const household = useRead(getHousehold);
   const { people = [], calendars = [] } = household ?? {};
   const chosen = calendars.filter(({ shown }) => shown).map(({ title }) => title);
 

@@ -7,9 +7,9 @@ import OrderedRow from '@/components/layout/OrderedRow';
 import Page from '@/components/layout/Page';
 import Section from '@/components/layout/Section';
 import { useConfirm } from '@/hooks/useAsk';
-import { useLiveQuery } from '@/hooks/useQuery';
+import { useRead } from '@/hooks/useRead';
 import { useAction } from '@/hooks/useWrite';
-import { sessionLabels } from '@/lib/labels';
+import { sessionLabels } from '@/lib/labels/journal';
 import { type Prompt, type Session, sessionSchema } from '@/lib/records/journal';
 import { navigation } from '@/lib/routes';
 import { getPrompts, restoreDefaultPrompts, shiftPrompt } from '@/storage/journal/prompts';
@@ -60,11 +60,10 @@ function SessionPrompts({ session, prompts }: SessionPromptsProps): ReactNode {
 }
 
 export default function PromptsPage(): ReactNode {
-  // One read, so that no button moves under a finger as the lists arrive.
-  const lists = useLiveQuery(async (db) => ({
-    morning: await getPrompts(db, 'morning'),
-    evening: await getPrompts(db, 'evening')
-  }));
+  const morning = useRead(getPrompts, 'morning');
+  const evening = useRead(getPrompts, 'evening');
+  // Drawn together, so that no button moves under a finger as the lists arrive.
+  const lists = morning && evening && { morning, evening };
   return (
     <Page title="Prompts" subtitle="What you have written keeps the wording it had.">
       {lists &&

@@ -10,14 +10,14 @@ import GoalsStep from '@/components/reviews/GoalsStep';
 import HabitsStep from '@/components/reviews/HabitsStep';
 import WheelStep from '@/components/reviews/WheelStep';
 import WritingStep, { getReviewDraftKey } from '@/components/reviews/WritingStep';
-import { getReviewPurpose, getReviewTitle } from '@/device/reviewNames';
 import { usePalette } from '@/hooks/usePalette';
-import { useLiveQuery } from '@/hooks/useQuery';
+import { useRead } from '@/hooks/useRead';
 import { useToday } from '@/hooks/useToday';
 import { useAction } from '@/hooks/useWrite';
-import { stepLabels } from '@/lib/labels';
+import { stepLabels } from '@/lib/labels/reviews';
 import type { Review, StepKey } from '@/lib/records/reviews';
 import { navigation, openTab, type ScreenProps } from '@/lib/routes';
+import { getReviewPurpose, getReviewTitle } from '@/rules/reviews/names';
 import { getReview, setStepDone, updateReview } from '@/storage/reviews/reviews';
 
 type StepProps = { review: Review; step?: StepKey };
@@ -96,7 +96,7 @@ function ReviewFlow({ review, step: asked }: StepProps): ReactNode {
 }
 
 export default function ReviewPage({ route: { params } }: ScreenProps<'Review'>): ReactNode {
-  const review = useLiveQuery(getReview, params.periodKey);
+  const review = useRead(getReview, params.periodKey);
   if (review) return <ReviewFlow review={review} step={params.step} />;
   return (
     review === null && (

@@ -8,17 +8,21 @@ import Sheet from '@/components/layout/Sheet';
 import Hint from '@/components/text/Hint';
 import { formatDate } from '@/device/formats';
 import { generateId } from '@/device/ids';
+import { useReminderAccess } from '@/hooks/reminders/useReminderAccess';
 import { useConfirm } from '@/hooks/useAsk';
 import { useEditor } from '@/hooks/useEditor';
-import { useSnapshot } from '@/hooks/useQuery';
-import { useReminderAccess } from '@/hooks/useReminderAccess';
+import { useSnapshot } from '@/hooks/useRead';
 import { useToday } from '@/hooks/useToday';
 import { useWrite } from '@/hooks/useWrite';
-import { anniversaryKindLabels } from '@/lib/labels';
+import { anniversaryKindLabels } from '@/lib/labels/anniversaries';
 import { type Anniversary, anniversarySchema } from '@/lib/records/anniversaries';
 import type { ScreenProps } from '@/lib/routes';
-import { deleteAnniversary, getAnniversaries, saveAnniversary } from '@/storage/anniversaries';
-import { generateAnniversary } from '@/utils/anniversaries';
+import { generateAnniversary } from '@/rules/anniversaries/yearlyDates';
+import {
+  deleteAnniversary,
+  getAnniversaries,
+  saveAnniversary
+} from '@/storage/anniversaries/anniversaries';
 import { getClampedDate, getYear } from '@/utils/dates';
 
 const KINDS = anniversarySchema.shape.kind.options.map((value) => ({

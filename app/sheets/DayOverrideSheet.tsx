@@ -7,7 +7,7 @@ import Sheet from '@/components/layout/Sheet';
 import { useEditor } from '@/hooks/useEditor';
 import { useToday } from '@/hooks/useToday';
 import { useWrite } from '@/hooks/useWrite';
-import { getKindChoices } from '@/lib/labels';
+import { getKindChoices } from '@/lib/labels/planner';
 import { dayKindSchema, type DayOverride, dayOverrideSchema } from '@/lib/records/planner';
 import { setDayOverride } from '@/storage/planner/days';
 

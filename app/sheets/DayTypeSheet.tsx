@@ -5,14 +5,14 @@ import Choices from '@/components/form/Choices';
 import Sheet from '@/components/layout/Sheet';
 import Hint from '@/components/text/Hint';
 import { formatDate } from '@/device/formats';
-import { useSnapshot } from '@/hooks/useQuery';
+import { useSnapshot } from '@/hooks/useRead';
 import { useToday } from '@/hooks/useToday';
 import { useAction } from '@/hooks/useWrite';
-import { dayKindLabels, getKindChoices } from '@/lib/labels';
+import { dayKindLabels, getKindChoices } from '@/lib/labels/planner';
 import { type DayKind, dayKindSchema } from '@/lib/records/planner';
 import { navigation, type ScreenProps } from '@/lib/routes';
+import { getDayKind } from '@/rules/planner/taskFlags';
 import { getDayPattern, setDayOverride } from '@/storage/planner/days';
-import { getDayKind } from '@/utils/taskFlags';
 
 export default function DayTypeSheet({ route: { params } }: ScreenProps<'DayType'>): ReactNode {
   const { date } = params;

@@ -4,15 +4,15 @@ import EventDetails from '@/components/calendar/EventDetails';
 import EventEditor from '@/components/calendar/EventEditor';
 import Sheet from '@/components/layout/Sheet';
 import Hint from '@/components/text/Hint';
-import { useSnapshot } from '@/hooks/useQuery';
+import { useSnapshot } from '@/hooks/useRead';
 import { useToday } from '@/hooks/useToday';
 import type { ScreenProps } from '@/lib/routes';
+import { getDateFault } from '@/rules/addresses';
+import type { Household, ShownEvent } from '@/rules/calendar/shownEvents';
+import { isViewOnly } from '@/rules/calendar/status';
 import { getHousehold } from '@/storage/calendar/people';
-import { getShownEvent } from '@/storage/calendar/shownEvents';
+import { getShownEvent } from '@/storage/calendar/visibleEvents';
 import type { Db } from '@/storage/schema';
-import { getDateFault } from '@/utils/addresses';
-import type { Household, ShownEvent } from '@/utils/calendar/shownEvents';
-import { isViewOnly } from '@/utils/calendar/status';
 
 async function getOpening(
   db: Db,

@@ -5,12 +5,13 @@ import ChoiceField from '@/components/form/ChoiceField';
 import TextField from '@/components/form/TextField';
 import Sheet from '@/components/layout/Sheet';
 import { useEditor } from '@/hooks/useEditor';
-import { useSnapshot } from '@/hooks/useQuery';
+import { useSnapshot } from '@/hooks/useRead';
 import { useWrite } from '@/hooks/useWrite';
-import { goalStatusLabels } from '@/lib/labels';
+import { goalStatusLabels } from '@/lib/labels/reviews';
 import type { Habit } from '@/lib/records/planner';
 import { type Goal, goalSchema } from '@/lib/records/reviews';
 import type { ScreenProps } from '@/lib/routes';
+import { isBlank } from '@/rules/journal/entryText';
 import { getAllHabits } from '@/storage/planner/habits';
 import {
   getGoals,
@@ -19,7 +20,6 @@ import {
   NEW_HABIT,
   saveGoal
 } from '@/storage/reviews/goals';
-import { isBlank } from '@/utils/entries';
 
 type GoalEditorProps = { reviewId: string; goal?: Goal; habits: Habit[] };
 

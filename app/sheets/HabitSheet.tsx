@@ -5,7 +5,7 @@ import TextField from '@/components/form/TextField';
 import Sheet from '@/components/layout/Sheet';
 import Hint from '@/components/text/Hint';
 import { useEditor } from '@/hooks/useEditor';
-import { useSnapshot } from '@/hooks/useQuery';
+import { useSnapshot } from '@/hooks/useRead';
 import { useWrite } from '@/hooks/useWrite';
 import { type Habit, habitSchema } from '@/lib/records/planner';
 import type { ScreenProps } from '@/lib/routes';

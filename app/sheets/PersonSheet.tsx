@@ -9,13 +9,13 @@ import Hint from '@/components/text/Hint';
 import { useConfirm } from '@/hooks/useAsk';
 import { useEditor } from '@/hooks/useEditor';
 import { useInk } from '@/hooks/useInk';
-import { useSnapshot } from '@/hooks/useQuery';
+import { useSnapshot } from '@/hooks/useRead';
 import { useWrite } from '@/hooks/useWrite';
 import { type Person, personSchema } from '@/lib/records/calendar';
 import type { ScreenProps } from '@/lib/routes';
 import { personColors } from '@/lib/theme';
+import type { Household } from '@/rules/calendar/shownEvents';
 import { deletePerson, getHousehold, savePerson } from '@/storage/calendar/people';
-import type { Household } from '@/utils/calendar/shownEvents';
 
 type PersonEditorProps = Household & { person?: Person };
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import TextField from '@/components/form/TextField';
 import Sheet from '@/components/layout/Sheet';
 import { useEditor } from '@/hooks/useEditor';
-import { useSnapshot } from '@/hooks/useQuery';
+import { useSnapshot } from '@/hooks/useRead';
 import { useWrite } from '@/hooks/useWrite';
 import { type Prompt, promptSchema, type Session } from '@/lib/records/journal';
 import type { ScreenProps } from '@/lib/routes';

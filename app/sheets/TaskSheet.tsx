@@ -8,12 +8,12 @@ import Group from '@/components/layout/Group';
 import Sheet from '@/components/layout/Sheet';
 import RepeatFields from '@/components/planner/RepeatFields';
 import { useTaskEditor } from '@/hooks/planner/useTaskEditor';
-import { useSnapshot } from '@/hooks/useQuery';
-import { getKindChoices } from '@/lib/labels';
+import { useSnapshot } from '@/hooks/useRead';
+import { getKindChoices } from '@/lib/labels/planner';
 import { tagSchema } from '@/lib/records/planner';
 import type { ScreenProps, StackRoutes } from '@/lib/routes';
+import type { TaskInSeries } from '@/rules/planner/occurrences';
 import { getTaskInSeries } from '@/storage/planner/tasks';
-import type { TaskInSeries } from '@/utils/occurrences';
 
 type TaskEditorProps = StackRoutes['Task'] & { opened: TaskInSeries | null };
 

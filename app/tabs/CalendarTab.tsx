@@ -18,8 +18,8 @@ import { useSyncedRange } from '@/hooks/calendar/useSyncedRange';
 import { useToday } from '@/hooks/useToday';
 import { navigation, openMonth, type ScreenProps } from '@/lib/routes';
 import { useSync } from '@/providers/SyncProvider';
-import { getMonthFault } from '@/utils/addresses';
-import { getGridRange } from '@/utils/calendar/monthLayout';
+import { getMonthFault } from '@/rules/addresses';
+import { getGridRange } from '@/rules/calendar/monthLayout';
 import { addMonths, getMonthRange } from '@/utils/dates';
 import { joinParts } from '@/utils/words';
 

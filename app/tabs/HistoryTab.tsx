@@ -8,9 +8,9 @@ import HistoryResults from '@/components/history/HistoryResults';
 import Heading from '@/components/layout/Heading';
 import Screen from '@/components/layout/Screen';
 import { useDebounced } from '@/hooks/useDebounced';
-import { useLiveQuery } from '@/hooks/useQuery';
+import { useSteadyRead } from '@/hooks/useRead';
 import { openTab, type ScreenProps } from '@/lib/routes';
-import { findDays, type HistoryFilter } from '@/storage/journal/history';
+import { findDays, type HistoryFilter } from '@/storage/history/search';
 import type { Db } from '@/storage/schema';
 import { chunk } from '@/utils/lists';
 import { countOf } from '@/utils/words';
@@ -33,7 +33,7 @@ function History({ openingText }: { openingText: string }): ReactNode {
     to: ''
   });
   const [pageCount, setPageCount] = useState(1);
-  const found = useLiveQuery(search, useDebounced(filter, TYPING_PAUSE_MS));
+  const found = useSteadyRead(search, useDebounced(filter, TYPING_PAUSE_MS));
 
   function handleChange(changes: Partial<HistoryFilter>): void {
     setFilter({ ...filter, ...changes });

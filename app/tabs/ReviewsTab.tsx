@@ -10,16 +10,16 @@ import Section from '@/components/layout/Section';
 import GoalList from '@/components/reviews/GoalList';
 import Hint from '@/components/text/Hint';
 import { formatDate } from '@/device/formats';
-import { getReviewTitle } from '@/device/reviewNames';
-import { useLiveQuery } from '@/hooks/useQuery';
-import { useReminderAccess } from '@/hooks/useReminderAccess';
+import { useReminderAccess } from '@/hooks/reminders/useReminderAccess';
+import { useRead } from '@/hooks/useRead';
 import { useToday } from '@/hooks/useToday';
-import { stepLabels } from '@/lib/labels';
+import { stepLabels } from '@/lib/labels/reviews';
 import { navigation } from '@/lib/routes';
+import { getReviewTitle } from '@/rules/reviews/names';
+import { isOpen } from '@/rules/reviews/periods';
 import { getGoals } from '@/storage/reviews/goals';
 import { getAllReviews, type ReviewOutline } from '@/storage/reviews/reviews';
 import { addMonths } from '@/utils/dates';
-import { isOpen } from '@/utils/reviewPeriods';
 
 const RECENT_COUNT = 12;
 
@@ -52,8 +52,8 @@ function ReviewList({ reviews }: { reviews: ReviewOutline[] }): ReactNode {
 export default function ReviewsTab(): ReactNode {
   const today = useToday();
   const { access, ask } = useReminderAccess();
-  const reviews = useLiveQuery(getAllReviews);
-  const goals = useLiveQuery(getGoals)?.filter(({ status }) => status === 'active');
+  const reviews = useRead(getAllReviews);
+  const goals = useRead(getGoals)?.filter(({ status }) => status === 'active');
   const [showsAll, setShowsAll] = useState(false);
 
   const latest = reviews?.at(-1);

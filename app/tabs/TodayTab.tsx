@@ -9,7 +9,7 @@ import { useSyncedRange } from '@/hooks/calendar/useSyncedRange';
 import { useDay } from '@/hooks/planner/useDay';
 import { useToday } from '@/hooks/useToday';
 import type { ScreenProps } from '@/lib/routes';
-import { getDateFault } from '@/utils/addresses';
+import { getDateFault } from '@/rules/addresses';
 import { widenRange } from '@/utils/dates';
 
 type DayProps = { chosenDate: string; today: string };

@@ -10,10 +10,10 @@ import type {
 } from '@/lib/deviceTypes';
 import type { When } from '@/lib/records/calendar';
 import { palettes } from '@/lib/theme';
-import { getSpan, isSameWhen, overlaps, toWholeDays, ZONE_SLACK_DAYS } from '@/utils/calendar/when';
+import { getSpan, isSameWhen, overlaps, toWholeDays, ZONE_SLACK_DAYS } from '@/rules/calendar/when';
+import { toStorableText } from '@/rules/storableText';
 import { addDays, getLocalDate, widenRange } from '@/utils/dates';
 import { getPhoneZone } from '@/utils/timeZone';
-import { toStorableText } from '@/utils/words';
 
 /** The part of expo-calendar that the app calls, and that the simulated phone imitates. */
 export type CalendarLibrary = Pick<

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { useDatabase } from '@/providers/DatabaseProvider';
-import { putDraft, saveDrafts } from '@/services/drafts';
+import { useDatabase, useDrafts } from '@/providers/DatabaseProvider';
 import { beginWork } from '@/storage/database';
 import type { Db } from '@/storage/schema';
 
@@ -12,18 +11,19 @@ export function useAutosave<Value>(
   save: (db: Db, value: Value) => Promise<unknown>
 ): (value: Value) => void {
   const db = useDatabase();
+  const drafts = useDrafts();
   const screen = useNavigation();
 
   useEffect(() => {
-    const stopWatching = screen.addListener('blur', () => void saveDrafts());
+    const stopWatching = screen.addListener('blur', () => void drafts.saveAll());
     return () => {
       stopWatching();
-      void saveDrafts();
+      void drafts.saveAll();
     };
-  }, [screen]);
+  }, [screen, drafts]);
 
   return (value) => {
     const write = beginWork(db);
-    putDraft(draftKey, value, () => write((transaction) => save(transaction, value)));
+    drafts.put(draftKey, value, () => write((transaction) => save(transaction, value)));
   };
 }

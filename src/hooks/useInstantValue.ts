@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
 
+import { useReadCache } from '@/providers/DatabaseProvider';
 import type { Db } from '@/storage/schema';
 
 import { useAction } from './useWrite';
@@ -10,18 +11,9 @@ export function useInstantValue<Value>(
   save: (db: Db, value: Value) => Promise<unknown>
 ): [Value, (value: Value) => void] {
   const act = useAction();
-  const [tapped, setTapped] = useState<{ value: Value; isSaved: boolean } | null>(null);
-  const [lastStored, setLastStored] = useState(stored);
-
-  if (lastStored !== stored) setLastStored(stored);
-  if (tapped?.isSaved && (tapped.value === stored || lastStored !== stored)) setTapped(null);
-
-  async function handleChange(value: Value): Promise<void> {
-    const tap = { value, isSaved: false };
-    setTapped(tap);
-    const isSaved = await act((db) => save(db, value));
-    setTapped((latest) => (latest !== tap ? latest : isSaved ? { value, isSaved } : null));
-  }
-
-  return [tapped ? tapped.value : stored, (value) => void handleChange(value)];
+  const { catchUp } = useReadCache();
+  const tap = useMutation({
+    mutationFn: (value: Value) => act((db) => save(db, value)).then(catchUp)
+  });
+  return [tap.isPending ? tap.variables : stored, tap.mutate];
 }

@@ -4,14 +4,20 @@ import { useCallback } from 'react';
 import { showNoticeAtom } from '@/atoms/overlays';
 import { getSaveMessage, isRefusal } from '@/lib/errors';
 import { useDatabase } from '@/providers/DatabaseProvider';
-import { trackWrite } from '@/services/writesUnderWay';
 import { beginWork, type Write } from '@/storage/database';
 import type { Db } from '@/storage/schema';
 
 /** One transaction. It rejects on failure, for callers that show the error themselves. */
 export function useWrite(): Write {
   const db = useDatabase();
-  return useCallback((work) => trackWrite(beginWork(db)(work)), [db]);
+  return useCallback(
+    (work) => {
+      const write = beginWork(db)(work);
+      db.userWrites.add(write);
+      return write.finally(() => db.userWrites.delete(write));
+    },
+    [db]
+  );
 }
 
 /** One transaction for a single tap. A failure is shown with Retry, and answers false. */

@@ -2,20 +2,22 @@ import { useEffect } from 'react';
 
 import { guardClosing } from '@/device/closeGuard';
 import { onForeground, onLeaving } from '@/device/lifecycle';
-import { hasDrafts, saveDrafts } from '@/services/drafts';
-import { hasWritesUnderWay } from '@/services/writesUnderWay';
+
+import { useDatabase, useDrafts } from './DatabaseProvider';
 
 /** Saves pending text as the app leaves, and retries what failed when it comes back. */
 export default function DraftKeeper(): null {
-  useEffect(() => onLeaving(saveDrafts), []);
-  useEffect(() => onForeground(saveDrafts), []);
+  const db = useDatabase();
+  const drafts = useDrafts();
+  useEffect(() => onLeaving(drafts.saveAll), [drafts]);
+  useEffect(() => onForeground(drafts.saveAll), [drafts]);
   useEffect(
     () =>
       guardClosing(() => {
-        void saveDrafts();
-        return hasDrafts() || hasWritesUnderWay();
+        void drafts.saveAll();
+        return drafts.hasAny() || db.userWrites.size > 0;
       }),
-    []
+    [db, drafts]
   );
   return null;
 }

@@ -8,8 +8,7 @@ import { reminders } from '@/device/reminders';
 import type { Reminder } from '@/lib/deviceTypes';
 import { armReminders } from '@/services/reminders/armReminders';
 import { catchUp } from '@/services/upkeep';
-import { subscribeToWrites } from '@/storage/changes';
-import type { Db } from '@/storage/schema';
+import type { Database } from '@/storage/database';
 import { coalesce } from '@/utils/coalesce';
 
 import { useDatabase } from './DatabaseProvider';
@@ -23,7 +22,7 @@ const ARMING_DELAY_MS = 1000;
 // A chore that fails is left for the next launch or foreground, which runs them all again.
 function ignoreFailure(): void {}
 
-function createChores(db: Db): Chores {
+function createChores(db: Database): Chores {
   let armed: Reminder[] = [];
   let isAfresh = false;
   const arm = coalesce(async () => {
@@ -67,12 +66,12 @@ export default function Upkeep({ hasScreens }: { hasScreens: boolean }): null {
 
   useEffect(
     () =>
-      subscribeToWrites((tables) => {
+      db.written.subscribe((tables) => {
         // An import may bring settings from before this month began.
         if (tables.has('settings')) chores.catchUp();
         if (REMINDER_TABLES.some((table) => tables.has(table))) chores.arm();
       }),
-    [chores]
+    [chores, db]
   );
 
   return null;

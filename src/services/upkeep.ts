@@ -1,11 +1,10 @@
-import { beginWork } from '@/storage/database';
+import { beginWork, type Database } from '@/storage/database';
 import { createDueReviews } from '@/storage/reviews/reviews';
-import type { Db } from '@/storage/schema';
 import { getSettings, updateSettings } from '@/storage/settings';
 import { getLocalDate } from '@/utils/dates';
 
 /** What the passing of time calls for. On most days it reads one row and writes nothing. */
-export async function catchUp(db: Db, now: Date): Promise<void> {
+export async function catchUp(db: Database, now: Date): Promise<void> {
   const write = beginWork(db);
   const today = getLocalDate(now);
   const { firstUsedAt, reviewsCheckedFor } = await getSettings(db);

@@ -1,7 +1,8 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { Kysely, sql } from 'kysely';
 
 import { Refusal } from '@/lib/errors';
+import { createSignal, type Signal } from '@/utils/signal';
 
 import { createDialect } from './dialect';
 import { migrations } from './migrations';
@@ -12,26 +13,43 @@ export type Write = <Result>(work: (db: Db) => Promise<Result>) => Promise<Resul
 /** The data that this work started from has since been replaced by an import. */
 export class Superseded extends Error {}
 
-let importCount = 0;
+/** The open database. Queries take a `Db`, which may also be a transaction on it. */
+export class Database extends Kysely<Tables> {
+  /** Names the tables that each committed write touched. */
+  readonly written: Signal<Set<string>>;
+  /** An import has replaced everything. */
+  readonly replaced = createSignal();
+  /** The user's changes that show already, and are still on their way to disk. */
+  readonly userWrites = new Set<Promise<unknown>>();
+  importCount = 0;
 
-export function supersedeEarlierWork(): void {
-  importCount += 1;
+  constructor(sqlite: SQLiteDatabase) {
+    const written = createSignal<Set<string>>();
+    super({ dialect: createDialect(sqlite, written.emit) });
+    this.written = written;
+  }
+}
+
+export function supersedeEarlierWork(db: Database): void {
+  db.importCount += 1;
+  db.replaced.emit();
 }
 
 /** Runs transactions for one piece of work, and none once an import has come after its start. */
-export function beginWork(db: Db): Write {
-  const importsAtStart = importCount;
+export function beginWork(db: Database): Write {
+  const importsAtStart = db.importCount;
   return (work) =>
     db.transaction().execute((transaction) => {
-      if (importsAtStart !== importCount) throw new Superseded('A backup was restored meanwhile.');
+      if (importsAtStart !== db.importCount)
+        throw new Superseded('A backup was restored meanwhile.');
       return work(transaction);
     });
 }
 
 /** A database that fails here is closed and left exactly as it was. */
-export async function openDatabase(name: string): Promise<Db> {
+export async function openDatabase(name: string): Promise<Database> {
   const sqlite = await openDatabaseAsync(name);
-  const db = new Kysely<Tables>({ dialect: createDialect(sqlite) });
+  const db = new Database(sqlite);
   try {
     const { rows } = await sql<{ user_version: number }>`pragma user_version`.execute(db);
     const version = rows[0]?.user_version ?? 0;

@@ -10,11 +10,12 @@ import {
   SqliteQueryCompiler
 } from 'kysely';
 
-import { toStorableText } from '@/utils/words';
+import { toStorableText } from '@/rules/storableText';
 
-import { announceWrite } from './changes';
 import { columnKinds } from './schema';
 import { createStatementRunner } from './statements';
+
+type OnWritten = (tables: Set<string>) => void;
 
 const WRITTEN_TABLE = /^(?:insert (?:or \w+ )?into|update|delete from) "(\w+)"/;
 
@@ -35,7 +36,7 @@ function decodeInPlace(rows: Record<string, unknown>[]): void {
 }
 
 /** Kysely lends the one connection to one query or transaction at a time: that is the queue. */
-function createDriver(sqlite: SQLiteDatabase): Driver {
+function createDriver(sqlite: SQLiteDatabase, onWritten: OnWritten): Driver {
   const run = createStatementRunner(sqlite);
   let written = new Set<string>();
 
@@ -65,15 +66,15 @@ function createDriver(sqlite: SQLiteDatabase): Driver {
     async releaseConnection() {
       const tables = written;
       written = new Set();
-      announceWrite(tables);
+      if (tables.size) onWritten(tables);
     },
     destroy: () => sqlite.closeAsync()
   };
 }
 
-export function createDialect(sqlite: SQLiteDatabase): Dialect {
+export function createDialect(sqlite: SQLiteDatabase, onWritten: OnWritten): Dialect {
   return {
-    createDriver: () => createDriver(sqlite),
+    createDriver: () => createDriver(sqlite, onWritten),
     createAdapter: () => new SqliteAdapter(),
     createQueryCompiler: () => new SqliteQueryCompiler(),
     createIntrospector: (db) => new SqliteIntrospector(db)

@@ -1,24 +1,16 @@
 import type { Kysely } from 'kysely';
 import { z } from 'zod';
 
-import {
-  type CalendarRow,
-  calendarStateSchema,
-  type EventPersonRow,
-  type EventRow,
-  eventSyncSchema
-} from '@/lib/records/calendar';
 import { type Records, tableList } from '@/lib/records/tables';
+
+import { calendarLocalSchemas, type CalendarTables } from './calendar/localColumns';
 
 type Searchable = { folded: string };
 
-type WithLocalColumns = {
+type WithLocalColumns = CalendarTables & {
   journalEntries: Records['journalEntries'] & Searchable;
   freeWrites: Records['freeWrites'] & Searchable;
   dayLabels: Records['dayLabels'] & Searchable;
-  calendars: CalendarRow;
-  events: EventRow;
-  eventPeople: EventPersonRow;
   safetyCopy: { part: string; json: string };
 };
 
@@ -37,7 +29,7 @@ function getColumnKind(field: z.core.$ZodType): 'boolean' | 'json' | null {
 
 /** SQLite has no booleans or arrays. A column name has the same kind in every table. */
 export const columnKinds = new Map(
-  [...tableList.map(([, { schema }]) => schema), calendarStateSchema, eventSyncSchema]
+  [...tableList.map(([, { schema }]) => schema), ...calendarLocalSchemas]
     .flatMap(({ shape }) => Object.entries(shape))
     .map(([name, field]) => [name, getColumnKind(field)])
 );

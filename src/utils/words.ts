@@ -20,8 +20,3 @@ export function joinParts(...parts: (string | false | null | undefined)[]): stri
 export function getCountdown(date: string, today: string): string {
   return date < today ? '' : getRelativeLabel(date, today).replace('In ', '');
 }
-
-/** expo-sqlite ends a text at its first NUL, which a paste or another calendar app can bring in. */
-export function toStorableText(text: string): string {
-  return text.replaceAll('\0', '\ufffd');
-}

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { addEvent, addQuickTask } from '../journeys/steps';
+import { addEvent } from '../journeys/steps/calendar';
+import { addQuickTask } from '../journeys/steps/planner';
 import { test } from '../support/browserUser';
 
 test('a plain browser keeps events locally, and apart from the simulated phone’s', async ({

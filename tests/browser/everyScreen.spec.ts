@@ -5,60 +5,9 @@ import { expect } from '@playwright/test';
 
 import { test } from '../support/browserUser';
 import { makeUpBackup, makeUpText } from '../support/madeUpYears';
+import { ALWAYS, CROWDED_ONLY } from './screens';
 
 const LONG = 'Wolfeschlegelsteinhausen-Bergerdorff Jr';
-const first =
-  (name, role = 'button') =>
-  (page) =>
-    page.getByRole(role, { name }).first().click();
-const radio = (name) => first(name, 'radio');
-
-// A screen is an address, or some taps on from the screen before it.
-const ALWAYS = {
-  today: ['/'],
-  task: [first('Add task'), radio('Weeks')],
-  label: [first('Close'), first('Discard'), first(/day label/i)],
-  dayType: [first('Close'), first('Day type')],
-  jump: [first('Close'), first('Jump to a day')],
-  entry: ['/journal/2027-04-05/evening'],
-  calendar: ['/calendar/2027-04'],
-  event: [first('Add event'), first('All day', 'switch')],
-  question: [first('Close')],
-  reviews: [first('Discard'), first('Reviews', 'tab')],
-  goal: [first('Add goal')],
-  history: [
-    first('Close'),
-    first('History', 'tab'),
-    first('By dates', 'checkbox'),
-    first('By label', 'checkbox')
-  ],
-  settings: [first('Settings', 'tab')],
-  habits: [first('Habits')],
-  habit: [first('Add habit')],
-  prompts: ['/settings/prompts'],
-  prompt: [first('Add prompt')],
-  dayTypes: ['/settings/day-types'],
-  exception: [first('Add exception')],
-  people: ['/settings/people'],
-  person: [first('Add person')],
-  calendars: ['/settings/calendars'],
-  anniversaries: ['/anniversaries'],
-  anniversary: [first('Add anniversary')],
-  notifications: ['/settings/notifications'],
-  backup: ['/settings/backup'],
-  wentWell: ['/reviews/2027-Q2'],
-  goals: [radio('Goals')],
-  wheel: [radio('Wheel of Life')],
-  habitReview: [radio('Habit review')],
-  pastDay: ['/history/2027-04-05'],
-  freeWrite: ['/free-write'],
-  notFound: ['/nowhere']
-};
-
-const CROWDED_ONLY = {
-  repeating: ['/calendar/2027-04', first(/^Lesson/)],
-  editEvent: [first('Close'), first(/^Festival/)]
-};
 
 async function crowd(user) {
   await user.launch('/settings/backup');

@@ -1,16 +1,10 @@
 // A new user's first five weeks, from 10 March to 14 April. All names and text are made up.
 import { expect } from '@playwright/test';
 
-import {
-  addAnniversary,
-  addEvent,
-  addHabit,
-  addPerson,
-  addQuickTask,
-  connectFamily,
-  labelDay,
-  save
-} from '../journeys/steps';
+import { addEvent, addPerson, connectFamily } from '../journeys/steps/calendar';
+import { save } from '../journeys/steps/common';
+import { addHabit, addQuickTask, labelDay } from '../journeys/steps/planner';
+import { addAnniversary } from '../journeys/steps/reminders';
 import { test } from '../support/browserUser';
 
 const EVENING = 'What went well today?';

@@ -1,6 +1,6 @@
 // What the app writes to the phone when things go wrong on the way. All events are made up.
+import { toEventForm } from '@/rules/calendar/eventForm';
 import { editEvent } from '@/storage/calendar/eventEdits';
-import { toEventForm } from '@/utils/calendar/eventForm';
 
 import {
   allDay,

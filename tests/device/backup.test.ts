@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 
-import { getFlagValue } from '@/device/flags';
+import { getPreference } from '@/device/preferences';
 import { tableList } from '@/lib/records/tables';
-import { chooseBackup, exportBackup, restoreSafetyCopy } from '@/services/backup';
-import { discardDrafts, putDraft } from '@/services/drafts';
+import { chooseBackup, exportBackup, restoreSafetyCopy } from '@/services/backup/backup';
+import { createDrafts } from '@/services/drafts';
 import { beginWork, openDatabase, Superseded } from '@/storage/database';
-import { findDays } from '@/storage/journal/history';
+import { findDays } from '@/storage/history/search';
 import { setDayLabel } from '@/storage/planner/days';
 
 import { dumpDatabase, exportText, importFile, listTables, NOW } from '../support/backups';
@@ -15,7 +15,7 @@ import { sampling } from '../support/property';
 import { disk } from '../support/sqlite';
 
 const sample = (options = {}) => makeUpBackup({ today: '2027-01-12', days: 20, ...options });
-const exportTables = async () => JSON.parse(await exportText(db)).tables;
+const exportTables = async () => JSON.parse(await exportText(db, drafts)).tables;
 
 let db;
 
@@ -25,7 +25,8 @@ async function reinstall() {
 }
 
 beforeEach(reinstall);
-afterEach(discardDrafts);
+const drafts = createDrafts();
+afterEach(drafts.discardAll);
 
 test('every table and column of the database is backed up, or is known to be rebuilt', () => {
   expect(
@@ -59,7 +60,7 @@ test('generated data in every table survives import, export, a reinstall and imp
         expect([name, tables[name]?.length > 0]).toEqual([name, true]);
       await reinstall();
       await importFile(db, { ...sample(), tables });
-      const text = await exportText(db);
+      const text = await exportText(db, drafts);
       expect(JSON.parse(text).tables).toEqual(tables);
       await reinstall();
       await importFile(db, text);
@@ -74,7 +75,7 @@ test('tables longer than one part are written whole, and both years are found ag
   await importFile(db, backup);
   expect(await exportTables()).toEqual(backup.tables);
   const days = await findDays(db, { text: "IT'S", label: '', from: '', to: '' });
-  expect([days[0], days.at(-1), getFlagValue('dictationTipDismissed')]).toEqual([
+  expect([days[0], days.at(-1), getPreference('dictationTipDismissed')]).toEqual([
     '2027-01-12',
     '2026-04-27',
     true
@@ -224,9 +225,9 @@ test('the safety copy brings back what an import replaced, and can itself be tak
   const [mine, other] = [sample(), sample({ seed: 2 })];
   await importFile(db, mine);
   await importFile(db, other);
-  await restoreSafetyCopy(db, NOW);
+  await restoreSafetyCopy(db, drafts, NOW);
   expect(await exportTables()).toEqual(mine.tables);
-  await restoreSafetyCopy(db, NOW);
+  await restoreSafetyCopy(db, drafts, NOW);
   expect(await exportTables()).toEqual(other.tables);
 });
 
@@ -239,22 +240,22 @@ test('work that began before an import cannot write after it', async () => {
 });
 
 test('pending text is exported, and an import waits while it cannot be saved', async () => {
-  const type = (text) => putDraft('label', text, () => setDayLabel(db, '2027-03-10', text));
+  const type = (text) => drafts.put('label', text, () => setDayLabel(db, '2027-03-10', text));
   type('Just typed');
   expect((await exportTables()).dayLabels).toEqual([{ date: '2027-03-10', text: 'Just typed' }]);
   type('x'.repeat(41));
-  await expect(importFile(db, sample())).rejects.toThrow('isn’t saved yet');
+  await expect(importFile(db, sample(), drafts)).rejects.toThrow('isn’t saved yet');
 });
 
 test('a file that was not written whole is never offered, and older exports are cleared away', async () => {
   files.damage = (text) => text.slice(0, -3);
-  await expect(exportBackup(db, new Date(0))).rejects.toThrow('cut short');
+  await expect(exportBackup(db, drafts, new Date(0))).rejects.toThrow('cut short');
   expect([files.shared, disk.rows('select backupLastAt from settings')]).toEqual([
     null,
     [{ backupLastAt: null }]
   ]);
   files.damage = null;
-  await exportBackup(db, NOW);
+  await exportBackup(db, drafts, NOW);
   expect(files.list().filter((uri) => uri.endsWith('.json'))).toEqual([
     'file:///cache/exports/guided-journal-2027-03-10-0900.json'
   ]);

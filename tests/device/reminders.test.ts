@@ -1,9 +1,9 @@
 import { reminders } from '@/device/reminders';
+import { generateAnniversary } from '@/rules/anniversaries/yearlyDates';
 import { armReminders } from '@/services/reminders/armReminders';
 import { catchUp } from '@/services/upkeep';
-import { getAnniversaries, saveAnniversary } from '@/storage/anniversaries';
+import { getAnniversaries, saveAnniversary } from '@/storage/anniversaries/anniversaries';
 import { openDatabase } from '@/storage/database';
-import { generateAnniversary } from '@/utils/anniversaries';
 import { getLocalDate, getLocalTime, listDates } from '@/utils/dates';
 
 import { phone, simulated } from '../support/phone';

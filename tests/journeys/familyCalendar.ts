@@ -1,5 +1,6 @@
 // These run on the simulated phone. All names and events are made up.
-import { addEvent, addPerson, check, connectFamily, discard, save } from './steps';
+import { addEvent, addPerson, connectFamily } from './steps/calendar';
+import { check, discard, save } from './steps/common';
 
 const titlesOnPhone = async (user) => (await user.phone('events')).map(({ title }) => title);
 const phoneHolds = (user, titles) =>

@@ -2,8 +2,8 @@ import Color from 'color';
 import * as fc from 'fast-check';
 
 import { palettes } from '@/lib/theme';
-import { getGridRange, LANES, layOutMonth } from '@/utils/calendar/monthLayout';
-import { readNoteLine, writeNoteLine } from '@/utils/calendar/noteLine';
+import { getGridRange, LANES, layOutMonth } from '@/rules/calendar/monthLayout';
+import { readNoteLine, writeNoteLine } from '@/rules/calendar/noteLine';
 import { addDays } from '@/utils/dates';
 import { getInk } from '@/utils/ink';
 

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 import { DateTime } from 'luxon';
 
+import { getCurrentRun } from '@/rules/planner/habitRuns';
+import { getFirstOccurrences, getOccurrences } from '@/rules/planner/recurrence';
+import { getFlag } from '@/rules/planner/taskFlags';
 import { addDays, getLocalDate } from '@/utils/dates';
-import { getCurrentRun } from '@/utils/habitRuns';
-import { getFirstOccurrences, getOccurrences } from '@/utils/recurrence';
-import { getFlag } from '@/utils/taskFlags';
 
 import { anyDate, sampling } from '../support/property';
 import { hasSharedData, readSharedData } from '../support/sharedData';

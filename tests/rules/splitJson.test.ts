@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { splitJson } from '@/utils/backup/splitJson';
+import { splitJson } from '@/rules/backup/splitJson';
 
 import { sampling } from '../support/property';
 

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { familyCalendar } from '../journeys/familyCalendar';
-import { connectFamily } from '../journeys/steps';
+import { connectFamily } from '../journeys/steps/calendar';
 import { phone, simulated } from '../support/phone';
 import { user } from '../support/phoneUser';
 

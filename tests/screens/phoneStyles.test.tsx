@@ -7,7 +7,8 @@ import { getWarnings, registerCSS, setupAllComponents } from 'react-native-css-i
 
 import { palettes } from '@/lib/theme';
 
-import { addEvent, addHabit, addQuickTask } from '../journeys/steps';
+import { addEvent } from '../journeys/steps/calendar';
+import { addHabit, addQuickTask } from '../journeys/steps/planner';
 import { user } from '../support/phoneUser';
 
 const css = execFileSync('tailwindcss', ['--input', 'global.css'], {

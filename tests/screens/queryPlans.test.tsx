@@ -1,4 +1,5 @@
-import { connectFamily, save } from '../journeys/steps';
+import { connectFamily } from '../journeys/steps/calendar';
+import { save } from '../journeys/steps/common';
 import { makeUpBackup } from '../support/madeUpYears';
 import { phone } from '../support/phone';
 import { user } from '../support/phoneUser';

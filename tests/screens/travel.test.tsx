@@ -1,7 +1,9 @@
 // Travel while the app stays alive. All names and events are made up.
 import { DateTime } from 'luxon';
 
-import { addAnniversary, connectFamily, save } from '../journeys/steps';
+import { connectFamily } from '../journeys/steps/calendar';
+import { save } from '../journeys/steps/common';
+import { addAnniversary } from '../journeys/steps/reminders';
 import { phone } from '../support/phone';
 import { user } from '../support/phoneUser';
 

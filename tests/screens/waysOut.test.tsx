@@ -64,7 +64,7 @@ test('when the keyboard opens, a sheet scrolls to the field being typed in', asy
   jest
     .spyOn(TextInput.State, 'currentlyFocusedInput')
     .mockReturnValueOnce({ measureLayout: (_within, report) => report(0, 400) });
-  listen.mock.calls.findLast(([name]) => name === 'keyboardDidShow')[1]();
+  for (const [name, listener] of listen.mock.calls) if (name === 'keyboardDidShow') listener();
   expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 344 });
 });
 

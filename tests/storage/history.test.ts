@@ -1,9 +1,9 @@
 import { gunzipSync } from 'node:zlib';
 
 import { openDatabase } from '@/storage/database';
+import { describeDays, findDays } from '@/storage/history/search';
 import { saveEntry } from '@/storage/journal/entries';
 import { saveFreeWrite } from '@/storage/journal/freeWrites';
-import { describeDays, findDays } from '@/storage/journal/history';
 import { setDayLabel } from '@/storage/planner/days';
 
 import { NOW } from '../support/backups';

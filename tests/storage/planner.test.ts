@@ -1,5 +1,7 @@
 import * as fc from 'fast-check';
 
+import { getCurrentRun } from '@/rules/planner/habitRuns';
+import { toTaskForm } from '@/rules/planner/occurrences';
 import { beginWork, openDatabase } from '@/storage/database';
 import { getEntry, saveEntry } from '@/storage/journal/entries';
 import { createPrompt, getPrompts } from '@/storage/journal/prompts';
@@ -15,8 +17,6 @@ import {
 import { deleteTask, moveTasks, saveTaskForm } from '@/storage/planner/taskEdits';
 import { findMoveDate, getTaskInSeries, getTasksOnDay, updateTask } from '@/storage/planner/tasks';
 import { listDates } from '@/utils/dates';
-import { getCurrentRun } from '@/utils/habitRuns';
-import { toTaskForm } from '@/utils/occurrences';
 
 import { sampling } from '../support/property';
 import { disk } from '../support/sqlite';

@@ -2,9 +2,9 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { setFlagValue } from '@/device/flags';
+import { setPreference } from '@/device/preferences';
 import { openDatabase } from '@/storage/database';
-import { findDays } from '@/storage/journal/history';
+import { findDays } from '@/storage/history/search';
 
 import { dumpDatabase, exportText, importFile } from '../support/backups';
 import { disk } from '../support/sqlite';
@@ -31,6 +31,6 @@ test('a version 1 database opens whole', async () => {
   expect(Object.values(before).every((rows) => rows.length > 0)).toBe(true);
   const db = await openDatabase('journal.db');
   expect(dumpDatabase()).toMatchObject(before);
-  setFlagValue('dictationTipDismissed', true);
+  setPreference('dictationTipDismissed', true);
   await expectWhole(db);
 });

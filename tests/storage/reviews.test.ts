@@ -1,7 +1,12 @@
 import * as fc from 'fast-check';
 
+import {
+  generateAnniversary,
+  getAnniversariesIn,
+  getLeadDate
+} from '@/rules/anniversaries/yearlyDates';
 import { catchUp } from '@/services/upkeep';
-import { getAnnouncedOn, saveAnniversary } from '@/storage/anniversaries';
+import { getAnnouncedOn, saveAnniversary } from '@/storage/anniversaries/anniversaries';
 import { beginWork, openDatabase } from '@/storage/database';
 import { getPrompts, getUnusedPrompt, markPromptUsed } from '@/storage/journal/prompts';
 import { setDayOverride, setWeekdayKind } from '@/storage/planner/days';
@@ -9,7 +14,6 @@ import { createHabit, getActiveHabits, setHabitDone } from '@/storage/planner/ha
 import { getFigures } from '@/storage/reviews/figures';
 import { keepHabit, removeHabit, replaceHabit } from '@/storage/reviews/habitChoices';
 import { getAllReviews, getReview, setStepDone } from '@/storage/reviews/reviews';
-import { generateAnniversary, getAnniversariesIn, getLeadDate } from '@/utils/anniversaries';
 import { addDays, listDates } from '@/utils/dates';
 
 import { anyDate, sampling } from '../support/property';

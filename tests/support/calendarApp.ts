@@ -1,14 +1,14 @@
 // The calendar without its screens: real SQLite, the real sync and adapter, the simulated phone.
 import { createCalendarAdapter } from '@/device/calendarAdapter';
 import { imitateCalendarLibrary } from '@/device/simulated/calendarLibrary';
+import { generateEventForm, toEventForm } from '@/rules/calendar/eventForm';
+import { getEventStatus } from '@/rules/calendar/status';
 import { createCalendarSync } from '@/services/calendar/sync';
 import { getCalendars, updateCalendar } from '@/storage/calendar/calendars';
 import { createEvent, deleteEvent, editEvent, resolveProblem } from '@/storage/calendar/eventEdits';
 import { getHousehold, getPeople, savePerson } from '@/storage/calendar/people';
-import { getShownEvents } from '@/storage/calendar/shownEvents';
+import { getShownEvents } from '@/storage/calendar/visibleEvents';
 import { beginWork, openDatabase } from '@/storage/database';
-import { generateEventForm, toEventForm } from '@/utils/calendar/eventForm';
-import { getEventStatus } from '@/utils/calendar/status';
 import { getMonthRange } from '@/utils/dates';
 
 import { phone, simulated } from './phone';

@@ -1,5 +1,7 @@
 // Plays one random story of app edits, family edits and mishaps, and checks how it ends.
 // Every title starts with its event's number and every written value is new, so each can be traced.
+import { generateEventForm, getFormWhen, toEventForm } from '@/rules/calendar/eventForm';
+import { getWhen } from '@/rules/calendar/when';
 import {
   createEvent,
   deleteEvent,
@@ -7,8 +9,6 @@ import {
   releaseHeldEvents,
   resolveProblem
 } from '@/storage/calendar/eventEdits';
-import { generateEventForm, getFormWhen, toEventForm } from '@/utils/calendar/eventForm';
-import { getWhen } from '@/utils/calendar/when';
 import { addDays } from '@/utils/dates';
 
 import { allDay, ALWAYS, app, setUpFamily } from './calendarApp';

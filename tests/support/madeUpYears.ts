@@ -3,7 +3,8 @@
 import { getDefaultPrompts } from '@/lib/defaultPrompts';
 import { wheelAreaSchema } from '@/lib/records/reviews';
 import { personColors } from '@/lib/theme';
-import { toWhenColumns } from '@/utils/calendar/when';
+import { toWhenColumns } from '@/rules/calendar/when';
+import { generateSteps, getPeriodStartingIn } from '@/rules/reviews/periods';
 import {
   addDays,
   getDayOfMonth,
@@ -12,7 +13,6 @@ import {
   toDayNumber,
   toMonthNumber
 } from '@/utils/dates';
-import { generateSteps, getPeriodStartingIn } from '@/utils/reviewPeriods';
 
 const COMMON =
   'the and I to a of it’s we was with for on that my at in after before walk work garden café morning evening rain tired glad school train dinner called read slept long quiet river again'.split(

@@ -4,8 +4,6 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, Linking, Platform } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
 
-import { discardDrafts } from '@/services/drafts';
-
 import App from '../../app/App';
 import { files } from './files';
 import { phone } from './phone';
@@ -73,11 +71,10 @@ function field(name: string) {
 
 async function kill() {
   if (!isRunning) return;
-  // A killed app runs no clean-up, so whatever was still in memory is gone first.
-  await act(async () => discardDrafts());
+  // A killed app runs no clean-up, so it loses its database first.
+  disk.crash();
   await screen.unmount();
   await settle();
-  disk.crash();
   isRunning = false;
 }
 

@@ -6,6 +6,7 @@ import path from 'node:path';
 const { DatabaseSync } = process.getBuiltinModule('node:sqlite');
 
 let files = new Map();
+let connections = [];
 
 export const disk = {
   /** Makes matching statements fail, as on a full disk. */
@@ -13,6 +14,8 @@ export const disk = {
   /** Awaited before each statement, so that a test can interleave or kill there. */
   gate: null as null | ((sql: string) => Promise<void>),
   log: [] as { sql: string; params: unknown[] }[],
+  /** Calls into the native half, each of which is a round trip. */
+  trips: 0,
 
   /** The file itself, for looking at what was stored. */
   open(name = 'journal.db') {
@@ -33,24 +36,33 @@ export const disk = {
       .map((row) => ({ ...row })),
   /** What a crash leaves: everything committed, and nothing else. */
   crash() {
+    for (const connection of connections.splice(0)) connection.isDead = true;
     for (const file of files.values()) if (file.isTransaction) file.exec('rollback');
   },
   wipe() {
     files = new Map();
-    Object.assign(disk, { failing: null, gate: null, log: [] });
+    connections = [];
+    Object.assign(disk, { failing: null, gate: null, log: [], trips: 0 });
   }
 };
 
-async function admit(sql: string, params: unknown[]) {
+export const failWrites = () => (disk.failing = (sql) => /^(insert|update|delete)/.test(sql));
+
+async function admit(connection: NativeDatabase, sql: string, params: unknown[]) {
+  disk.trips += 1;
   if (disk.gate) await disk.gate(sql);
+  // A killed app's work never resumes.
+  if (connection.isDead) await new Promise(() => undefined);
   disk.log.push({ sql, params });
   if (disk.failing?.(sql)) throw new Error('database or disk is full');
 }
 
 class NativeDatabase {
   file;
+  isDead = false;
   constructor(location: string) {
     this.file = disk.open(path.basename(location));
+    connections.push(this);
   }
   async initAsync() {}
   async closeAsync() {}
@@ -58,10 +70,11 @@ class NativeDatabase {
     return this.file.isTransaction;
   }
   async execAsync(sql: string) {
-    await admit(sql, []);
+    await admit(this, sql, []);
     this.file.exec(sql);
   }
   async prepareAsync(statement: NativeStatement, sql: string) {
+    disk.trips += 1;
     statement.sql = sql;
   }
 }
@@ -75,7 +88,7 @@ class NativeStatement {
     const params = Object.values(primitives).map((value) =>
       typeof value === 'string' ? value.split('\0')[0] : value
     );
-    await admit(this.sql, params);
+    await admit(database, this.sql, params);
     this.prepared = database.file.prepare(this.sql);
     this.prepared.setReturnArrays(true);
     const rows = this.prepared.all(...params);
@@ -83,12 +96,16 @@ class NativeStatement {
     return { lastInsertRowId: 0, changes: 0, firstRowValues: rows[0] ?? [] };
   }
   async getAllAsync() {
+    disk.trips += 1;
     return this.rest;
   }
   async getColumnNamesAsync() {
+    disk.trips += 1;
     return this.prepared.columns().map(({ name }) => name);
   }
-  async finalizeAsync() {}
+  async finalizeAsync() {
+    disk.trips += 1;
+  }
 }
 
 export const nativeSQLite = {

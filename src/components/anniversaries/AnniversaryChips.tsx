@@ -2,10 +2,14 @@ import { type ReactNode, useState } from 'react';
 
 import Chip from '@/components/buttons/Chip';
 import { useInk } from '@/hooks/useInk';
-import { anniversaryKindLabels } from '@/lib/labels';
+import { anniversaryKindLabels } from '@/lib/labels/anniversaries';
 import { navigation } from '@/lib/routes';
 import { anniversaryColor } from '@/lib/theme';
-import { type DatedAnniversary, getAgeLabel, getAnniversaryTitle } from '@/utils/anniversaries';
+import {
+  type DatedAnniversary,
+  getAgeLabel,
+  getAnniversaryTitle
+} from '@/rules/anniversaries/yearlyDates';
 import { getDaysBetween } from '@/utils/dates';
 import { countOf, joinParts } from '@/utils/words';
 

@@ -4,7 +4,7 @@ import DatedLine from '@/components/calendar/DatedLine';
 import { formatDate } from '@/device/formats';
 import { navigation } from '@/lib/routes';
 import { anniversaryColor } from '@/lib/theme';
-import { type DatedAnniversary, getAnniversaryTitle } from '@/utils/anniversaries';
+import { type DatedAnniversary, getAnniversaryTitle } from '@/rules/anniversaries/yearlyDates';
 
 type AnniversaryLineProps = DatedAnniversary & { detail: string | null };
 

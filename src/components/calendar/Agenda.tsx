@@ -8,12 +8,12 @@ import AnniversaryLine from '@/components/anniversaries/AnniversaryLine';
 import EmptyState from '@/components/feedback/EmptyState';
 import { formatDate } from '@/device/formats';
 import { type CalendarItems, useCalendarItems } from '@/hooks/calendar/useCalendarItems';
-import { useFlag } from '@/hooks/useFlag';
+import { usePreference } from '@/hooks/usePreference';
 import { useToday } from '@/hooks/useToday';
 import type { DateRange } from '@/lib/records/fields';
 import { navigation } from '@/lib/routes';
-import { getAgeLabel } from '@/utils/anniversaries';
-import { getEventStatus, STATUS_NOTES } from '@/utils/calendar/status';
+import { getAgeLabel } from '@/rules/anniversaries/yearlyDates';
+import { getEventStatus, STATUS_NOTES } from '@/rules/calendar/status';
 import { getDaysBetween, listDates } from '@/utils/dates';
 
 import DatedLine from './DatedLine';
@@ -58,7 +58,7 @@ const AgendaDay = memo(function AgendaDay({
 }, dequal);
 
 function EmptyAgenda({ from }: DateRange): ReactNode {
-  const isFiltered = useFlag('hiddenCalendarFilters').length > 0;
+  const isFiltered = usePreference('hiddenCalendarFilters').length > 0;
   const stretch = from.endsWith('-01')
     ? 'this month'
     : `from ${formatDate(from, 'dayMonth')} to the month’s end`;

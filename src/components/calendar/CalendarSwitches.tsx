@@ -6,8 +6,8 @@ import Section from '@/components/layout/Section';
 import { useInk } from '@/hooks/useInk';
 import { useInstantValue } from '@/hooks/useInstantValue';
 import type { CalendarRow } from '@/lib/records/calendar';
+import { getStaleReason } from '@/rules/calendar/status';
 import { updateCalendar } from '@/storage/calendar/calendars';
-import { getStaleReason } from '@/utils/calendar/status';
 import { groupBy } from '@/utils/lists';
 import { joinParts } from '@/utils/words';
 

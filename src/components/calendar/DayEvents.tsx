@@ -7,8 +7,8 @@ import AppText from '@/components/text/AppText';
 import { formatTime } from '@/device/formats';
 import { useInk } from '@/hooks/useInk';
 import { navigation } from '@/lib/routes';
-import type { ShownEvent } from '@/utils/calendar/shownEvents';
-import { needsAttention } from '@/utils/calendar/status';
+import type { ShownEvent } from '@/rules/calendar/shownEvents';
+import { needsAttention } from '@/rules/calendar/status';
 import { joinParts } from '@/utils/words';
 
 import { describeEventOn } from './eventWords';

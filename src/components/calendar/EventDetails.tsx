@@ -9,13 +9,13 @@ import Hint from '@/components/text/Hint';
 import { deviceCalendar } from '@/device/deviceCalendar';
 import { useInk } from '@/hooks/useInk';
 import { useInstantValue } from '@/hooks/useInstantValue';
-import { useLiveQuery } from '@/hooks/useQuery';
+import { useRead } from '@/hooks/useRead';
 import { useToday } from '@/hooks/useToday';
 import { getErrorMessage } from '@/lib/errors';
+import type { Household, ShownEvent } from '@/rules/calendar/shownEvents';
+import { getWhen } from '@/rules/calendar/when';
 import { assignPerson } from '@/storage/calendar/assignments';
-import { getShownEvent } from '@/storage/calendar/shownEvents';
-import type { Household, ShownEvent } from '@/utils/calendar/shownEvents';
-import { getWhen } from '@/utils/calendar/when';
+import { getShownEvent } from '@/storage/calendar/visibleEvents';
 
 import { getPersonChoices } from './choices';
 import EventStatusLine from './EventStatusLine';
@@ -27,8 +27,7 @@ type EventDetailsProps = { opened: ShownEvent; household: Household };
 export default function EventDetails({ opened, household }: EventDetailsProps): ReactNode {
   const ink = useInk();
   const today = useToday();
-  const { row, title, person, color } =
-    useLiveQuery(getShownEvent, opened.row.id, household) ?? opened;
+  const { row, title, person, color } = useRead(getShownEvent, opened.row.id, household) ?? opened;
   const [personId, setPersonId] = useInstantValue(person?.id ?? null, (db, id) =>
     assignPerson(db, row, id)
   );

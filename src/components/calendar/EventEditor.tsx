@@ -9,9 +9,9 @@ import Sheet from '@/components/layout/Sheet';
 import Hint from '@/components/text/Hint';
 import { useEventEditor } from '@/hooks/calendar/useEventEditor';
 import { useInk } from '@/hooks/useInk';
-import { isUsable } from '@/utils/calendar/eventForm';
-import type { Household, ShownEvent } from '@/utils/calendar/shownEvents';
-import { mayHaveAccess, needsAttention } from '@/utils/calendar/status';
+import { isUsable } from '@/rules/calendar/eventForm';
+import type { Household, ShownEvent } from '@/rules/calendar/shownEvents';
+import { mayHaveAccess, needsAttention } from '@/rules/calendar/status';
 
 import { getCalendarChoices, getPersonChoices } from './choices';
 import EventStatusLine from './EventStatusLine';

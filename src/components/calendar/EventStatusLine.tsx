@@ -7,14 +7,15 @@ import TextButton from '@/components/buttons/TextButton';
 import Banner from '@/components/feedback/Banner';
 import Icon from '@/components/Icon';
 import AppText from '@/components/text/AppText';
-import { useLiveQuery } from '@/hooks/useQuery';
+import { useRead } from '@/hooks/useRead';
 import { useToday } from '@/hooks/useToday';
 import type { EventContent, EventRow } from '@/lib/records/calendar';
+import { getEventStatus } from '@/rules/calendar/status';
+import { getContent } from '@/rules/calendar/when';
 import { getCalendars } from '@/storage/calendar/calendars';
 import type { Resolution } from '@/storage/calendar/eventEdits';
 import { getEventRow } from '@/storage/calendar/events';
-import { getEventStatus } from '@/utils/calendar/status';
-import { getContent } from '@/utils/calendar/when';
+import type { Db } from '@/storage/schema';
 
 import { describeWhen } from './eventWords';
 
@@ -42,11 +43,15 @@ function getResolutions({ problem, linked }: EventRow): Resolution[] {
   return problem === 'noCalendar' ? ['discard', 'keepLocal'] : ['discard'];
 }
 
+async function findRow(db: Db, id: string): Promise<EventRow | null> {
+  return (await getEventRow(db, id)) ?? null;
+}
+
 export default function EventStatusLine({ id, onResolve }: EventStatusLineProps): ReactNode {
   const today = useToday();
   const access = useAtomValue(calendarAccessAtom);
-  const row = useLiveQuery(getEventRow, id);
-  const calendars = useLiveQuery(getCalendars);
+  const row = useRead(findRow, id);
+  const calendars = useRead(getCalendars);
   if (!row || !calendars) return null;
 
   const { kind, text } = getEventStatus(row, calendars, access);

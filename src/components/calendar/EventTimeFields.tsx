@@ -7,7 +7,7 @@ import SwitchRow from '@/components/form/SwitchRow';
 import Group from '@/components/layout/Group';
 import type { EventForm } from '@/lib/records/calendar';
 import { clockTime, isoDate } from '@/lib/records/fields';
-import { type EventTimes, getPushedEnd } from '@/utils/calendar/eventForm';
+import { type EventTimes, getPushedEnd } from '@/rules/calendar/eventForm';
 
 type EventTimeFieldsProps = { form: UseFormReturn<EventForm>; tint: string };
 

@@ -8,8 +8,8 @@ import { region } from '@/device/region';
 import { useCalendarItems } from '@/hooks/calendar/useCalendarItems';
 import { useToday } from '@/hooks/useToday';
 import { anniversaryColor } from '@/lib/theme';
-import type { DatedAnniversary } from '@/utils/anniversaries';
-import { getGridRange, type GridItem } from '@/utils/calendar/monthLayout';
+import type { DatedAnniversary } from '@/rules/anniversaries/yearlyDates';
+import { getGridRange, type GridItem } from '@/rules/calendar/monthLayout';
 import { addMonths, getDaysBetween } from '@/utils/dates';
 
 import MonthGrid, { useWeekSizes } from './MonthGrid';

@@ -7,7 +7,7 @@ import { useTextScale } from '@/device/textScale';
 import { usePalette } from '@/hooks/usePalette';
 import type { DateRange } from '@/lib/records/fields';
 import { textVariants } from '@/lib/theme';
-import { type GridItem, LANES, layOutMonth } from '@/utils/calendar/monthLayout';
+import { type GridItem, LANES, layOutMonth } from '@/rules/calendar/monthLayout';
 import { addDays, getDayOfMonth } from '@/utils/dates';
 import { getInk } from '@/utils/ink';
 import { countOf } from '@/utils/words';

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import Chip from '@/components/buttons/Chip';
-import { setFlagValue } from '@/device/flags';
+import { setPreference } from '@/device/preferences';
 import { ANNIVERSARIES_FILTER, OTHERS_FILTER } from '@/hooks/calendar/useCalendarItems';
-import { useFlag } from '@/hooks/useFlag';
 import { useInk } from '@/hooks/useInk';
+import { usePreference } from '@/hooks/usePreference';
 import type { Person } from '@/lib/records/calendar';
 import { anniversaryColor, nobodyColor } from '@/lib/theme';
 
@@ -16,7 +16,7 @@ const ANNIVERSARIES = { id: ANNIVERSARIES_FILTER, name: 'Birthdays', color: anni
 
 export default function PersonFilter({ people, hasAnniversaries }: PersonFilterProps): ReactNode {
   const ink = useInk();
-  const hidden = useFlag('hiddenCalendarFilters');
+  const hidden = usePreference('hiddenCalendarFilters');
 
   const filters = [
     ...people,
@@ -26,7 +26,7 @@ export default function PersonFilter({ people, hasAnniversaries }: PersonFilterP
   if (!filters.length) return null;
 
   function handleToggle(id: string): void {
-    setFlagValue(
+    setPreference(
       'hiddenCalendarFilters',
       hidden.includes(id) ? hidden.filter((each) => each !== id) : [...hidden, id]
     );

@@ -4,14 +4,14 @@ import type { ReactNode } from 'react';
 import { calendarAccessAtom } from '@/atoms/calendar';
 import TextButton from '@/components/buttons/TextButton';
 import Banner from '@/components/feedback/Banner';
-import { getFlagValue } from '@/device/flags';
+import { getPreference } from '@/device/preferences';
 import type { CalendarOverview } from '@/hooks/calendar/useCalendarOverview';
 import { useAction } from '@/hooks/useWrite';
 import { navigation } from '@/lib/routes';
 import { useSync } from '@/providers/SyncProvider';
+import { isUsable } from '@/rules/calendar/eventForm';
+import { getStaleReason } from '@/rules/calendar/status';
 import { releaseHeldEvents } from '@/storage/calendar/eventEdits';
-import { isUsable } from '@/utils/calendar/eventForm';
-import { getStaleReason } from '@/utils/calendar/status';
 import { countOf } from '@/utils/words';
 
 import AccessBanner from './AccessBanner';
@@ -34,7 +34,7 @@ export default function SyncBanners({
   const [firstStuck] = stuck;
 
   function handleRelease(shouldPublish: boolean): void {
-    void act((db) => releaseHeldEvents(db, shouldPublish, getFlagValue('lastCalendarId'))).then(
+    void act((db) => releaseHeldEvents(db, shouldPublish, getPreference('lastCalendarId'))).then(
       () => sync.run()
     );
   }

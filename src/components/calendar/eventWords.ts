@@ -1,7 +1,7 @@
 import { formatDate, formatTime } from '@/device/formats';
 import type { When } from '@/lib/records/calendar';
-import { getProgressLabel, type ShownEvent } from '@/utils/calendar/shownEvents';
-import { toWhenColumns } from '@/utils/calendar/when';
+import { getProgressLabel, type ShownEvent } from '@/rules/calendar/shownEvents';
+import { toWhenColumns } from '@/rules/calendar/when';
 import { joinParts } from '@/utils/words';
 
 /** "Mia · 15:30 · day 1 of 2", as far as each part applies on that date. */

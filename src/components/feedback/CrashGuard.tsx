@@ -4,23 +4,18 @@ import { View } from 'react-native';
 import TextButton from '@/components/buttons/TextButton';
 import { getErrorMessage } from '@/lib/errors';
 import { navigation } from '@/lib/routes';
-import { saveDrafts } from '@/services/drafts';
 
 import Recovery from './Recovery';
 
 type CrashGuardProps = { children: ReactNode };
 type CrashGuardState = { cause: string | null };
 
-/** Catches a screen that throws, saves what was being typed, and offers a way out. */
+/** Catches a screen that throws, and offers a way out. Its editors save as they close. */
 export default class CrashGuard extends Component<CrashGuardProps, CrashGuardState> {
   state: CrashGuardState = { cause: null };
 
   static getDerivedStateFromError(error: unknown): CrashGuardState {
     return { cause: getErrorMessage(error) };
-  }
-
-  componentDidCatch(): void {
-    void saveDrafts();
   }
 
   handleRetry = (): void => this.setState({ cause: null });

@@ -5,14 +5,18 @@ import TextButton from '@/components/buttons/TextButton';
 import Icon from '@/components/Icon';
 import AppText from '@/components/text/AppText';
 import ErrorText from '@/components/text/ErrorText';
-import { getDraft, getDraftFailure, saveDrafts, subscribeToDrafts } from '@/services/drafts';
+import { useDrafts } from '@/providers/DatabaseProvider';
 
 /** A quiet one speaks only of failure. */
 type SaveStateProps = { draftKey: string; isQuiet?: boolean };
 
 export default function SaveState({ draftKey, isQuiet }: SaveStateProps): ReactNode {
-  const isWaiting = useSyncExternalStore(subscribeToDrafts, () => getDraft(draftKey) !== undefined);
-  const failure = useSyncExternalStore(subscribeToDrafts, () => getDraftFailure(draftKey));
+  const drafts = useDrafts();
+  const isWaiting = useSyncExternalStore(
+    drafts.subscribe,
+    () => drafts.get(draftKey) !== undefined
+  );
+  const failure = useSyncExternalStore(drafts.subscribe, () => drafts.getFailure(draftKey));
   const [hasTyped, setHasTyped] = useState(false);
 
   if (isWaiting && !hasTyped) setHasTyped(true);
@@ -23,7 +27,7 @@ export default function SaveState({ draftKey, isQuiet }: SaveStateProps): ReactN
         <View className="shrink">
           <ErrorText message={failure} />
         </View>
-        <TextButton label="Retry" onPress={saveDrafts} />
+        <TextButton label="Retry" onPress={drafts.saveAll} />
       </View>
     );
   }

@@ -3,13 +3,14 @@ import { type ReactNode, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 
 import TextButton from '@/components/buttons/TextButton';
-import { getDraftFailure, saveDrafts, subscribeToDrafts } from '@/services/drafts';
+import { useDrafts } from '@/providers/DatabaseProvider';
 
 import Banner from './Banner';
 
 /** Stays on the tabs for as long as some writing has failed to save. */
 export default function UnsavedBanner(): ReactNode {
-  const failure = useSyncExternalStore(subscribeToDrafts, () => getDraftFailure());
+  const drafts = useDrafts();
+  const failure = useSyncExternalStore(drafts.subscribe, () => drafts.getFailure());
   const isFocused = useIsFocused();
   if (!failure || !isFocused) return null;
   return (
@@ -19,7 +20,7 @@ export default function UnsavedBanner(): ReactNode {
         tone="danger"
         message={`Some writing isn’t saved. ${failure}`}
       >
-        <TextButton label="Retry" onPress={saveDrafts} />
+        <TextButton label="Retry" onPress={drafts.saveAll} />
       </Banner>
     </View>
   );

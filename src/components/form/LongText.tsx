@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import ErrorText from '@/components/text/ErrorText';
 import { MAX_LONG_TEXT } from '@/lib/limits';
-import { saveDrafts } from '@/services/drafts';
+import { useDrafts } from '@/providers/DatabaseProvider';
 import { countOf } from '@/utils/words';
 
 import Input from './Input';
@@ -25,6 +25,7 @@ export default function LongText({
   onChange,
   ...rest
 }: LongTextProps): ReactNode {
+  const drafts = useDrafts();
   const [openingText] = useState(initialText);
   const latestText = useRef(initialText);
   const [excess, setExcess] = useState(Math.max(0, initialText.length - MAX_LONG_TEXT));
@@ -45,7 +46,7 @@ export default function LongText({
           className="rounded-lg bg-card px-4 py-3"
           style={{ minHeight }}
           onChangeText={handleChange}
-          onBlur={() => void saveDrafts()}
+          onBlur={() => void drafts.saveAll()}
           {...rest}
         />
       </LockedText>

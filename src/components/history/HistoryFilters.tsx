@@ -8,7 +8,7 @@ import Input from '@/components/form/Input';
 import Group from '@/components/layout/Group';
 import { usePalette } from '@/hooks/usePalette';
 import { useToday } from '@/hooks/useToday';
-import type { HistoryFilter } from '@/storage/journal/history';
+import type { HistoryFilter } from '@/storage/history/search';
 import { getYear } from '@/utils/dates';
 
 type HistoryFiltersProps = {

@@ -7,12 +7,12 @@ import AppText from '@/components/text/AppText';
 import { formatDate } from '@/device/formats';
 import { useTextScale } from '@/device/textScale';
 import { usePalette } from '@/hooks/usePalette';
-import { useLiveQuery } from '@/hooks/useQuery';
+import { useRead } from '@/hooks/useRead';
 import { useToday } from '@/hooks/useToday';
 import { navigation } from '@/lib/routes';
-import { describeDays, type HistoryDay, type HistoryFilter } from '@/storage/journal/history';
+import type { Snippet } from '@/rules/history/searchText';
+import { describeDays, type HistoryDay, type HistoryFilter } from '@/storage/history/search';
 import { getYear } from '@/utils/dates';
-import type { Snippet } from '@/utils/searchText';
 
 type HistoryResultsProps = { dates: string[]; filter: HistoryFilter };
 
@@ -61,9 +61,7 @@ function HistoryRow({ date, label, snippet }: HistoryDay): ReactNode {
 
 /** One page of results. Each page reads its own days, so that a later one costs no more than the first. */
 function HistoryResults({ dates, filter }: HistoryResultsProps): ReactNode {
-  return useLiveQuery(describeDays, dates, filter)?.map((day) => (
-    <HistoryRow key={day.date} {...day} />
-  ));
+  return useRead(describeDays, dates, filter)?.map((day) => <HistoryRow key={day.date} {...day} />);
 }
 
 export default memo(HistoryResults, dequal);

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import AppText from '@/components/text/AppText';
-import { isBlank } from '@/utils/entries';
+import { isBlank } from '@/rules/journal/entryText';
 
 type PassageProps = { prompt: string; text: string };
 

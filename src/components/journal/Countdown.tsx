@@ -2,7 +2,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 
 import AppText from '@/components/text/AppText';
 import { FREE_WRITE_SECONDS } from '@/lib/limits';
-import { formatSeconds, getElapsedMs, type Stopwatch } from '@/utils/freeWriteClock';
+import { formatSeconds, getElapsedMs, type Stopwatch } from '@/rules/journal/freeWriteClock';
 
 const LOOK_EVERY_MS = 250;
 

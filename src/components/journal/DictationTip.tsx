@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 
 import RoundButton from '@/components/buttons/RoundButton';
 import Banner from '@/components/feedback/Banner';
-import { setFlagValue } from '@/device/flags';
-import { useFlag } from '@/hooks/useFlag';
+import { setPreference } from '@/device/preferences';
+import { usePreference } from '@/hooks/usePreference';
 
 export default function DictationTip(): ReactNode {
-  if (useFlag('dictationTipDismissed')) return null;
+  if (usePreference('dictationTipDismissed')) return null;
   return (
     <Banner
       icon="microphone-outline"
@@ -16,7 +16,7 @@ export default function DictationTip(): ReactNode {
           icon="close"
           look="bare"
           label="Dismiss tip"
-          onPress={() => setFlagValue('dictationTipDismissed', true)}
+          onPress={() => setPreference('dictationTipDismissed', true)}
         />
       }
     />

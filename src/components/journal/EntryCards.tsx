@@ -9,10 +9,10 @@ import Banner from '@/components/feedback/Banner';
 import Icon from '@/components/Icon';
 import AppText from '@/components/text/AppText';
 import { useTextScale } from '@/device/textScale';
-import type { EntryPreview } from '@/hooks/planner/useDay';
-import { useLiveQuery } from '@/hooks/useQuery';
+import type { EntryPreview } from '@/hooks/journal/useDayJournal';
+import { useRead } from '@/hooks/useRead';
 import { useToday } from '@/hooks/useToday';
-import { sessionLabels } from '@/lib/labels';
+import { sessionLabels } from '@/lib/labels/journal';
 import { navigation } from '@/lib/routes';
 import { getEntry } from '@/storage/journal/entries';
 import { addDays } from '@/utils/dates';
@@ -21,7 +21,7 @@ type EntryCardsProps = { date: string; previews: EntryPreview[] };
 
 function LastNightOffer({ today }: { today: string }): ReactNode {
   const slot = { date: addDays(today, -1), session: 'evening' } as const;
-  if (useLiveQuery(getEntry, slot) !== null) return null;
+  if (useRead(getEntry, slot) !== null) return null;
   return (
     <Banner icon="weather-night" message="Still up? Last night’s reflection is unwritten.">
       <TextButton

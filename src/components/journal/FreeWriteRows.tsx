@@ -5,7 +5,7 @@ import ListRow from '@/components/planner/ListRow';
 import AppText from '@/components/text/AppText';
 import type { FreeWrite } from '@/lib/records/journal';
 import { navigation } from '@/lib/routes';
-import { describeFreeWrite } from '@/utils/freeWriteClock';
+import { describeFreeWrite } from '@/rules/journal/freeWriteClock';
 
 export default function FreeWriteRows({ sessions }: { sessions: FreeWrite[] }): ReactNode {
   return sessions.map((session) => (

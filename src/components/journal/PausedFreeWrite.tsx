@@ -2,16 +2,16 @@ import { memo, type ReactNode } from 'react';
 
 import TextButton from '@/components/buttons/TextButton';
 import Banner from '@/components/feedback/Banner';
-import { useLiveQuery } from '@/hooks/useQuery';
+import { useRead } from '@/hooks/useRead';
 import { useAction } from '@/hooks/useWrite';
 import { FREE_WRITE_SECONDS } from '@/lib/limits';
 import { navigation } from '@/lib/routes';
+import { formatSeconds } from '@/rules/journal/freeWriteClock';
 import { finishFreeWrite, getFreeWrite } from '@/storage/journal/freeWrites';
-import { formatSeconds } from '@/utils/freeWriteClock';
 
 function PausedFreeWrite(): ReactNode {
   const act = useAction();
-  const session = useLiveQuery(getFreeWrite);
+  const session = useRead(getFreeWrite);
   return (
     session && (
       <Banner

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import Chip from '@/components/buttons/Chip';
-import { dayKindLabels } from '@/lib/labels';
+import { dayKindLabels } from '@/lib/labels/planner';
 import type { DayKind } from '@/lib/records/planner';
 import { navigation } from '@/lib/routes';
 

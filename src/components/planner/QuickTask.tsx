@@ -7,8 +7,8 @@ import Icon from '@/components/Icon';
 import ErrorText from '@/components/text/ErrorText';
 import { useWrite } from '@/hooks/useWrite';
 import { getSaveMessage, isRefusal } from '@/lib/errors';
+import { isBlank } from '@/rules/journal/entryText';
 import { createTask } from '@/storage/planner/tasks';
-import { isBlank } from '@/utils/entries';
 
 function QuickTask({ date }: { date: string }): ReactNode {
   const write = useWrite();

@@ -11,9 +11,9 @@ import { formatDate } from '@/device/formats';
 import { useToday } from '@/hooks/useToday';
 import { isoDate } from '@/lib/records/fields';
 import { type TaskForm, taskFormSchema, type Unit } from '@/lib/records/planner';
+import { generateRhythm, type TaskInSeries } from '@/rules/planner/occurrences';
+import { describeRhythm, getFirstOccurrences } from '@/rules/planner/recurrence';
 import { addDays } from '@/utils/dates';
-import { generateRhythm, type TaskInSeries } from '@/utils/occurrences';
-import { describeRhythm, getFirstOccurrences } from '@/utils/recurrence';
 
 type RepeatFieldsProps = { form: UseFormReturn<TaskForm>; opened: TaskInSeries | null };
 

@@ -12,8 +12,8 @@ import { usePalette } from '@/hooks/usePalette';
 import { useToday } from '@/hooks/useToday';
 import type { DayKind, Task } from '@/lib/records/planner';
 import { navigation } from '@/lib/routes';
+import { getFlag } from '@/rules/planner/taskFlags';
 import { updateTask } from '@/storage/planner/tasks';
-import { getFlag } from '@/utils/taskFlags';
 
 import ListRow from './ListRow';
 

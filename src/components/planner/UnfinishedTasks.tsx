@@ -5,7 +5,7 @@ import TextButton from '@/components/buttons/TextButton';
 import Icon from '@/components/Icon';
 import AppText from '@/components/text/AppText';
 import { useTaskActions } from '@/hooks/planner/useTaskActions';
-import { useLiveQuery } from '@/hooks/useQuery';
+import { useRead } from '@/hooks/useRead';
 import { countUnfinishedTasks, getUnfinishedTasks } from '@/storage/planner/tasks';
 
 import ListRow from './ListRow';
@@ -18,7 +18,7 @@ const PAGE_SIZE = 20;
 function UnfinishedList({ today, count }: UnfinishedListProps): ReactNode {
   const { moveAllToToday } = useTaskActions();
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const tasks = useLiveQuery(getUnfinishedTasks, today, limit);
+  const tasks = useRead(getUnfinishedTasks, today, limit);
   return (
     <>
       {tasks?.map((task) => (
@@ -35,7 +35,7 @@ function UnfinishedList({ today, count }: UnfinishedListProps): ReactNode {
 }
 
 function UnfinishedTasks({ today }: { today: string }): ReactNode {
-  const count = useLiveQuery(countUnfinishedTasks, today);
+  const count = useRead(countUnfinishedTasks, today);
   const [isOpen, setIsOpen] = useState(false);
   if (!count) return null;
   return (

@@ -9,7 +9,7 @@ import AppText from '@/components/text/AppText';
 import { formatDate } from '@/device/formats';
 import { region } from '@/device/region';
 import { useTextScale } from '@/device/textScale';
-import { useLiveQuery } from '@/hooks/useQuery';
+import { useRead } from '@/hooks/useRead';
 import { useToday } from '@/hooks/useToday';
 import { navigation, openDay } from '@/lib/routes';
 import { getWrittenSlots } from '@/storage/journal/entries';
@@ -56,7 +56,7 @@ export default function WeekStrip({ date }: { date: string }): ReactNode {
   const today = useToday();
   const textScale = useTextScale();
   const weekStart = getWeekStart(date, region.firstWeekday);
-  const slots = useLiveQuery(getWrittenSlots, {
+  const slots = useRead(getWrittenSlots, {
     from: addDays(weekStart, -7),
     to: addDays(weekStart, 13)
   });

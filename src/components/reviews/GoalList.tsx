@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import Group from '@/components/layout/Group';
 import Row from '@/components/layout/Row';
-import { goalStatusLabels } from '@/lib/labels';
+import { goalStatusLabels } from '@/lib/labels/reviews';
 import type { Goal } from '@/lib/records/reviews';
 import { navigation } from '@/lib/routes';
 

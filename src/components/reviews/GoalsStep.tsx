@@ -3,16 +3,16 @@ import type { ReactNode } from 'react';
 import TextButton from '@/components/buttons/TextButton';
 import Section from '@/components/layout/Section';
 import Hint from '@/components/text/Hint';
-import { getPeriodName } from '@/device/reviewNames';
-import { useLiveQuery } from '@/hooks/useQuery';
+import { useRead } from '@/hooks/useRead';
 import type { Review } from '@/lib/records/reviews';
 import { navigation } from '@/lib/routes';
+import { getPeriodName } from '@/rules/reviews/names';
 import { getGoals } from '@/storage/reviews/goals';
 
 import GoalList from './GoalList';
 
 export default function GoalsStep({ review }: { review: Review }): ReactNode {
-  const goals = useLiveQuery(getGoals) ?? [];
+  const goals = useRead(getGoals) ?? [];
   const carried = goals.filter(
     ({ reviewId, status }) => reviewId !== review.id && status === 'active'
   );

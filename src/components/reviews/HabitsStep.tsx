@@ -6,16 +6,16 @@ import Choices from '@/components/form/Choices';
 import Section from '@/components/layout/Section';
 import AppText from '@/components/text/AppText';
 import Hint from '@/components/text/Hint';
-import { useLiveQuery } from '@/hooks/useQuery';
+import { useRead } from '@/hooks/useRead';
 import { useAction } from '@/hooks/useWrite';
 import { MAX_HABITS } from '@/lib/limits';
 import type { HabitChoice, Review } from '@/lib/records/reviews';
 import { navigation } from '@/lib/routes';
+import { getPeriodRange, getPreviousPeriod } from '@/rules/reviews/periods';
 import { getAllHabits } from '@/storage/planner/habits';
 import { getFigures } from '@/storage/reviews/figures';
 import { keepHabit, removeHabit } from '@/storage/reviews/habitChoices';
 import { compareText } from '@/utils/lists';
-import { getPeriodRange, getPreviousPeriod } from '@/utils/reviewPeriods';
 
 const CHOICES = [
   { value: 'keep', label: 'Keep' },
@@ -30,8 +30,8 @@ const OUTCOMES: Partial<Record<HabitChoice, string>> = {
 
 export default function HabitsStep({ review }: { review: Review }): ReactNode {
   const act = useAction();
-  const habits = useLiveQuery(getAllHabits);
-  const rates = useLiveQuery(getFigures, getPeriodRange(getPreviousPeriod(review)))?.habits;
+  const habits = useRead(getAllHabits);
+  const rates = useRead(getFigures, getPeriodRange(getPreviousPeriod(review)))?.habits;
   if (!habits) return null;
 
   const choices = new Map(review.habitChoices.map(({ habitId, choice }) => [habitId, choice]));

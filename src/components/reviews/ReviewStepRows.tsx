@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import Icon from '@/components/Icon';
 import ListRow from '@/components/planner/ListRow';
 import AppText from '@/components/text/AppText';
-import { getReviewTitle } from '@/device/reviewNames';
-import { stepLabels } from '@/lib/labels';
+import { stepLabels } from '@/lib/labels/reviews';
 import { navigation } from '@/lib/routes';
+import { getReviewTitle } from '@/rules/reviews/names';
+import { getStepsOn } from '@/rules/reviews/periods';
 import type { ReviewOutline } from '@/storage/reviews/reviews';
-import { getStepsOn } from '@/utils/reviewPeriods';
 
 type ReviewStepRowsProps = {
   date: string;

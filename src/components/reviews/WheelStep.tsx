@@ -6,7 +6,7 @@ import NumberInput from '@/components/form/NumberInput';
 import Group from '@/components/layout/Group';
 import Section from '@/components/layout/Section';
 import Hint from '@/components/text/Hint';
-import { useLiveQuery } from '@/hooks/useQuery';
+import { useRead } from '@/hooks/useRead';
 import { useAction } from '@/hooks/useWrite';
 import { MAX_SCORE } from '@/lib/limits';
 import {
@@ -70,8 +70,8 @@ function ScoreRow({ reviewId, area, stored, earlier }: ScoreRowProps): ReactNode
 
 export default function WheelStep({ review }: { review: Review }): ReactNode {
   const { id, period, periodKey } = review;
-  const wheel = useLiveQuery(getWheel, id);
-  const earlier = useLiveQuery(getEarlierWheel, { period, periodKey });
+  const wheel = useRead(getWheel, id);
+  const earlier = useRead(getEarlierWheel, { period, periodKey });
   return (
     wheel &&
     earlier !== undefined && (

@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import Banner from '@/components/feedback/Banner';
 import LongText from '@/components/form/LongText';
 import Section from '@/components/layout/Section';
-import { getPeriodName } from '@/device/reviewNames';
 import { useAutosave } from '@/hooks/useAutosave';
-import { useLiveQuery, useSnapshot } from '@/hooks/useQuery';
+import { useRead, useSnapshot } from '@/hooks/useRead';
 import type { Review } from '@/lib/records/reviews';
-import { getDraft } from '@/services/drafts';
+import { useDrafts } from '@/providers/DatabaseProvider';
+import { getPeriodName } from '@/rules/reviews/names';
+import { getPeriodRange, getPreviousPeriod } from '@/rules/reviews/periods';
 import { getFigures } from '@/storage/reviews/figures';
 import { getReview, updateReview } from '@/storage/reviews/reviews';
-import { getPeriodRange, getPreviousPeriod } from '@/utils/reviewPeriods';
 import { countOf } from '@/utils/words';
 
 type WritingStepProps = { review: Review; field: 'wentWell' | 'improve' };
@@ -22,7 +22,7 @@ export function getReviewDraftKey(review: Review, field: string): string {
 }
 
 function PeriodFigures({ review }: { review: Review }): ReactNode {
-  const figures = useLiveQuery(getFigures, getPeriodRange(getPreviousPeriod(review)));
+  const figures = useRead(getFigures, getPeriodRange(getPreviousPeriod(review)));
   if (!figures) return null;
   const { dayCount, daysJournalled, tasksDone, labels, habits } = figures;
   const named =
@@ -35,13 +35,14 @@ function PeriodFigures({ review }: { review: Review }): ReactNode {
 }
 
 export default function WritingStep({ review, field }: WritingStepProps): ReactNode {
+  const drafts = useDrafts();
   const draftKey = getReviewDraftKey(review, field);
   const autosave = useAutosave<string>(draftKey, (db, text) =>
     updateReview(db, review.id, () => ({ [field]: text }))
   );
   // Read afresh: the review in hand may be older than a save that has just finished.
   const opening = useSnapshot(
-    async (db, key) => getDraft<string>(draftKey) ?? (await getReview(db, key))?.[field] ?? '',
+    async (db, key) => drafts.get<string>(draftKey) ?? (await getReview(db, key))?.[field] ?? '',
     review.periodKey
   );
 

@@ -1,15 +1,19 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
-import { setFlagValue } from '@/device/flags';
+import { setPreference } from '@/device/preferences';
 import { getErrorMessage } from '@/lib/errors';
 import type { Backup } from '@/lib/records/tables';
 import { navigation } from '@/lib/routes';
-import { useDatabase } from '@/providers/DatabaseProvider';
+import { useDatabase, useDrafts } from '@/providers/DatabaseProvider';
 import { useSync } from '@/providers/SyncProvider';
-import { chooseBackup, exportBackup, restoreBackup, restoreSafetyCopy } from '@/services/backup';
-import { hasDrafts } from '@/services/drafts';
-import type { OnProgress } from '@/utils/backup/parseBackup';
+import type { OnProgress } from '@/rules/backup/parseBackup';
+import {
+  chooseBackup,
+  exportBackup,
+  restoreBackup,
+  restoreSafetyCopy
+} from '@/services/backup/backup';
 
 type BackupPhase =
   | { kind: 'idle' }
@@ -39,6 +43,7 @@ function closeOtherScreens(): void {
 
 export function useBackup(): BackupActions {
   const db = useDatabase();
+  const drafts = useDrafts();
   const sync = useSync();
   const [phase, setPhase] = useState<BackupPhase>(IDLE);
   const isWorking = useRef(false);
@@ -76,7 +81,7 @@ export function useBackup(): BackupActions {
   ): void {
     void run('Replacing your data…', 'Nothing was changed.', async (onProgress) => {
       await work(onProgress);
-      setFlagValue('restoredBackupAt', exportedAt);
+      setPreference('restoredBackupAt', exportedAt);
       closeOtherScreens();
       void sync.run();
       return { kind: 'done', message };
@@ -87,8 +92,8 @@ export function useBackup(): BackupActions {
     phase,
     onExport: () =>
       void run('Preparing your backup…', 'The export didn’t finish.', async (onProgress) => {
-        await exportBackup(db, new Date(), onProgress);
-        const gap = hasDrafts() ? ' It lacks the writing that couldn’t be saved.' : '';
+        await exportBackup(db, drafts, new Date(), onProgress);
+        const gap = drafts.hasAny() ? ' It lacks the writing that couldn’t be saved.' : '';
         return {
           kind: 'done',
           message: `Your backup was made. Keep the file somewhere other than this phone.${gap}`
@@ -101,12 +106,12 @@ export function useBackup(): BackupActions {
       }),
     onReplace: (backup) =>
       replace('Backup restored', backup.exportedAt, (onProgress) =>
-        restoreBackup(db, backup, new Date(), onProgress)
+        restoreBackup(db, drafts, backup, new Date(), onProgress)
       ),
     onCancel: () => setPhase(IDLE),
     onRestoreSafetyCopy: () =>
       replace('Safety copy restored', null, (onProgress) =>
-        restoreSafetyCopy(db, new Date(), onProgress)
+        restoreSafetyCopy(db, drafts, new Date(), onProgress)
       )
   };
 }

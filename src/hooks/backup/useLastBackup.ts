@@ -1,5 +1,5 @@
-import { useFlag } from '@/hooks/useFlag';
-import { useLiveQuery } from '@/hooks/useQuery';
+import { usePreference } from '@/hooks/usePreference';
+import { useRead } from '@/hooks/useRead';
 import { useToday } from '@/hooks/useToday';
 import { getSettings } from '@/storage/settings';
 import { getDaysBetween, getLocalDate } from '@/utils/dates';
@@ -11,8 +11,8 @@ const NUDGE_AFTER_DAYS = 30;
 /** A file cannot hold the date of its own export, so the one that was restored counts too. */
 export function useLastBackup(): LastBackup | undefined {
   const today = useToday();
-  const restoredAt = useFlag('restoredBackupAt');
-  const settings = useLiveQuery(getSettings);
+  const restoredAt = usePreference('restoredBackupAt');
+  const settings = useRead(getSettings);
   if (!settings) return undefined;
 
   const toDate = (at: string | null): string[] => (at ? [getLocalDate(new Date(at))] : []);

@@ -1,16 +1,16 @@
 import { useAtomValue } from 'jotai';
 
 import { zoneAtom } from '@/atoms/clock';
-import { useFlag } from '@/hooks/useFlag';
-import { useLiveQuery } from '@/hooks/useQuery';
+import { usePreference } from '@/hooks/usePreference';
+import { useSteadyRead } from '@/hooks/useRead';
 import type { CalendarRow } from '@/lib/records/calendar';
 import type { DateRange } from '@/lib/records/fields';
-import { getDatedAnniversaries } from '@/storage/anniversaries';
+import type { DatedAnniversary } from '@/rules/anniversaries/yearlyDates';
+import type { ShownEvent } from '@/rules/calendar/shownEvents';
+import { getDatedAnniversaries } from '@/storage/anniversaries/anniversaries';
 import { getHousehold } from '@/storage/calendar/people';
-import { getShownEvents } from '@/storage/calendar/shownEvents';
+import { getShownEvents } from '@/storage/calendar/visibleEvents';
 import type { Db } from '@/storage/schema';
-import type { DatedAnniversary } from '@/utils/anniversaries';
-import type { ShownEvent } from '@/utils/calendar/shownEvents';
 
 export type CalendarItems = {
   range: DateRange;
@@ -45,5 +45,10 @@ async function getItems(
 
 /** What the Calendar tab shows for a range, after the filter. */
 export function useCalendarItems(range: DateRange): CalendarItems | undefined {
-  return useLiveQuery(getItems, range, useFlag('hiddenCalendarFilters'), useAtomValue(zoneAtom));
+  return useSteadyRead(
+    getItems,
+    range,
+    usePreference('hiddenCalendarFilters'),
+    useAtomValue(zoneAtom)
+  );
 }

@@ -1,13 +1,13 @@
 import { useAtomValue } from 'jotai';
 
 import { calendarAccessAtom, syncFailureAtom } from '@/atoms/calendar';
-import { useLiveQuery } from '@/hooks/useQuery';
-import { hasAnniversaries } from '@/storage/anniversaries';
+import { useRead } from '@/hooks/useRead';
+import type { Household } from '@/rules/calendar/shownEvents';
+import { getStaleReason, needsAttention } from '@/rules/calendar/status';
+import { hasAnniversaries } from '@/storage/anniversaries/anniversaries';
 import { getHeldEvents, getQueuedEvents } from '@/storage/calendar/events';
 import { getHousehold } from '@/storage/calendar/people';
 import type { Db } from '@/storage/schema';
-import type { Household } from '@/utils/calendar/shownEvents';
-import { getStaleReason, needsAttention } from '@/utils/calendar/status';
 import { countOf } from '@/utils/words';
 
 type Stored = Household & {
@@ -32,7 +32,7 @@ async function getStored(db: Db): Promise<Stored> {
 }
 
 export function useCalendarOverview(): CalendarOverview | undefined {
-  const stored = useLiveQuery(getStored);
+  const stored = useRead(getStored);
   const access = useAtomValue(calendarAccessAtom);
   const failure = useAtomValue(syncFailureAtom);
   if (!stored) return undefined;

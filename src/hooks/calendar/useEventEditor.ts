@@ -2,10 +2,13 @@ import { useAtomValue } from 'jotai';
 import { useRef, useState } from 'react';
 
 import { calendarAccessAtom } from '@/atoms/calendar';
-import { getFlagValue, setFlagValue } from '@/device/flags';
+import { getPreference, setPreference } from '@/device/preferences';
 import { useConfirm } from '@/hooks/useAsk';
 import { type Editor, useEditor } from '@/hooks/useEditor';
 import { type EventForm, eventFormSchema } from '@/lib/records/calendar';
+import { generateEventForm, getDefaultCalendarId, toEventForm } from '@/rules/calendar/eventForm';
+import type { Household, ShownEvent } from '@/rules/calendar/shownEvents';
+import { mayHaveAccess } from '@/rules/calendar/status';
 import {
   createEvent,
   deleteEvent,
@@ -13,9 +16,6 @@ import {
   type Resolution,
   resolveProblem
 } from '@/storage/calendar/eventEdits';
-import { generateEventForm, getDefaultCalendarId, toEventForm } from '@/utils/calendar/eventForm';
-import type { Household, ShownEvent } from '@/utils/calendar/shownEvents';
-import { mayHaveAccess } from '@/utils/calendar/status';
 
 import { useCalendarWrite } from './useCalendarWrite';
 
@@ -40,7 +40,7 @@ export function useEventEditor(
     return getDefaultCalendarId(
       calendars,
       people.find(({ id }) => id === personId),
-      getFlagValue('lastCalendarId')
+      getPreference('lastCalendarId')
     );
   }
 
@@ -54,7 +54,7 @@ export function useEventEditor(
     await write<unknown>((db) =>
       opened ? editEvent(db, opened.row, initial, values) : createEvent(db, values, hasAccess)
     );
-    if (!opened && values.calendarId) setFlagValue('lastCalendarId', values.calendarId);
+    if (!opened && values.calendarId) setPreference('lastCalendarId', values.calendarId);
   });
 
   async function remove({ row, title }: ShownEvent): Promise<unknown> {

@@ -1,12 +1,12 @@
 import { useRef } from 'react';
 
 import { useAutosave } from '@/hooks/useAutosave';
+import { useSnapshot } from '@/hooks/useRead';
 import type { EntryText } from '@/lib/records/journal';
-import { getDraft } from '@/services/drafts';
+import { useDrafts } from '@/providers/DatabaseProvider';
+import { generateAnswerFields } from '@/rules/journal/entryText';
 import { type EntrySlot, getEntry, saveEntry } from '@/storage/journal/entries';
 import { getPrompts } from '@/storage/journal/prompts';
-import type { Db } from '@/storage/schema';
-import { generateAnswerFields } from '@/utils/entries';
 
 type EntryEditor = {
   onAnswer: (index: number, answer: string) => void;
@@ -18,13 +18,16 @@ export function getEntryDraftKey({ date, session }: EntrySlot): string {
 }
 
 /** Text that is still waiting to be saved is newer than the stored entry, so it comes first. */
-export async function getOpeningText(db: Db, slot: EntrySlot): Promise<EntryText> {
-  const text = getDraft<EntryText>(getEntryDraftKey(slot)) ?? (await getEntry(db, slot));
-  const prompts = await getPrompts(db, slot.session);
-  return {
-    answers: generateAnswerFields(text?.answers ?? [], prompts),
-    notes: text?.notes ?? null
-  };
+export function useOpeningText(slot: EntrySlot): EntryText | undefined {
+  const drafts = useDrafts();
+  return useSnapshot(async (db) => {
+    const text = drafts.get<EntryText>(getEntryDraftKey(slot)) ?? (await getEntry(db, slot));
+    const prompts = await getPrompts(db, slot.session);
+    return {
+      answers: generateAnswerFields(text?.answers ?? [], prompts),
+      notes: text?.notes ?? null
+    };
+  });
 }
 
 /** The text lives in a ref, so that a keystroke draws nothing but its own field. */

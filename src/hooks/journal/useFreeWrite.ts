@@ -4,15 +4,17 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { generateId } from '@/device/ids';
 import { onLeaving } from '@/device/lifecycle';
 import { useAutosave } from '@/hooks/useAutosave';
+import { useSnapshot } from '@/hooks/useRead';
 import { useAction } from '@/hooks/useWrite';
 import { FREE_WRITE_SECONDS, MAX_LONG_TEXT } from '@/lib/limits';
 import type { FreeWrite } from '@/lib/records/journal';
-import { getDraft, saveDrafts } from '@/services/drafts';
+import { useDrafts } from '@/providers/DatabaseProvider';
+import { getElapsedMs, type Stopwatch } from '@/rules/journal/freeWriteClock';
+import type { Drafts } from '@/services/drafts';
 import { getFreeWrite, saveFreeWrite } from '@/storage/journal/freeWrites';
 import { getUnusedPrompt, markPromptUsed } from '@/storage/journal/prompts';
 import type { Db } from '@/storage/schema';
 import { getLocalDate } from '@/utils/dates';
-import { getElapsedMs, type Stopwatch } from '@/utils/freeWriteClock';
 
 export type FreeWriteOpening = { session: FreeWrite; isNew: boolean };
 
@@ -36,8 +38,8 @@ const NOTE_TIME_EVERY_MS = 4000;
 export const FREE_WRITE_DRAFT = 'freeWrite';
 
 /** A session that is still waiting to be saved comes first, then one that was left unfinished. */
-export async function getFreeWriteOpening(db: Db, id?: string): Promise<FreeWriteOpening> {
-  const waiting = getDraft<FreeWrite>(FREE_WRITE_DRAFT);
+async function getOpening(db: Db, drafts: Drafts, id?: string): Promise<FreeWriteOpening> {
+  const waiting = drafts.get<FreeWrite>(FREE_WRITE_DRAFT);
   const known = waiting && (!id || waiting.id === id) ? waiting : await getFreeWrite(db, id);
   if (known) return { session: known, isNew: false };
   const now = new Date();
@@ -55,11 +57,17 @@ export async function getFreeWriteOpening(db: Db, id?: string): Promise<FreeWrit
   return { session, isNew: true };
 }
 
+export function useFreeWriteOpening(id?: string): FreeWriteOpening | undefined {
+  const drafts = useDrafts();
+  return useSnapshot((db) => getOpening(db, drafts, id));
+}
+
 export function useFreeWrite(
   { session: opened, isNew }: FreeWriteOpening,
   resumes: boolean
 ): FreeWriteControls {
   const act = useAction();
+  const drafts = useDrafts();
   const screen = useNavigation();
   const autosave = useAutosave<FreeWrite>(FREE_WRITE_DRAFT, saveFreeWrite);
   const [stopwatch, setStopwatch] = useState<Stopwatch>(() => ({
@@ -86,7 +94,7 @@ export function useFreeWrite(
     const bankedMs = getElapsedMs(stopwatch, Date.now());
     const completed = bankedMs >= FULL_MS;
     note({ completed, draft: !isFinal && !completed });
-    void saveDrafts();
+    void drafts.saveAll();
     setStopwatch({ bankedMs, since: null });
     setIsFinished(isFinal || completed);
   }

@@ -2,8 +2,8 @@ import { useAsk } from '@/hooks/useAsk';
 import { type Editor, useEditor } from '@/hooks/useEditor';
 import { useWrite } from '@/hooks/useWrite';
 import { type SeriesScope, type TaskForm, taskFormSchema } from '@/lib/records/planner';
+import { isRuleChanged, type TaskInSeries, toTaskForm } from '@/rules/planner/occurrences';
 import { deleteTask, saveTaskForm } from '@/storage/planner/taskEdits';
-import { isRuleChanged, type TaskInSeries, toTaskForm } from '@/utils/occurrences';
 
 import { useTaskActions } from './useTaskActions';
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { added, clockTime, id, instant, isoDate, shortText } from './fields';
+import { byId, type TableRules } from './tableRules';
 
 const color = z.string().regex(/^#[0-9a-f]{6}$/i, 'Expected a colour such as #005FD1.');
 
@@ -121,6 +122,13 @@ export const eventFormSchema = z
       endDate > startDate || (endDate === startDate && (allDay || endTime >= startTime)),
     { path: ['endDate'], message: 'The end can’t be before the start.' }
   );
+
+export const calendarTables = {
+  calendars: { schema: calendarSchema, unique: [byId] },
+  people: { schema: personSchema, unique: [byId] },
+  events: { schema: eventSchema, unique: [byId], references: { personId: 'people' } },
+  eventPeople: { schema: eventPersonSchema, unique: [byId], references: { personId: 'people' } }
+} satisfies Record<string, TableRules>;
 
 export type Person = z.infer<typeof personSchema>;
 export type CalendarRow = z.infer<typeof calendarSchema> & z.infer<typeof calendarStateSchema>;

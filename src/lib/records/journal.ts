@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { FREE_WRITE_SECONDS } from '@/lib/limits';
 
 import { id, instant, isoDate, longText, shortText, wholeNumber } from './fields';
+import { byId, type TableRules } from './tableRules';
 
 export const sessionSchema = z.enum(['morning', 'evening']);
 
@@ -36,6 +37,12 @@ export const freeWriteSchema = z.object({
   completed: z.boolean(),
   draft: z.boolean().default(false)
 });
+
+export const journalTables = {
+  prompts: { schema: promptSchema, unique: [byId] },
+  journalEntries: { schema: journalEntrySchema, unique: [byId, ['date', 'session']] },
+  freeWrites: { schema: freeWriteSchema, unique: [byId] }
+} satisfies Record<string, TableRules>;
 
 export type Session = z.infer<typeof sessionSchema>;
 export type Prompt = z.infer<typeof promptSchema>;

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { MAX_HABITS, MAX_INTERVAL } from '@/lib/limits';
 
 import { added, id, instant, isoDate, shortText, wholeNumber } from './fields';
+import { byId, type TableRules } from './tableRules';
 
 export const tagSchema = z.enum(['work', 'hybrid', 'home']);
 export const dayKindSchema = z.enum([...tagSchema.options, 'off']);
@@ -62,6 +63,27 @@ export const dayTypeSchema = z.object({
 export const dayOverrideSchema = z.object({ date: isoDate, type: dayKindSchema });
 
 export const dayLabelSchema = z.object({ date: isoDate, text: shortText('label', 40) });
+
+export const habitTables = {
+  habits: { schema: habitSchema, unique: [byId] },
+  habitChecks: {
+    schema: habitCheckSchema,
+    unique: [['habitId', 'date']],
+    references: { habitId: 'habits' }
+  }
+} satisfies Record<string, TableRules>;
+
+export const plannerTables = {
+  taskSeries: { schema: taskSeriesSchema, unique: [byId] },
+  tasks: {
+    schema: taskSchema,
+    unique: [byId, ['seriesId', 'occurrenceDate']],
+    references: { seriesId: 'taskSeries', reviewId: 'reviews' }
+  },
+  dayTypes: { schema: dayTypeSchema, unique: [], singleRow: true },
+  dayOverrides: { schema: dayOverrideSchema, unique: [['date']] },
+  dayLabels: { schema: dayLabelSchema, unique: [['date']] }
+} satisfies Record<string, TableRules>;
 
 export type Tag = z.infer<typeof tagSchema>;
 export type DayKind = z.infer<typeof dayKindSchema>;

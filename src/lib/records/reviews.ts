@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { MAX_SCORE } from '@/lib/limits';
 
 import { id, isoDate, longText, shortText, wholeNumber } from './fields';
+import { byId, type TableRules } from './tableRules';
 
 const PERIOD_KEYS = {
   month: /^\d{4}-(0[1-9]|1[0-2])$/,
@@ -57,6 +58,20 @@ export const wheelScoreSchema = z.object({
   area: wheelAreaSchema,
   score: wholeNumber('A score', 1, MAX_SCORE)
 });
+
+export const reviewTables = {
+  reviews: { schema: reviewSchema, unique: [byId, ['periodKey']] },
+  goals: {
+    schema: goalSchema,
+    unique: [byId],
+    references: { reviewId: 'reviews', linkedHabitId: 'habits' }
+  },
+  wheelScores: {
+    schema: wheelScoreSchema,
+    unique: [['reviewId', 'area']],
+    references: { reviewId: 'reviews' }
+  }
+} satisfies Record<string, TableRules>;
 
 export type Review = z.infer<typeof reviewSchema>;
 export type Period = Review['period'];

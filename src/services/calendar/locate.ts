@@ -1,15 +1,15 @@
 import type { DeviceCalendar, DeviceEvent } from '@/lib/deviceTypes';
 import type { CalendarRow } from '@/lib/records/calendar';
-import { getTakenEventIds } from '@/storage/calendar/events';
-import type { Write } from '@/storage/database';
-import type { Db } from '@/storage/schema';
 import {
   chooseMatch,
   indexCandidates,
   isLiveId,
   type Sighting,
   type Trace
-} from '@/utils/calendar/recognise';
+} from '@/rules/calendar/recognise';
+import { getTakenEventIds } from '@/storage/calendar/events';
+import type { Write } from '@/storage/database';
+import type { Db } from '@/storage/schema';
 import { getYear } from '@/utils/dates';
 
 /** One pass over the phone's calendars. */

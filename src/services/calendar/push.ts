@@ -3,6 +3,15 @@ import { dequal } from 'dequal';
 import { generateId } from '@/device/ids';
 import type { DeviceCalendar } from '@/lib/deviceTypes';
 import type { EventRow } from '@/lib/records/calendar';
+import { generateMarker } from '@/rules/calendar/noteLine';
+import {
+  type Findings,
+  type PhoneWrite,
+  planFinish,
+  planWrite,
+  type Step
+} from '@/rules/calendar/planWrite';
+import { getAttemptTrace, getTrace, type Sighting, type Trace } from '@/rules/calendar/recognise';
 import { moveAssignment } from '@/storage/calendar/assignments';
 import {
   deleteEventRows,
@@ -11,15 +20,6 @@ import {
   updateEventRow
 } from '@/storage/calendar/events';
 import type { Db } from '@/storage/schema';
-import { generateMarker } from '@/utils/calendar/noteLine';
-import {
-  type Findings,
-  type PhoneWrite,
-  planFinish,
-  planWrite,
-  type Step
-} from '@/utils/calendar/planWrite';
-import { getAttemptTrace, getTrace, type Sighting, type Trace } from '@/utils/calendar/recognise';
 import { getRealChanges } from '@/utils/changes';
 
 import { lookUp, search, type SearchMemory, type SyncPass } from './locate';

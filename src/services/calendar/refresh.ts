@@ -1,6 +1,13 @@
 import { generateId } from '@/device/ids';
 import type { CalendarRow, EventRow } from '@/lib/records/calendar';
 import type { DateRange } from '@/lib/records/fields';
+import {
+  generateCachedRow,
+  planRefresh,
+  type Reading,
+  type RefreshPlan
+} from '@/rules/calendar/planRefresh';
+import { getTrace, type Sighting } from '@/rules/calendar/recognise';
 import { reanchorAssignments } from '@/storage/calendar/assignments';
 import { updateCalendar } from '@/storage/calendar/calendars';
 import {
@@ -10,13 +17,6 @@ import {
   updateEventRow
 } from '@/storage/calendar/events';
 import type { Db } from '@/storage/schema';
-import {
-  generateCachedRow,
-  planRefresh,
-  type Reading,
-  type RefreshPlan
-} from '@/utils/calendar/planRefresh';
-import { getTrace, type Sighting } from '@/utils/calendar/recognise';
 
 import { listLiveEvents, lookUp, search, type SearchMemory, type SyncPass } from './locate';
 

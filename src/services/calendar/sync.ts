@@ -3,8 +3,7 @@ import { getErrorMessage } from '@/lib/errors';
 import type { DateRange } from '@/lib/records/fields';
 import { storePhoneCalendars } from '@/storage/calendar/calendars';
 import { holdUnsentEvents } from '@/storage/calendar/eventEdits';
-import { beginWork, Superseded } from '@/storage/database';
-import type { Db } from '@/storage/schema';
+import { beginWork, type Database, Superseded } from '@/storage/database';
 import { coalesce } from '@/utils/coalesce';
 import { followPhoneZone } from '@/utils/timeZone';
 
@@ -21,7 +20,7 @@ export type CalendarSync = {
 
 /** One sync runs at a time, and never inside a transaction. */
 export function createCalendarSync(
-  db: Db,
+  db: Database,
   phone: DeviceCalendar | null,
   report: (news: SyncReport) => void
 ): CalendarSync {

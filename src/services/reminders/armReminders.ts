@@ -1,10 +1,9 @@
 import { dequal } from 'dequal';
 
 import type { Reminder, Reminders } from '@/lib/deviceTypes';
-import { getAnniversaries, setNotificationIds } from '@/storage/anniversaries';
-import { beginWork } from '@/storage/database';
+import { getAnniversaries, setNotificationIds } from '@/storage/anniversaries/anniversaries';
+import { beginWork, type Database } from '@/storage/database';
 import { getReviewsAround } from '@/storage/reviews/reviews';
-import type { Db } from '@/storage/schema';
 import { getSettings } from '@/storage/settings';
 import { getLocalDate } from '@/utils/dates';
 
@@ -15,7 +14,7 @@ import { getAnniversaryIdPrefix, planReminders } from './planReminders';
  * Those in `armed` are skipped. It answers with what is armed now.
  */
 export async function armReminders(
-  db: Db,
+  db: Database,
   reminders: Reminders,
   now: Date,
   armed: Reminder[]

@@ -1,16 +1,17 @@
 import { formatDate } from '@/device/formats';
-import { getReviewPurpose, getReviewTitle } from '@/device/reviewNames';
 import type { Reminder } from '@/lib/deviceTypes';
-import { stepLabels } from '@/lib/labels';
+import { stepLabels } from '@/lib/labels/reviews';
 import { MAX_LEAD_DAYS } from '@/lib/limits';
 import type { Anniversary } from '@/lib/records/anniversaries';
-import type { ReviewOutline } from '@/storage/reviews/reviews';
 import {
   getAgeLabel,
   getAnniversariesIn,
   getAnniversaryTitle,
   getLeadDate
-} from '@/utils/anniversaries';
+} from '@/rules/anniversaries/yearlyDates';
+import { getReviewPurpose, getReviewTitle } from '@/rules/reviews/names';
+import { getPeriodStartingIn, isOpen } from '@/rules/reviews/periods';
+import type { ReviewOutline } from '@/storage/reviews/reviews';
 import {
   addDays,
   getClampedDate,
@@ -21,7 +22,6 @@ import {
   toMonthNumber
 } from '@/utils/dates';
 import { compareText } from '@/utils/lists';
-import { getPeriodStartingIn, isOpen } from '@/utils/reviewPeriods';
 import { getRelativeLabel, joinParts } from '@/utils/words';
 
 type Sources = { anniversaries: Anniversary[]; reviews: ReviewOutline[]; reminderTime: string };

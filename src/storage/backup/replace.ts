@@ -1,8 +1,8 @@
 import { type Backup, type Records, tableList, type TableName } from '@/lib/records/tables';
+import type { OnProgress } from '@/rules/backup/parseBackup';
+import { foldEntry, foldText } from '@/rules/history/searchText';
 import type { Db } from '@/storage/schema';
 import { insertRows, rowid } from '@/storage/sqlParts';
-import type { OnProgress } from '@/utils/backup/parseBackup';
-import { foldEntry, foldText } from '@/utils/searchText';
 
 import { writeSnapshot } from './snapshot';
 

@@ -1,11 +1,11 @@
 import { generateId } from '@/device/ids';
 import type { DeviceEvent } from '@/lib/deviceTypes';
 import type { EventRow } from '@/lib/records/calendar';
+import { getAnchor, planAssignments } from '@/rules/calendar/planAssignments';
+import { getAssignmentKey } from '@/rules/calendar/rows';
+import { getWhen } from '@/rules/calendar/when';
 import type { Db } from '@/storage/schema';
 import { anyOf } from '@/storage/sqlParts';
-import { getAnchor, planAssignments } from '@/utils/calendar/assignments';
-import { getAssignmentKey } from '@/utils/calendar/rows';
-import { getWhen } from '@/utils/calendar/when';
 
 /** Gives someone else's event a person, on this phone only. */
 export async function assignPerson(db: Db, row: EventRow, personId: string | null): Promise<void> {

@@ -2,9 +2,9 @@ import { sql } from 'kysely';
 
 import type { PhoneCalendar } from '@/lib/deviceTypes';
 import type { CalendarRow } from '@/lib/records/calendar';
+import { matchCalendars } from '@/rules/calendar/matchCalendars';
 import type { Db } from '@/storage/schema';
 import { rowid } from '@/storage/sqlParts';
-import { matchCalendars } from '@/utils/calendar/matchCalendars';
 import { getRealChanges } from '@/utils/changes';
 
 import { getQueuedEvents, updateEventRow } from './events';

@@ -8,12 +8,12 @@ import {
   eventFormSchema,
   type EventRow
 } from '@/lib/records/calendar';
+import { getDefaultCalendarId, getFormWhen, isUsable } from '@/rules/calendar/eventForm';
+import { mergeEvent } from '@/rules/calendar/merge';
+import { generateMarker } from '@/rules/calendar/noteLine';
+import { generateRow } from '@/rules/calendar/rows';
+import { getContent, toContentColumns } from '@/rules/calendar/when';
 import type { Db } from '@/storage/schema';
-import { getDefaultCalendarId, getFormWhen, isUsable } from '@/utils/calendar/eventForm';
-import { mergeEvent } from '@/utils/calendar/merge';
-import { generateMarker } from '@/utils/calendar/noteLine';
-import { generateRow } from '@/utils/calendar/rows';
-import { getContent, toContentColumns } from '@/utils/calendar/when';
 import { getRealChanges } from '@/utils/changes';
 
 import { assignPerson, getAssignedPeople } from './assignments';

@@ -2,11 +2,11 @@ import { type Expression, type ExpressionBuilder, sql, type SqlBool } from 'kyse
 
 import type { EventRow } from '@/lib/records/calendar';
 import type { DateRange } from '@/lib/records/fields';
+import { getStem, readNoteLine } from '@/rules/calendar/noteLine';
+import type { Reading } from '@/rules/calendar/planRefresh';
+import { ZONE_SLACK_DAYS } from '@/rules/calendar/when';
 import type { Db, Tables } from '@/storage/schema';
 import { anyOf, insertRows, rowid } from '@/storage/sqlParts';
-import { getStem, readNoteLine } from '@/utils/calendar/noteLine';
-import type { Reading } from '@/utils/calendar/planRefresh';
-import { ZONE_SLACK_DAYS } from '@/utils/calendar/when';
 import { widenRange } from '@/utils/dates';
 
 // The same text as the index, or SQLite would not use it.

@@ -1,10 +1,10 @@
 import { generateId } from '@/device/ids';
 import { Refusal } from '@/lib/errors';
 import { type Person, personSchema } from '@/lib/records/calendar';
+import type { Household } from '@/rules/calendar/shownEvents';
+import { foldText } from '@/rules/history/searchText';
 import type { Db } from '@/storage/schema';
 import { rowid, saveById } from '@/storage/sqlParts';
-import type { Household } from '@/utils/calendar/shownEvents';
-import { foldText } from '@/utils/searchText';
 
 import { getCalendars } from './calendars';
 

@@ -6,11 +6,11 @@ import {
   journalEntrySchema,
   type Session
 } from '@/lib/records/journal';
+import { foldEntry } from '@/rules/history/searchText';
+import { getWrittenTexts } from '@/rules/journal/entryText';
 import type { Db } from '@/storage/schema';
 import { fromIncoming } from '@/storage/sqlParts';
 import { getLocalDate } from '@/utils/dates';
-import { getWrittenTexts } from '@/utils/entries';
-import { foldEntry } from '@/utils/searchText';
 
 export type EntrySlot = { date: string; session: Session };
 

@@ -1,8 +1,8 @@
 import { type FreeWrite, freeWriteSchema } from '@/lib/records/journal';
+import { foldText } from '@/rules/history/searchText';
+import { isBlank } from '@/rules/journal/entryText';
 import type { Db } from '@/storage/schema';
 import { saveById } from '@/storage/sqlParts';
-import { isBlank } from '@/utils/entries';
-import { foldText } from '@/utils/searchText';
 
 const COLUMNS = freeWriteSchema.keyof().options;
 

@@ -7,9 +7,9 @@ import {
   type DayType,
   type Weekday
 } from '@/lib/records/planner';
+import { foldText } from '@/rules/history/searchText';
+import { isBlank } from '@/rules/journal/entryText';
 import type { Db } from '@/storage/schema';
-import { isBlank } from '@/utils/entries';
-import { foldText } from '@/utils/searchText';
 
 function getDayType(db: Db): Promise<DayType> {
   return db.selectFrom('dayTypes').selectAll().executeTakeFirstOrThrow();

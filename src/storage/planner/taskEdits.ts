@@ -7,11 +7,16 @@ import {
   type TaskSeries,
   taskSeriesSchema
 } from '@/lib/records/planner';
+import {
+  generateRhythm,
+  getSlot,
+  isRhythmKept,
+  type TaskInSeries
+} from '@/rules/planner/occurrences';
 import type { Db } from '@/storage/schema';
 import { anyOf, fromIncoming } from '@/storage/sqlParts';
 import { addDays } from '@/utils/dates';
 import { chunk, groupBy } from '@/utils/lists';
-import { generateRhythm, getSlot, isRhythmKept, type TaskInSeries } from '@/utils/occurrences';
 
 import { createTask, getSeries, updateTask } from './tasks';
 

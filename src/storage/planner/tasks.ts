@@ -2,12 +2,12 @@ import { sql } from 'kysely';
 
 import { generateId } from '@/device/ids';
 import { type Task, taskSchema, type TaskSeries } from '@/lib/records/planner';
+import { generateOccurrence, getSlot, type TaskInSeries } from '@/rules/planner/occurrences';
+import { getOccurrences } from '@/rules/planner/recurrence';
+import { findMatchingDay, getEarliestMove, MOVE_REACH_DAYS } from '@/rules/planner/taskFlags';
 import type { Db } from '@/storage/schema';
 import { fromIncoming, rowid } from '@/storage/sqlParts';
 import { addDays } from '@/utils/dates';
-import { generateOccurrence, getSlot, type TaskInSeries } from '@/utils/occurrences';
-import { getOccurrences } from '@/utils/recurrence';
-import { findMatchingDay, getEarliestMove, MOVE_REACH_DAYS } from '@/utils/taskFlags';
 
 import { getDayPattern } from './days';
 

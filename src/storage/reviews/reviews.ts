@@ -1,11 +1,6 @@
 import { generateId } from '@/device/ids';
 import { Refusal } from '@/lib/errors';
 import { type Review, reviewSchema, type StepKey, wheelAreaSchema } from '@/lib/records/reviews';
-import { getDayPattern } from '@/storage/planner/days';
-import type { Db } from '@/storage/schema';
-import { getSettings, updateSettings } from '@/storage/settings';
-import { getRealChanges } from '@/utils/changes';
-import { addDays, toMonthNumber } from '@/utils/dates';
 import {
   comparePeriods,
   generateSteps,
@@ -13,7 +8,12 @@ import {
   getPeriodRange,
   getPeriodStartingIn,
   YEAR_STEP_DAYS
-} from '@/utils/reviewPeriods';
+} from '@/rules/reviews/periods';
+import { getDayPattern } from '@/storage/planner/days';
+import type { Db } from '@/storage/schema';
+import { getSettings, updateSettings } from '@/storage/settings';
+import { getRealChanges } from '@/utils/changes';
+import { addDays, toMonthNumber } from '@/utils/dates';
 
 import { getWheel } from './wheel';
 

@@ -1,7 +1,7 @@
 import { type WheelArea, wheelScoreSchema } from '@/lib/records/reviews';
+import { comparePeriods, type ReviewPeriod } from '@/rules/reviews/periods';
 import type { Db } from '@/storage/schema';
 import { fromIncoming } from '@/storage/sqlParts';
-import { comparePeriods, type ReviewPeriod } from '@/utils/reviewPeriods';
 
 export type Wheel = Partial<Record<WheelArea, number>>;
 

@@ -1,0 +1,46 @@
+import { createMMKV } from 'react-native-mmkv';
+
+import { storeName } from './store';
+
+/** Small preferences only. Records live in SQLite. */
+type Preferences = {
+  dictationTipDismissed: boolean;
+  hiddenCalendarFilters: string[];
+  calendarFolded: boolean;
+  catchUpDismissedUpTo: string | null;
+  exactAlarmsAsked: boolean;
+  lastCalendarId: string | null;
+  restoredBackupAt: string | null;
+};
+
+export type PreferenceName = keyof Preferences;
+export type PreferenceValue<Name extends PreferenceName> = Preferences[Name];
+
+const DEFAULTS: Preferences = {
+  dictationTipDismissed: false,
+  hiddenCalendarFilters: [],
+  calendarFolded: false,
+  catchUpDismissedUpTo: null,
+  exactAlarmsAsked: false,
+  lastCalendarId: null,
+  restoredBackupAt: null
+};
+
+const store = createMMKV({ id: `${storeName}-flags` });
+
+export function getPreference<Name extends PreferenceName>(name: Name): Preferences[Name] {
+  const json = store.getString(name);
+  return json ? JSON.parse(json) : DEFAULTS[name];
+}
+
+export function setPreference<Name extends PreferenceName>(
+  name: Name,
+  value: Preferences[Name]
+): void {
+  store.set(name, JSON.stringify(value));
+}
+
+export function subscribeToPreferences(listener: () => void): () => void {
+  const subscription = store.addOnValueChangedListener(listener);
+  return () => subscription.remove();
+}

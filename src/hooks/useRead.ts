@@ -1,0 +1,99 @@
+import { NavigationContext } from '@react-navigation/native';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useContext, useEffect, useEffectEvent, useId } from 'react';
+
+import { region } from '@/device/region';
+import type { DateRange } from '@/lib/records/fields';
+import { useDatabase, useReadCache } from '@/providers/DatabaseProvider';
+import type { Read } from '@/storage/readCache';
+import { afterPaint } from '@/utils/afterPaint';
+import { addDays, getWeekStart } from '@/utils/dates';
+
+/** Undefined stands for "not read yet", so a read answers null for "nothing there". */
+type Answer = NonNullable<unknown> | null;
+
+function useCachedRead<Args extends unknown[], Data extends Answer>(
+  read: Read<Args, Data>,
+  args: Args,
+  keepsPrevious: boolean
+): Data | undefined {
+  const screen = useContext(NavigationContext);
+  const result = useQuery({
+    ...useReadCache().getQuery(read, args),
+    // A covered screen keeps what it has, and catches up when it is shown again.
+    enabled: ({ state }) => state.data === undefined || (screen?.isFocused() ?? true),
+    placeholderData: keepsPrevious ? keepPreviousData : undefined
+  });
+  if (result.error && !result.isFetching) throw result.error;
+  return result.data;
+}
+
+/** Answers from the cache, and again whenever a table that it read is written. */
+export function useRead<Args extends unknown[], Data extends Answer>(
+  read: Read<Args, Data>,
+  ...args: Args
+): Data | undefined {
+  return useCachedRead(read, args, false);
+}
+
+/** Like `useRead`, but when the arguments change, the last answer stays until the next is in. */
+export function useSteadyRead<Args extends unknown[], Data extends Answer>(
+  read: Read<Args, Data>,
+  ...args: Args
+): Data | undefined {
+  return useCachedRead(read, args, true);
+}
+
+/** Fills the cache, after the paint, with what the user is likely to turn to next. */
+export function useReadAhead<Args extends unknown[], Data extends Answer>(
+  read: Read<Args, Data>,
+  ...argLists: NoInfer<Args>[]
+): void {
+  const { client, getQuery } = useReadCache();
+  const key = JSON.stringify(argLists);
+  const readAhead = useEffectEvent(() => {
+    // A failure shows when the answer is needed.
+    for (const args of argLists) client.query(getQuery(read, args)).catch(() => undefined);
+  });
+  useEffect(() => afterPaint(() => readAhead()), [key]);
+}
+
+function getWeek(date: string): DateRange {
+  const from = getWeekStart(date, region.firstWeekday);
+  return { from, to: addDays(from, 6) };
+}
+
+/** Reads the week that holds the date, and then the weeks on either side. */
+export function useWeekRead<Data extends Answer>(
+  read: Read<[DateRange], Data>,
+  date: string
+): Data | undefined {
+  const week = useRead(read, getWeek(date));
+  const sides = week === undefined ? [] : [7, -7];
+  useReadAhead(read, ...sides.map((days): [DateRange] => [getWeek(addDays(date, days))]));
+  return week;
+}
+
+/**
+ * Reads once, for an editor that must not change under the user's hands. It starts at once from
+ * an answer that `useRead` holds, if that is up to date.
+ */
+export function useSnapshot<Args extends unknown[], Data extends Answer>(
+  read: Read<Args, Data>,
+  ...args: Args
+): Data | undefined {
+  const db = useDatabase();
+  const { client, getQuery } = useReadCache();
+  const { data, error } = useQuery<Data>({
+    queryKey: [useId(), ...args],
+    queryFn: () => read(db, ...args),
+    meta: { tables: new Set() },
+    gcTime: 0,
+    initialData() {
+      const cached = client.getQueryState<Data>(getQuery(read, args).queryKey);
+      return cached?.isInvalidated || db.userWrites.size ? undefined : cached?.data;
+    }
+  });
+  if (error) throw error;
+  return data;
+}

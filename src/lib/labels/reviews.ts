@@ -1,0 +1,15 @@
+import type { Goal, StepKey } from '@/lib/records/reviews';
+
+export const stepLabels = {
+  wentWell: { name: 'Went well', action: 'what went well' },
+  improve: { name: 'Improve', action: 'what to improve' },
+  goals: { name: 'Goals', action: 'set goals' },
+  wheel: { name: 'Wheel of Life', action: 'Wheel of Life' },
+  habits: { name: 'Habit review', action: 'habit review' }
+} as const satisfies Record<StepKey, object>;
+
+export const goalStatusLabels = {
+  active: { name: 'Active', icon: 'flag-outline' },
+  achieved: { name: 'Achieved', icon: 'flag-checkered' },
+  dropped: { name: 'Dropped', icon: 'flag-off-outline' }
+} as const satisfies Record<Goal['status'], object>;

@@ -1,0 +1,3 @@
+export type BackupRoutes = {
+  Backup: undefined;
+};

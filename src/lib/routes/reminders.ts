@@ -1,0 +1,5 @@
+export type RemindersRoutes = {
+  Anniversaries: undefined;
+  Notifications: undefined;
+  Anniversary: { id?: string } | undefined;
+};

@@ -1,0 +1,16 @@
+import {
+  type CalendarRow,
+  calendarStateSchema,
+  type EventPersonRow,
+  type EventRow,
+  eventSyncSchema
+} from '@/lib/records/calendar';
+
+/** The calendar's rows as they are stored, with what a backup leaves out. */
+export type CalendarTables = {
+  calendars: CalendarRow;
+  events: EventRow;
+  eventPeople: EventPersonRow;
+};
+
+export const calendarLocalSchemas = [calendarStateSchema, eventSyncSchema];

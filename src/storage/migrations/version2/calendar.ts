@@ -1,0 +1,3 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+
+export async function upgradeCalendar(_sqlite: SQLiteDatabase): Promise<void> {}

@@ -1,0 +1,6 @@
+export const backup = {
+  always: {
+    backup: ['/settings/backup']
+  },
+  crowded: {}
+};

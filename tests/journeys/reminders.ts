@@ -1,0 +1,63 @@
+// All names and text are made up.
+import { check, save } from './steps/common';
+import { addAnniversary } from './steps/reminders';
+
+async function firstReminder(user) {
+  return (await user.phone('reminders'))
+    .filter(({ id }) => id.startsWith('anniversary'))
+    .map(({ fireAt }) => fireAt)
+    .sort()[0];
+}
+
+export const reminders = {
+  async 'acceptance 6: 10 June with a lead of 3 is announced on 7 June'(user) {
+    await user.launch('/anniversaries');
+    await addAnniversary(user, { name: 'Mum', month: 'Jun', day: 10, year: 1976, leadDays: 3 });
+    await user.sees('51 this year');
+    await user.eventually(async () => check(await firstReminder(user), '2027-06-07T07:00:00.000Z'));
+    await user.launch('/settings/notifications');
+    await user.sees('Notifications are on');
+    await user.pick('Reminder time', '18:30');
+    await user.eventually(async () => check(await firstReminder(user), '2027-06-07T16:30:00.000Z'));
+
+    await user.launch('/calendar/2027-06');
+    await user.tap(/^Mum’s birthday · turns 51/);
+    await user.tap('Delete');
+    await user.tap('Delete');
+    await user.eventually(async () => check(await firstReminder(user), undefined));
+  },
+
+  async 'with notifications denied, a reminder shows in the app from its lead day'(user) {
+    await user.launch();
+    await user.phone('setNotificationPermission', 'denied');
+    await user.launch('/anniversaries');
+    await addAnniversary(user, { name: 'Mum', month: 'Mar', day: 14, leadDays: 3 });
+    await user.sees('permission is denied');
+    await user.tap('Back');
+    await user.seesValue('New task', '');
+    await user.counts('button', /^Mum/, 0);
+    await user.tap(/^Thursday/, 'radio');
+    await user.counts('button', 'Mum’s birthday · in 3 days', 1);
+    check(await user.phone('reminders'), []);
+  },
+
+  async 'an impossible anniversary is explained, and the form keeps what was typed'(user) {
+    await user.launch('/anniversaries');
+    await user.tap('Add anniversary');
+    await user.type('Name', 'Gran');
+    await user.tap('Apr', 'radio');
+    for (const [field, wrong, message, right] of [
+      ['Day', '31', 'April has only 30 days', '30'],
+      ['Lead days', '61', 'from 0 to 60', '60'],
+      ['Year', '2028', 'can’t be in the future', '1950']
+    ]) {
+      await user.type(field, wrong);
+      await user.tap('Save');
+      await user.sees(message);
+      await user.seesValue(field, wrong);
+      await user.type(field, right);
+    }
+    await save(user);
+    await user.counts('button', /^Gran’s birthday · 77 this year/, 1);
+  }
+};
