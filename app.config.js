@@ -59,6 +59,7 @@ module.exports = {
     ]
   },
   web: { output: 'single', favicon: './assets/icon.png' },
+  experiments: { reactCompiler: true },
   plugins: [
     [
       'expo-calendar',
