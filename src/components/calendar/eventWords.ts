@@ -1,7 +1,9 @@
 import { formatDate, formatTime } from '@/device/formats';
 import type { When } from '@/lib/records/calendar';
+import { type DayEvent, getEndTimeOn, getProgress, isChipOn } from '@/rules/calendar/eventDay';
 import { getProgressLabel, type ShownEvent } from '@/rules/calendar/shownEvents';
 import { toWhenColumns } from '@/rules/calendar/when';
+import { getDaysBetween } from '@/utils/dates';
 import { joinParts } from '@/utils/words';
 
 /** "Mia · 15:30 · day 1 of 2", as far as each part applies on that date. */
@@ -22,4 +24,37 @@ export function describeWhen(when: When, today: string): string {
   return end
     ? `${describe(startDate, startTime)} to ${end}`
     : `${describe(startDate, null)}, all day`;
+}
+
+type EventWords = { detail: string; time?: string; /** What a screen reader says. */ name: string };
+
+function getTimeOn(event: DayEvent, date: string): string | undefined {
+  if (event.startTime && date === event.from) return formatTime(event.startTime);
+  const end = getEndTimeOn(event, date);
+  return end ? `until ${formatTime(end)}` : undefined;
+}
+
+/** "day 2 of 3" on a day that it fills, and "until Sunday 10:30" on the day that it starts. */
+function getReachOn(event: DayEvent, date: string): string | null {
+  const { from, to } = event;
+  if (from === to) return null;
+  if (isChipOn(event, date)) return `day ${getProgress(event, date)}`;
+  if (date !== from) return null;
+  const day = formatDate(to, getDaysBetween(from, to) < 7 ? 'weekday' : 'dayMonth');
+  const end = getEndTimeOn(event, to);
+  return end ? `until ${day} ${formatTime(end)}` : `until ${day}`;
+}
+
+/** An event with no person names its calendar, so that it can't be taken for someone's. */
+export function getEventWords(event: DayEvent, date: string, note?: string): EventWords {
+  const { title, people, calendars, place, needsAttention } = event;
+  const time = getTimeOn(event, date);
+  const detail = joinParts(
+    people.map(({ name }) => name).join(', '),
+    (!people.length || calendars.length > 1) && calendars.map((each) => each.title).join(', '),
+    place,
+    getReachOn(event, date),
+    needsAttention ? 'Needs attention' : note
+  );
+  return { detail, time, name: joinParts(title, detail, time) };
 }

@@ -1,16 +1,10 @@
-import { useAtomValue } from 'jotai';
+import { useMemo } from 'react';
 
-import { zoneAtom } from '@/atoms/clock';
-import { useRead } from '@/hooks/useRead';
-import type { ShownEvent } from '@/rules/calendar/shownEvents';
-import { getHousehold } from '@/storage/calendar/people';
-import { getShownEvents } from '@/storage/calendar/visibleEvents';
-import type { Db } from '@/storage/schema';
+import { type DayEvent, getEventsOn } from '@/rules/calendar/eventDay';
 
-async function getEvents(db: Db, date: string, _zone: string): Promise<ShownEvent[]> {
-  return getShownEvents(db, { from: date, to: date }, await getHousehold(db));
-}
+import { useMonthEvents } from './useMonthEvents';
 
-export function useDayEvents(date: string): ShownEvent[] | undefined {
-  return useRead(getEvents, date, useAtomValue(zoneAtom));
+export function useDayEvents(date: string): DayEvent[] | undefined {
+  const events = useMonthEvents(date.slice(0, 7));
+  return useMemo(() => events && getEventsOn(events, date), [events, date]);
 }

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import Chip from '@/components/buttons/Chip';
+import { useInk } from '@/hooks/useInk';
+import { usePalette } from '@/hooks/usePalette';
+import { chipHasIcon, type DayEvent, getChipLabel } from '@/rules/calendar/eventDay';
+
+import { getEventWords } from './eventWords';
+import { openEvent } from './openEvent';
+
+type EventChipProps = { event: DayEvent; date: string };
+
+/** An event that fills the day. */
+export default function EventChip({ event, date }: EventChipProps): ReactNode {
+  const ink = useInk();
+  const palette = usePalette();
+  const [person] = event.people;
+  return (
+    <Chip
+      aria-label={getEventWords(event, date).name}
+      label={getChipLabel(event, date)}
+      icon={chipHasIcon(event) ? 'alert-outline' : undefined}
+      iconColor={palette.warning}
+      color={person ? ink(person.color) : palette.quiet}
+      onPress={() => openEvent(event)}
+    />
+  );
+}
