@@ -58,8 +58,8 @@ export async function openDatabase(name: string): Promise<Database> {
     }
     await sqlite.execAsync('pragma journal_mode = wal; pragma foreign_keys = on');
     if (version < migrations.length) {
-      await beginWork(db)(async (transaction) => {
-        for (const migrate of migrations.slice(version)) await migrate(sqlite, transaction);
+      await beginWork(db)(async () => {
+        for (const migrate of migrations.slice(version)) await migrate(sqlite);
         await sqlite.execAsync(`pragma user_version = ${migrations.length}`);
       });
     }

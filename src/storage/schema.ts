@@ -3,18 +3,19 @@ import { z } from 'zod';
 
 import { type Records, tableList } from '@/lib/records/tables';
 
+import { tablesInBackup } from './backup/tablesInBackup';
 import { calendarLocalSchemas, type CalendarTables } from './calendar/localColumns';
 
-type Searchable = { folded: string };
+type DerivedColumns<Name> = Name extends keyof typeof tablesInBackup
+  ? (typeof tablesInBackup)[Name] extends { derive: (row: never) => infer Columns }
+    ? Columns
+    : unknown
+  : unknown;
 
-type WithLocalColumns = CalendarTables & {
-  journalEntries: Records['journalEntries'] & Searchable;
-  freeWrites: Records['freeWrites'] & Searchable;
-  dayLabels: Records['dayLabels'] & Searchable;
-  safetyCopy: { part: string; json: string };
-};
+type RecordTables = { [Name in keyof Records]: Records[Name] & DerivedColumns<Name> };
+type LocalTables = CalendarTables & { safetyCopy: { part: string; json: string } };
 
-export type Tables = Omit<Records, keyof WithLocalColumns> & WithLocalColumns;
+export type Tables = Omit<RecordTables, keyof LocalTables> & LocalTables;
 
 /** The database, or a transaction on it. */
 export type Db = Kysely<Tables>;

@@ -7,9 +7,9 @@ import { sessionSchema } from '@/lib/records/journal';
 import { type Backup, BACKUP_VERSION, tableList } from '@/lib/records/tables';
 
 import { createRowChecker, type Row } from './rowChecker';
-import { type SplitJson, splitJson } from './splitJson';
-
-type UncheckedTables = Record<string, unknown>;
+import { splitJson } from './splitJson';
+import { upgradeToVersion2, VERSION_1_TABLES } from './version2';
+import type { UncheckedTables } from './version2/upgrade';
 
 /** Awaited between batches, so that a screen can draw its progress. */
 export type OnProgress = (fraction: number) => Promise<void> | void;
@@ -43,7 +43,7 @@ function readJson<Result>(bytes: Uint8Array, read: () => Result): Result {
   }
 }
 
-function parseEnvelope(json: unknown): { exportedAt: string; tables: UncheckedTables } {
+function parseEnvelope(json: unknown): z.infer<typeof envelopeSchema> & { version: number } {
   const version = versionSchema.safeParse(json).data?.schemaVersion;
   if (version && version > BACKUP_VERSION) {
     throw new Refusal(
@@ -51,7 +51,7 @@ function parseEnvelope(json: unknown): { exportedAt: string; tables: UncheckedTa
     );
   }
   const envelope = envelopeSchema.safeParse(json);
-  if (version && envelope.success) return envelope.data;
+  if (version && envelope.success) return { ...envelope.data, version };
   const fault = version ? envelope.error?.issues[0]?.path[0] : 'schemaVersion';
   throw new Refusal(
     `The file is JSON, but not a backup from this app: it has no valid “${String(fault)}”.`
@@ -75,12 +75,24 @@ function checkCaps({ habits, prompts }: Backup['tables']): void {
 }
 
 /** Checks everything that an import relies on. A refusal names its cause. */
-export async function parseBackup(bytes: Uint8Array, onProgress?: OnProgress): Promise<Backup> {
+export async function parseBackup(
+  bytes: Uint8Array,
+  today: string,
+  onProgress?: OnProgress
+): Promise<Backup> {
   const { outline, readBatch } = readJson(bytes, () => splitJson(bytes));
-  const { exportedAt, tables: outlined } = parseEnvelope(outline);
-  const missing = tableList.find(([name]) => !Array.isArray(outlined[name]));
-  if (missing) throw new Refusal(`The backup is missing its “${missing[0]}” table.`);
-  const total = tableList.flatMap(([name]) => outlined[name]).length;
+  const { version, exportedAt, tables: outlined } = parseEnvelope(outline);
+  const names = version === 1 ? VERSION_1_TABLES : tableList.map(([name]) => name);
+  const missing = names.find((name) => !Array.isArray(outlined[name]));
+  if (missing) throw new Refusal(`The backup is missing its “${missing}” table.`);
+  const inFile: UncheckedTables = Object.fromEntries(
+    names.map((name) => [
+      name,
+      (outlined[name] as number[]).map((batch) => () => readJson(bytes, () => readBatch(batch)))
+    ])
+  );
+  const unchecked = version === 1 ? upgradeToVersion2(inFile, { exportedAt, today }) : inFile;
+  const total = Object.values(unchecked).flat().length;
 
   const tables: Record<string, { count: number; batches: (() => Row[])[] }> = {};
   const ids = new Map<string, Set<unknown>>();
@@ -90,14 +102,10 @@ export async function parseBackup(bytes: Uint8Array, onProgress?: OnProgress): P
     const schema = z.compile(rules.schema);
     const checkRow = createRowChecker(name, { ...rules, schema }, ids);
     const table: (typeof tables)[string] = (tables[name] = { count: 0, batches: [] });
-    for (const batch of outlined[name] as number[]) {
-      const rows = readJson(bytes, () => readBatch(batch)).map((row) =>
-        checkRow(row, table.count++)
-      );
+    for (const read of unchecked[name] ?? []) {
+      const rows = read().map((row) => checkRow(row, table.count++));
       // Long rows are costly to hold and cheap to read again; short ones are the reverse.
-      table.batches.push(
-        rows.length > FEW_ROWS ? hold(rows) : rereadLater(schema, readBatch, batch)
-      );
+      table.batches.push(rows.length > FEW_ROWS ? hold(rows) : rereadLater(schema, read));
       await onProgress?.(++checked / total);
     }
     if (rules.singleRow && table.count !== 1)
@@ -112,10 +120,6 @@ function hold(rows: Row[]): () => Row[] {
   return () => rows;
 }
 
-function rereadLater(
-  schema: z.ZodObject,
-  readBatch: SplitJson['readBatch'],
-  batch: number
-): () => Row[] {
-  return () => readBatch(batch).map((row) => schema.parse(row));
+function rereadLater(schema: z.ZodObject, read: () => unknown[]): () => Row[] {
+  return () => read().map((row) => schema.parse(row));
 }

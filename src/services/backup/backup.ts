@@ -14,7 +14,7 @@ import { getLocalDate, getLocalTime } from '@/utils/dates';
 
 async function readBackup(file: ReadableFile, onProgress?: OnProgress): Promise<Backup> {
   checkBackupSize(file.getSize());
-  return parseBackup(await file.readBytes(), onProgress);
+  return parseBackup(await file.readBytes(), getLocalDate(new Date()), onProgress);
 }
 
 /** The tip’s state lives outside the database, and is copied in so that it travels. */
@@ -85,7 +85,7 @@ export async function restoreSafetyCopy(
   await restoreBackup(
     db,
     drafts,
-    await parseBackup(new TextEncoder().encode(await getSafetyCopy(db))),
+    await parseBackup(new TextEncoder().encode(await getSafetyCopy(db)), getLocalDate(now)),
     now,
     onProgress
   );

@@ -1,17 +1,10 @@
-import { type Backup, type Records, tableList, type TableName } from '@/lib/records/tables';
+import { type Backup, tableList } from '@/lib/records/tables';
 import type { OnProgress } from '@/rules/backup/parseBackup';
-import { foldEntry, foldText } from '@/rules/history/searchText';
 import type { Db } from '@/storage/schema';
 import { insertRows, rowid } from '@/storage/sqlParts';
 
 import { writeSnapshot } from './snapshot';
-
-// Derived columns are rebuilt, not backed up.
-const FOLDERS: { [Name in TableName]?: (row: Records[Name]) => string } = {
-  journalEntries: foldEntry,
-  freeWrites: ({ body }) => foldText(body),
-  dayLabels: ({ text }) => foldText(text)
-};
+import { getBackupRules } from './tablesInBackup';
 
 export async function getSafetyCopyDate(db: Db): Promise<string | null> {
   const row = await db
@@ -51,10 +44,10 @@ export async function replaceAllData(
   const total = tableList.reduce((sum, [name]) => sum + tables[name].count, 0);
   let stored = 0;
   for (const [name] of tableList) {
-    const fold = FOLDERS[name] as ((row: object) => string) | undefined;
+    const { derive } = getBackupRules(name);
     for (const read of tables[name].batches) {
       const rows: object[] = read();
-      await insertRows(db, name, fold ? rows.map((row) => ({ ...row, folded: fold(row) })) : rows);
+      await insertRows(db, name, derive ? rows.map((row) => ({ ...row, ...derive(row) })) : rows);
       stored += rows.length;
       await onProgress?.(stored / total);
     }

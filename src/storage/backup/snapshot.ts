@@ -1,19 +1,12 @@
-import { type Kysely, type RawBuilder, sql } from 'kysely';
+import { type Kysely, sql } from 'kysely';
 
-import { BACKUP_VERSION, tableList, type TableName } from '@/lib/records/tables';
+import { BACKUP_VERSION, tableList } from '@/lib/records/tables';
 import type { Db } from '@/storage/schema';
 import { type AnyTables, rowid } from '@/storage/sqlParts';
 
+import { getBackupRules } from './tablesInBackup';
+
 const ROWS_PER_PART = 200;
-
-const OWN_EVENTS = sql<boolean>`origin = 'app' and state = 'shown'`;
-
-// What is only cached from the phone stays out.
-const KEPT_ROWS: Partial<Record<TableName, RawBuilder<boolean>>> = {
-  events: OWN_EVENTS,
-  calendars: sql`(shown or id in (select deviceCalendarId from events where ${OWN_EVENTS}
-    union select deviceCalendarId from people union select deviceCalendarId from eventPeople))`
-};
 
 /** Hands over a backup's text piece by piece, so that it is never all in memory. Run it in a transaction. */
 export async function writeSnapshot(
@@ -28,15 +21,15 @@ export async function writeSnapshot(
     for (let after: number | undefined = 0; after !== undefined;) {
       const rows: Record<string, unknown>[] = await (db as unknown as Kysely<AnyTables>)
         .selectFrom(name as string)
-        .select([...Object.keys(schema.shape), rowid.as('position')])
+        .select([...Object.keys(schema.shape), rowid.as('_rowid_')])
         .where(rowid, '>', after)
-        .where(KEPT_ROWS[name] ?? sql<boolean>`true`)
+        .where(getBackupRules(name).keptRows ?? sql<boolean>`true`)
         .orderBy(rowid)
         .limit(ROWS_PER_PART)
         .execute();
-      after = rows[ROWS_PER_PART - 1]?.position as number | undefined;
+      after = rows[ROWS_PER_PART - 1]?._rowid_ as number | undefined;
       if (!rows.length) break;
-      for (const row of rows) row.position = undefined;
+      for (const row of rows) row._rowid_ = undefined;
       await append(waiting + separator + JSON.stringify(rows).slice(1, -1));
       [waiting, separator] = ['', ',\n'];
     }

@@ -1,7 +1,6 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 
-import { getDefaultPrompts } from '@/lib/defaultPrompts';
-import type { Db } from '@/storage/schema';
+import { VERSION_1_PROMPTS } from './version1Prompts';
 
 const SCHEMA = `
 create table settings (
@@ -162,8 +161,13 @@ create index anniversariesByMonth on anniversaries (month, day);
 create table safetyCopy (part text not null, json text not null);
 `;
 
-export async function createVersion1(sqlite: SQLiteDatabase, db: Db): Promise<void> {
+export async function createVersion1(sqlite: SQLiteDatabase): Promise<void> {
   await sqlite.execAsync(SCHEMA);
-  const prompts = (['morning', 'evening', 'free'] as const).flatMap(getDefaultPrompts);
-  await db.insertInto('prompts').values(prompts).execute();
+  const prompts = Object.entries(VERSION_1_PROMPTS).flatMap(([session, texts]) =>
+    texts.map((text, order) => [`${session}-${order + 1}`, session, text, order])
+  );
+  await sqlite.runAsync(
+    `insert into prompts values ${prompts.map(() => '(?, ?, ?, ?, 1, 0)').join()}`,
+    prompts.flat()
+  );
 }

@@ -1,0 +1,3 @@
+import type { Upgrades } from './upgrade';
+
+export const calendarUpgrades: Upgrades = {};

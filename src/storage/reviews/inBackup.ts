@@ -1,0 +1,3 @@
+import type { BackupRules } from '@/storage/backup/backupRules';
+
+export const reviewsInBackup = {} satisfies BackupRules;
