@@ -4,12 +4,23 @@ const { getAndroidPreset, getIOSPreset } = require('jest-expo/config/getPlatform
 process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
 
 const untranspiled =
-  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|nativewind|jotai|kysely|fast-check|pure-rand';
+  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|nativewind|jotai|kysely|fast-check|pure-rand|@shopify/flash-list';
+
+/** Tests run the code as it ships, through the React Compiler. */
+function withCompiler(transform) {
+  const [babel, options] = Object.values(transform).find(Array.isArray);
+  const caller = { ...options.caller, supportsReactCompiler: true };
+  return {
+    '^(?!.*node_modules).*/(app|src)/.*\\.tsx?$': [babel, { ...options, caller }],
+    ...transform
+  };
+}
 
 function project({ watchPlugins, passWithNoTests, ...preset }, testMatch) {
   return {
     ...preset,
     testMatch,
+    transform: withCompiler(preset.transform),
     roots: ['<rootDir>/app', '<rootDir>/src', '<rootDir>/tests'],
     resolver: 'react-native-reanimated/jest/resolver',
     testEnvironment: '<rootDir>/tests/support/environment.js',

@@ -14,10 +14,11 @@ import DatabaseRecovery from '@/components/backup/DatabaseRecovery';
 import CrashGuard from '@/components/feedback/CrashGuard';
 import Overlays from '@/components/feedback/Overlays';
 import SimulatedPhoneMark from '@/components/feedback/SimulatedPhoneMark';
+import { useScreenChange } from '@/hooks/useScreenChange';
 import { navigation } from '@/lib/routes';
 import { fonts } from '@/lib/theme';
 import ClockProvider from '@/providers/ClockProvider';
-import DatabaseProvider, { useReadCache } from '@/providers/DatabaseProvider';
+import DatabaseProvider from '@/providers/DatabaseProvider';
 import DemoSeeder from '@/providers/DemoSeeder';
 import DraftKeeper from '@/providers/DraftKeeper';
 import SyncProvider from '@/providers/SyncProvider';
@@ -27,6 +28,7 @@ import Upkeep from '@/providers/Upkeep';
 import { followReminderTaps } from './navigation/followReminderTaps';
 import { linking } from './navigation/linking';
 import RootStack from './navigation/RootStack';
+import { isSheet } from './navigation/screens';
 
 const FONT_FILES = {
   [fonts.heavy]: nunito800,
@@ -37,10 +39,15 @@ const FONT_FILES = {
 
 function Screens(): ReactNode {
   const look = useLook();
-  const { catchUp } = useReadCache();
+  const handleScreenChange = useScreenChange(isSheet);
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => (isReady ? followReminderTaps() : undefined), [isReady]);
+
+  function handleReady(): void {
+    handleScreenChange();
+    setIsReady(true);
+  }
 
   return (
     <Overlays>
@@ -52,8 +59,8 @@ function Screens(): ReactNode {
         linking={linking}
         theme={look.navigation}
         documentTitle={{ enabled: false }}
-        onStateChange={() => void catchUp()}
-        onReady={() => setIsReady(true)}
+        onStateChange={handleScreenChange}
+        onReady={handleReady}
       >
         <RootStack />
       </NavigationContainer>

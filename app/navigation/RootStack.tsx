@@ -16,6 +16,7 @@ const { Navigator, Screen } = createStackNavigator<StackRoutes>();
 function getSheetOptions(scrim: string): StackNavigationOptions {
   return {
     presentation: 'transparentModal',
+    gestureEnabled: false,
     cardOverlayEnabled: true,
     cardOverlay: ({ style }) => (
       <Animated.View style={[{ flex: 1, backgroundColor: scrim }, style]} />

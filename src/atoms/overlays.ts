@@ -9,13 +9,16 @@ export type Question<Value = unknown> = {
   cancelLabel?: string;
 };
 
-let noticeCount = 0;
+/** The screen on top. */
+export const topScreenAtom = atom<{ key: string; kind: 'tabs' | 'page' | 'sheet' }>({
+  key: '',
+  kind: 'tabs'
+});
 
-export const noticeAtom = atom<(Notice & { id: number }) | null>(null);
+export const noticeAtom = atom<(Notice & { screenKey: string }) | null>(null);
 
-/** Each notice has its own id, so that it gets its full time even after an identical one. */
-export const showNoticeAtom = atom(null, (_get, set, notice: Notice) =>
-  set(noticeAtom, { ...notice, id: ++noticeCount })
+export const showNoticeAtom = atom(null, (get, set, notice: Notice) =>
+  set(noticeAtom, { ...notice, screenKey: get(topScreenAtom).key })
 );
 
 export const questionAtom = atom<(Question & { onAnswer: (value: unknown) => void }) | null>(null);

@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { getSaveMessage } from '@/lib/errors';
+import { isSecondTap } from '@/rules/secondTap';
 
 import { useAsk } from './useAsk';
 
@@ -34,6 +35,12 @@ export function useEditor<Values extends FieldValues>(
   const phase = useRef<'editing' | 'working' | 'finished'>('editing');
   const [failure, setFailure] = useState<string | null>(null);
 
+  // A refusal goes with the values that caused it.
+  useEffect(
+    () => form.subscribe({ formState: { values: true }, callback: () => setFailure(null) }),
+    [form]
+  );
+
   usePreventRemove(form.formState.isDirty, async ({ data }) => {
     const mayLeave =
       phase.current === 'finished' ||
@@ -46,7 +53,7 @@ export function useEditor<Values extends FieldValues>(
   });
 
   async function finishWith(work: () => Outcome): Promise<void> {
-    if (phase.current !== 'editing') return;
+    if (phase.current !== 'editing' || isSecondTap()) return;
     phase.current = 'working';
     setFailure(null);
     const outcome = await work().catch((error: unknown) => {
@@ -58,7 +65,7 @@ export function useEditor<Values extends FieldValues>(
   }
 
   function onSave(): void {
-    void form.handleSubmit((values) => finishWith(() => save(values)))();
+    if (!isSecondTap()) void form.handleSubmit((values) => finishWith(() => save(values)))();
   }
 
   return { form, failure, onSave, finishWith };

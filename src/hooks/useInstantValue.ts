@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useReadCache } from '@/providers/DatabaseProvider';
+import { isSecondTap } from '@/rules/secondTap';
 import type { Db } from '@/storage/schema';
 
 import { useAction } from './useWrite';
@@ -15,5 +16,5 @@ export function useInstantValue<Value>(
   const tap = useMutation({
     mutationFn: (value: Value) => act((db) => save(db, value)).then(catchUp)
   });
-  return [tap.isPending ? tap.variables : stored, tap.mutate];
+  return [tap.isPending ? tap.variables : stored, (value) => !isSecondTap() && tap.mutate(value)];
 }

@@ -1,43 +1,67 @@
 import { useSetAtom } from 'jotai';
-import { useCallback } from 'react';
 
 import { showNoticeAtom } from '@/atoms/overlays';
 import { getSaveMessage, isRefusal } from '@/lib/errors';
 import { useDatabase } from '@/providers/DatabaseProvider';
-import { beginWork, type Write } from '@/storage/database';
+import { isSecondTap } from '@/rules/secondTap';
+import { beginWork, type Database, Superseded, type Write } from '@/storage/database';
 import type { Db } from '@/storage/schema';
+
+type Work = (db: Db) => Promise<unknown>;
+
+type Notices = {
+  /** Says where something went, or what happened out of sight. */
+  show: (message: string) => void;
+  offerUndo: (message: string, undo: Work) => void;
+};
+
+function beginUserWork(db: Database): Write {
+  const write = beginWork(db);
+  return (work) => {
+    const writing = write(work);
+    db.userWrites.add(writing);
+    return writing.finally(() => db.userWrites.delete(writing));
+  };
+}
 
 /** One transaction. It rejects on failure, for callers that show the error themselves. */
 export function useWrite(): Write {
   const db = useDatabase();
-  return useCallback(
-    (work) => {
-      const write = beginWork(db)(work);
-      db.userWrites.add(write);
-      return write.finally(() => db.userWrites.delete(write));
-    },
-    [db]
-  );
+  return (work) => beginUserWork(db)(work);
+}
+
+/** Prepares work to be run later. It can't write into data that was imported in between. */
+function usePreparedAction(): (work: Work) => () => Promise<boolean> {
+  const db = useDatabase();
+  const showNotice = useSetAtom(showNoticeAtom);
+  return (work) => {
+    const write = beginUserWork(db);
+    const run = (): Promise<boolean> =>
+      write(work).then(
+        () => true,
+        (error: unknown) => {
+          const action = isRefusal(error) ? undefined : { label: 'Retry', onPress: run };
+          if (!(error instanceof Superseded))
+            showNotice({ message: getSaveMessage(error), action });
+          return false;
+        }
+      );
+    return run;
+  };
 }
 
 /** One transaction for a single tap. A failure is shown with Retry, and answers false. */
-export function useAction(): (work: (db: Db) => Promise<unknown>) => Promise<boolean> {
-  const write = useWrite();
+export function useAction(): (work: Work) => Promise<boolean> {
+  const prepare = usePreparedAction();
+  return async (work) => !isSecondTap() && prepare(work)();
+}
+
+export function useNotices(): Notices {
+  const prepare = usePreparedAction();
   const showNotice = useSetAtom(showNoticeAtom);
-  return useCallback(
-    async function run(work): Promise<boolean> {
-      try {
-        await write(work);
-        return true;
-      } catch (error) {
-        const retry = { label: 'Retry', onPress: () => void run(work) };
-        showNotice({
-          message: getSaveMessage(error),
-          action: isRefusal(error) ? undefined : retry
-        });
-        return false;
-      }
-    },
-    [write, showNotice]
-  );
+  return {
+    show: (message) => showNotice({ message }),
+    offerUndo: (message, undo) =>
+      showNotice({ message, action: { label: 'Undo', onPress: prepare(undo) } })
+  };
 }

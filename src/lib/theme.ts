@@ -11,6 +11,9 @@ export const palettes = {
     onAccent: '#FFFFFF',
     warning: '#9A4A00',
     danger: '#B3261E',
+    notice: '#1C1C1E',
+    onNotice: '#FFFFFF',
+    noticeAccent: '#4DA3FF',
     scrim: '#00000066'
   },
   dark: {
@@ -25,6 +28,9 @@ export const palettes = {
     onAccent: '#000000',
     warning: '#FFB340',
     danger: '#FF7A70',
+    notice: '#3A3A3E',
+    onNotice: '#FFFFFF',
+    noticeAccent: '#8CC4FF',
     scrim: '#00000099'
   }
 };

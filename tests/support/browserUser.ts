@@ -4,6 +4,7 @@ import { readFile } from 'node:fs/promises';
 import { expect, type Page, test as base } from '@playwright/test';
 
 function createUser(page: Page) {
+  let lastSpot = { x: -100, y: -100 };
   const byRole = (role, name, group?: string) =>
     (group ? page.getByRole('radiogroup', { name: group, exact: true }) : page).getByRole(role, {
       name,
@@ -63,7 +64,16 @@ function createUser(page: Page) {
     seesLocked: () => expect(page.locator('textarea:visible:not([readonly])')).toHaveCount(0),
     background: () => setVisibility('hidden'),
     foreground: () => setVisibility('visible'),
-    tap: (name, role = 'button', group?: string) => byRole(role, name, group).click(),
+    async tap(name, role = 'button', group?: string) {
+      const control = byRole(role, name, group);
+      await control.hover();
+      const { x, y, width, height } = await control.boundingBox();
+      const spot = { x: x + width / 2, y: y + height / 2 };
+      // A person looks before tapping something new on the same spot; sooner is a double tap.
+      if (Math.hypot(spot.x - lastSpot.x, spot.y - lastSpot.y) < 44) await page.waitForTimeout(420);
+      lastSpot = spot;
+      await control.click();
+    },
     type: (name: string, text: string) => field(name).fill(text),
     pressReturn: (name: string) => field(name).press('Enter'),
     pick: (name: string, value: string) => page.locator(`input[aria-label="${name}"]`).fill(value),

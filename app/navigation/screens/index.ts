@@ -24,3 +24,7 @@ export const stackScreens = (Object.keys(screens) as Name[]).map((name) => ({
   name,
   ...screens[name]
 }));
+
+export function isSheet(name: string): boolean {
+  return !!screens[name as Name]?.isSheet;
+}

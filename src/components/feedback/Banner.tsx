@@ -10,7 +10,7 @@ type BannerProps = {
   message: string;
   tone?: Tone;
   trailing?: ReactNode;
-  /** The ways out. */
+  /** Buttons, under the message. */
   children?: ReactNode;
 };
 

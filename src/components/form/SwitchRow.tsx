@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import type { IconName } from '@/components/Icon';
 import Row from '@/components/layout/Row';
 import { usePalette } from '@/hooks/usePalette';
 
@@ -8,6 +9,7 @@ import SwitchMark from './SwitchMark';
 type SwitchRowProps = {
   title: string;
   detail?: string;
+  icon?: IconName;
   value: boolean;
   tint?: string;
   onChange: (value: boolean) => void;
@@ -17,6 +19,7 @@ type SwitchRowProps = {
 export default function SwitchRow({
   title,
   detail,
+  icon,
   value,
   tint,
   onChange
@@ -30,6 +33,9 @@ export default function SwitchRow({
       accessibilityHint={detail}
       title={title}
       detail={detail}
+      icon={icon}
+      iconColor={palette.quiet}
+      isLabel
       trailing={<SwitchMark isOn={value} tint={tint ?? palette.accent} />}
       onPress={() => onChange(!value)}
     />

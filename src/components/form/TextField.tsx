@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 import { View } from 'react-native';
 
+import Icon, { type IconName } from '@/components/Icon';
 import ErrorText from '@/components/text/ErrorText';
 import Hint from '@/components/text/Hint';
 
@@ -16,6 +17,8 @@ type TextFieldProps<Values extends FieldValues> = {
   multiline?: boolean;
   /** Shows the label above the field, where the placeholder says something else. */
   hasCaption?: boolean;
+  /** Goes before the text, in a row of a group. */
+  icon?: IconName;
   onSubmit?: () => void;
 };
 
@@ -25,6 +28,7 @@ export default function TextField<Values extends FieldValues>({
   label,
   placeholder = label,
   hasCaption,
+  icon,
   onSubmit,
   ...rest
 }: TextFieldProps<Values>): ReactNode {
@@ -37,11 +41,16 @@ export default function TextField<Values extends FieldValues>({
         placeholder={placeholder}
         value={field.value}
         returnKeyType={rest.multiline ? 'default' : 'done'}
-        className="min-h-12 rounded-lg bg-card px-4 py-3"
+        className={`min-h-12 rounded-lg bg-card py-3 pr-4 ${icon ? 'pl-12' : 'pl-4'}`}
         onChangeText={field.onChange}
         onSubmitEditing={onSubmit}
         {...rest}
       />
+      {icon && (
+        <View className="absolute left-4 top-3.5" style={{ pointerEvents: 'none' }}>
+          <Icon name={icon} size={20} tone="quiet" />
+        </View>
+      )}
       <ErrorText message={fieldState.error?.message} />
     </View>
   );

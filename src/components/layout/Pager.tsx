@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
 
@@ -24,18 +24,28 @@ export default function Pager({ height, renderPage, onTurn }: PagerProps): React
   // The carousel draws nothing until it has a width, so it starts from the likely one.
   const [width, setWidth] = useState(getLikelyWidth(useWindowDimensions().width));
   const [currentSlot, setCurrentSlot] = useState(0);
+  const [mountedSlot, setMountedSlot] = useState(0);
   const [isSwiping, setIsSwiping] = useState(false);
-
-  const mountedSlot = REMOUNTS ? currentSlot : 0;
+  const page = useRef(0);
 
   function getOffset(slot: number): number {
     return ((slot - currentSlot + 4) % SLOTS.length) - 1;
   }
 
+  // Slots can't tell two pages on from one back, so turns are counted from the unbounded progress.
+  function handleProgress(progress: number): void {
+    const by = Math.round(progress) - page.current;
+    if (!by) return;
+    page.current += by;
+    setCurrentSlot(((page.current % SLOTS.length) + SLOTS.length) % SLOTS.length);
+    onTurn(by);
+  }
+
   function handleSnap(slot: number): void {
     setIsSwiping(false);
-    setCurrentSlot(slot);
-    if (slot !== currentSlot) onTurn(getOffset(slot));
+    if (!REMOUNTS || slot === mountedSlot) return;
+    page.current = slot;
+    setMountedSlot(slot);
   }
 
   return (
@@ -53,9 +63,14 @@ export default function Pager({ height, renderPage, onTurn }: PagerProps): React
           pan.activeOffsetX([-SWIPE_SLOP, SWIPE_SLOP]).failOffsetY([-SWIPE_SLOP, SWIPE_SLOP])
         }
         onScrollStart={() => setIsSwiping(true)}
+        onProgressChange={handleProgress}
         onSnapToItem={handleSnap}
         renderItem={({ item }) => (
-          <View className="flex-1" style={{ pointerEvents: isSwiping ? 'none' : 'auto' }}>
+          <View
+            className="flex-1"
+            collapsable={false}
+            style={{ pointerEvents: isSwiping ? 'none' : 'auto' }}
+          >
             {(isSwiping || item === currentSlot) && renderPage(getOffset(item))}
           </View>
         )}

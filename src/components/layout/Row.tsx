@@ -14,6 +14,8 @@ type RowProps = Pick<
   detail?: string;
   icon?: IconName;
   iconColor?: string;
+  /** Sets the title like the label of a form's field. */
+  isLabel?: boolean;
   /** Replaces the chevron. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -24,6 +26,7 @@ export default function Row({
   detail,
   icon,
   iconColor,
+  isLabel,
   trailing,
   ...rest
 }: RowProps): ReactNode {
@@ -32,12 +35,12 @@ export default function Row({
   return (
     <Container
       aria-label={rest.onPress && [title, detail].filter(Boolean).join(', ')}
-      className="shrink grow flex-row items-center gap-3 px-4 py-3.5"
+      className="shrink grow flex-row items-center gap-3 px-4 py-3"
       {...rest}
     >
-      {icon && <Icon name={icon} tone="accent" color={iconColor} />}
+      {icon && <Icon name={icon} size={isLabel ? 20 : 22} tone="accent" color={iconColor} />}
       <View className="flex-1">
-        <AppText>{title}</AppText>
+        <AppText variant={isLabel ? 'control' : 'body'}>{title}</AppText>
         {!!detail && (
           <AppText variant="caption" tone="quiet">
             {detail}

@@ -15,7 +15,7 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
   Settings: 'cog-outline'
 };
 
-export default function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
+export default function TabBar({ state, insets, navigation }: BottomTabBarProps): ReactNode {
   return (
     <View className="bg-page px-4 pt-1" style={{ paddingBottom: Math.max(insets.bottom, 12) }}>
       <View role="tablist" className="flex-row rounded-full bg-card px-1.5">
@@ -23,8 +23,8 @@ export default function TabBar({ state, insets }: BottomTabBarProps): ReactNode 
           const name = route.name as keyof TabRoutes;
           const isCurrent = index === state.index;
           const tone = isCurrent ? 'accent' : 'quiet';
-          // A second tap drops the tab's date, month or query.
-          const params = isCurrent ? {} : route.params;
+          // Today always opens on today. A second tap drops another tab's month or query.
+          const params = isCurrent || name === 'Today' ? {} : route.params;
           return (
             <Tap
               key={route.key}
@@ -32,7 +32,10 @@ export default function TabBar({ state, insets }: BottomTabBarProps): ReactNode 
               aria-label={name}
               aria-selected={isCurrent}
               className="flex-1 items-center py-2"
-              onPress={() => openTab(name, params)}
+              onPress={() => {
+                openTab(name, params);
+                navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+              }}
             >
               <Icon name={ICONS[name]} size={24} tone={tone} />
               <AppText variant="tiny" tone={tone} numberOfLines={1}>
