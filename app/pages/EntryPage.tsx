@@ -14,10 +14,11 @@ import { getEntryDraftKey, useOpeningText } from '@/hooks/journal/useEntryEditor
 import { useRead } from '@/hooks/useRead';
 import { useToday } from '@/hooks/useToday';
 import { sessionLabels } from '@/lib/labels/journal';
+import type { EntrySlot } from '@/lib/records/journal';
 import { sessionSchema } from '@/lib/records/journal';
 import type { ScreenProps } from '@/lib/routes';
 import { getDateFault } from '@/rules/addresses';
-import { type EntrySlot, getEntry } from '@/storage/journal/entries';
+import { getEntry } from '@/storage/journal/entries';
 
 function EntryDate({ slot }: { slot: EntrySlot }): ReactNode {
   const today = useToday();

@@ -22,6 +22,7 @@ import { openDay, type ScreenProps } from '@/lib/routes';
 import { getDateFault } from '@/rules/addresses';
 import { describeFreeWrite } from '@/rules/journal/freeWriteClock';
 import { getEntries } from '@/storage/journal/entries';
+import { getFreeWrites } from '@/storage/journal/freeWrites';
 import { getHabitsOnDay } from '@/storage/planner/habits';
 import { getRelativeLabel, joinParts } from '@/utils/words';
 
@@ -30,6 +31,7 @@ function PastDay({ date }: { date: string }): ReactNode {
   const today = useToday();
   const day = useDay(date);
   const entries = useRead(getEntries, [date]);
+  const freeWrites = useRead(getFreeWrites, [date]);
   const archived = useRead(getHabitsOnDay, date, true);
 
   const ticked = [...(day?.habits ?? []), ...(archived ?? [])].filter(({ done }) => done);
@@ -69,7 +71,7 @@ function PastDay({ date }: { date: string }): ReactNode {
               <Passage prompt="Notes" text={notes ?? ''} />
             </Section>
           ))}
-          {day.freeWrites.map((session) => (
+          {freeWrites?.map((session) => (
             <Section key={session.id} title={describeFreeWrite(session)}>
               <Passage prompt={session.promptText} text={session.body} />
             </Section>

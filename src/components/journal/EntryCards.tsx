@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { isSmallHoursAtom } from '@/atoms/clock';
@@ -9,19 +9,18 @@ import Banner from '@/components/feedback/Banner';
 import Icon from '@/components/Icon';
 import AppText from '@/components/text/AppText';
 import { useTextScale } from '@/device/textScale';
-import type { EntryPreview } from '@/hooks/journal/useDayJournal';
-import { useRead } from '@/hooks/useRead';
+import { type EntryPreview, useEntryOutline } from '@/hooks/journal/useDayJournal';
 import { useToday } from '@/hooks/useToday';
 import { sessionLabels } from '@/lib/labels/journal';
 import { navigation } from '@/lib/routes';
-import { getEntry } from '@/storage/journal/entries';
 import { addDays } from '@/utils/dates';
 
+type EntryCardProps = EntryPreview & { date: string; isStacked: boolean };
 type EntryCardsProps = { date: string; previews: EntryPreview[] };
 
 function LastNightOffer({ today }: { today: string }): ReactNode {
   const slot = { date: addDays(today, -1), session: 'evening' } as const;
-  if (useRead(getEntry, slot) !== null) return null;
+  if (useEntryOutline(slot) !== null) return null;
   return (
     <Banner icon="weather-night" message="Still up? Last night’s reflection is unwritten.">
       <TextButton
@@ -32,7 +31,31 @@ function LastNightOffer({ today }: { today: string }): ReactNode {
   );
 }
 
-function EntryCards({ date, previews }: EntryCardsProps): ReactNode {
+function EntryCard({ date, session, text, isWritten, isStacked }: EntryCardProps): ReactNode {
+  const { name, title, icon, tone } = sessionLabels[session];
+  return (
+    <View className={`rounded-lg bg-card px-3 py-2 ${isStacked ? '' : 'flex-1'}`}>
+      {/* The button lies over the whole card, so a screen reader meets it and then the words. */}
+      <Tap
+        aria-label={isWritten ? `${title}, written` : title}
+        className="absolute inset-0 z-10 rounded-lg active:bg-card"
+        onPress={() => navigation.navigate('Entry', { date, session })}
+      />
+      <View aria-hidden className="flex-row items-center gap-1.5">
+        <Icon name={icon} size={18} tone={tone} />
+        <AppText variant="strong" className="flex-1" numberOfLines={1}>
+          {name}
+        </AppText>
+        {isWritten && <Icon name="check-circle" size={16} tone="accent" />}
+      </View>
+      <AppText variant="small" tone="quiet" numberOfLines={1}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+export default function EntryCards({ date, previews }: EntryCardsProps): ReactNode {
   const today = useToday();
   const isSmallHours = useAtomValue(isSmallHoursAtom);
   const isStacked = useTextScale() > 1.3;
@@ -40,44 +63,10 @@ function EntryCards({ date, previews }: EntryCardsProps): ReactNode {
     <View className="gap-2">
       {isSmallHours && date === today && <LastNightOffer today={today} />}
       <View className={`gap-2 ${isStacked ? '' : 'flex-row'}`}>
-        {previews.map(({ session, text, isWritten }) => {
-          const { name, title, icon, tone } = sessionLabels[session];
-          const handleOpen = (): void => navigation.navigate('Entry', { date, session });
-          return (
-            // The whole card takes a tap, while a screen reader meets a button and then the words.
-            <Tap
-              key={session}
-              role="none"
-              accessible={false}
-              tabIndex={-1}
-              className={`rounded-lg bg-card ${isStacked ? '' : 'flex-1'}`}
-              onPress={handleOpen}
-            >
-              <Tap
-                aria-label={isWritten ? `${title}, written` : title}
-                className="flex-row items-center gap-1.5 px-3"
-                onPress={handleOpen}
-              >
-                <Icon name={icon} size={20} tone={tone} />
-                <AppText variant="strong" className="flex-1" numberOfLines={1}>
-                  {name}
-                </AppText>
-                {isWritten && <Icon name="check-circle" size={18} tone="accent" />}
-              </Tap>
-              <AppText
-                variant="caption"
-                tone="quiet"
-                numberOfLines={2}
-                className="mx-3 -mt-1.5 mb-3 min-h-10"
-              >
-                {text}
-              </AppText>
-            </Tap>
-          );
-        })}
+        {previews.map((preview) => (
+          <EntryCard key={preview.session} date={date} isStacked={isStacked} {...preview} />
+        ))}
       </View>
     </View>
   );
 }
-
-export default memo(EntryCards);

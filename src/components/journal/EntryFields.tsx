@@ -4,8 +4,7 @@ import TextButton from '@/components/buttons/TextButton';
 import LongText from '@/components/form/LongText';
 import Section from '@/components/layout/Section';
 import { useEntryEditor } from '@/hooks/journal/useEntryEditor';
-import type { EntryText } from '@/lib/records/journal';
-import type { EntrySlot } from '@/storage/journal/entries';
+import type { EntrySlot, EntryText } from '@/lib/records/journal';
 
 type EntryFieldsProps = { slot: EntrySlot; opening: EntryText };
 

@@ -1,25 +1,9 @@
 import type { ReactNode } from 'react';
 
-import Icon from '@/components/Icon';
-import ListRow from '@/components/planner/ListRow';
-import AppText from '@/components/text/AppText';
-import type { FreeWrite } from '@/lib/records/journal';
-import { navigation } from '@/lib/routes';
-import { describeFreeWrite } from '@/rules/journal/freeWriteClock';
+import type { FreeWriteOutline } from '@/lib/records/journal';
 
-export default function FreeWriteRows({ sessions }: { sessions: FreeWrite[] }): ReactNode {
-  return sessions.map((session) => (
-    <ListRow
-      key={session.id}
-      aria-label={describeFreeWrite(session)}
-      mark={<Icon name="timer-edit-outline" size={24} tone="accent" />}
-      trailing={<Icon name="chevron-right" tone="quiet" />}
-      onPress={() => navigation.navigate('FreeWrite', { id: session.id })}
-    >
-      <AppText>{describeFreeWrite(session)}</AppText>
-      <AppText variant="small" tone="quiet" numberOfLines={1}>
-        {session.promptText}
-      </AppText>
-    </ListRow>
-  ));
+import FreeWriteRow from './FreeWriteRow';
+
+export default function FreeWriteRows({ sessions }: { sessions: FreeWriteOutline[] }): ReactNode {
+  return sessions.map((session) => <FreeWriteRow key={session.id} session={session} />);
 }

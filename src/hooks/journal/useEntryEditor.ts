@@ -2,10 +2,10 @@ import { useRef } from 'react';
 
 import { useAutosave } from '@/hooks/useAutosave';
 import { useSnapshot } from '@/hooks/useRead';
-import type { EntryText } from '@/lib/records/journal';
+import type { EntrySlot, EntryText } from '@/lib/records/journal';
 import { useDrafts } from '@/providers/DatabaseProvider';
 import { generateAnswerFields } from '@/rules/journal/entryText';
-import { type EntrySlot, getEntry, saveEntry } from '@/storage/journal/entries';
+import { getEntry, saveEntry } from '@/storage/journal/entries';
 import { getPrompts } from '@/storage/journal/prompts';
 
 type EntryEditor = {

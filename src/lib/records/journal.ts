@@ -50,3 +50,7 @@ export type JournalEntry = z.infer<typeof journalEntrySchema>;
 export type Answer = JournalEntry['answers'][number];
 export type EntryText = Pick<JournalEntry, 'answers' | 'notes'>;
 export type FreeWrite = z.infer<typeof freeWriteSchema>;
+export type EntrySlot = Pick<JournalEntry, 'date' | 'session'>;
+/** An entry with only its first few words. */
+export type EntryOutline = EntrySlot & { backfilled: boolean; firstWords: string };
+export type FreeWriteOutline = Omit<FreeWrite, 'body'>;

@@ -1,5 +1,5 @@
 import { FREE_WRITE_SECONDS } from '@/lib/limits';
-import type { FreeWrite } from '@/lib/records/journal';
+import type { FreeWriteOutline } from '@/lib/records/journal';
 import { joinParts } from '@/utils/words';
 
 /** Time comes from the clock and not from counting ticks. `since` is null while it is stopped. */
@@ -13,6 +13,6 @@ export function formatSeconds(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
-export function describeFreeWrite({ durationSec, draft }: FreeWrite): string {
+export function describeFreeWrite({ durationSec, draft }: FreeWriteOutline): string {
   return joinParts('Free write', formatSeconds(durationSec), draft && 'paused');
 }

@@ -1,10 +1,13 @@
+import { sql } from 'kysely';
+
 import { generateId } from '@/device/ids';
 import type { DateRange } from '@/lib/records/fields';
 import {
+  type EntryOutline,
+  type EntrySlot,
   type EntryText,
   type JournalEntry,
-  journalEntrySchema,
-  type Session
+  journalEntrySchema
 } from '@/lib/records/journal';
 import { foldEntry } from '@/rules/history/searchText';
 import { getWrittenTexts } from '@/rules/journal/entryText';
@@ -12,9 +15,14 @@ import type { Db } from '@/storage/schema';
 import { fromIncoming } from '@/storage/sqlParts';
 import { getLocalDate } from '@/utils/dates';
 
-export type EntrySlot = { date: string; session: Session };
-
 const ENTRY_COLUMNS = journalEntrySchema.keyof().options;
+
+const WHITE_SPACE = sql`char(9, 10, 13, 32, 160)`;
+
+const FIRST_WORDS = sql<string>`substr(ltrim(coalesce(
+  (select value ->> 'answer' from json_each(answers)
+    where ltrim(value ->> 'answer', ${WHITE_SPACE}) <> ''),
+  notes, ''), ${WHITE_SPACE}), 1, 80)`;
 
 /** A blank entry is not stored, so clearing every field removes it. */
 export async function saveEntry(
@@ -67,4 +75,21 @@ export function getWrittenSlots(db: Db, { from, to }: DateRange): Promise<EntryS
     .where('date', '>=', from)
     .where('date', '<=', to)
     .execute();
+}
+
+export function getEntryOutlines(db: Db, { from, to }: DateRange): Promise<EntryOutline[]> {
+  return db
+    .selectFrom('journalEntries')
+    .select(['date', 'session', 'backfilled', FIRST_WORDS.as('firstWords')])
+    .where('date', '>=', from)
+    .where('date', '<=', to)
+    .execute();
+}
+
+export async function getFirstEntryDate(db: Db): Promise<string | null> {
+  const { first } = await db
+    .selectFrom('journalEntries')
+    .select(({ fn }) => fn.min<string | null>('date').as('first'))
+    .executeTakeFirstOrThrow();
+  return first;
 }

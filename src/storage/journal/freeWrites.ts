@@ -1,4 +1,5 @@
-import { type FreeWrite, freeWriteSchema } from '@/lib/records/journal';
+import type { DateRange } from '@/lib/records/fields';
+import { type FreeWrite, type FreeWriteOutline, freeWriteSchema } from '@/lib/records/journal';
 import { foldText } from '@/rules/history/searchText';
 import { isBlank } from '@/rules/journal/entryText';
 import type { Db } from '@/storage/schema';
@@ -22,6 +23,16 @@ export function getFreeWrites(db: Db, dates: string[]): Promise<FreeWrite[]> {
     .selectFrom('freeWrites')
     .select(COLUMNS)
     .where('date', 'in', dates)
+    .orderBy('startedAt')
+    .execute();
+}
+
+export function getFreeWriteOutlines(db: Db, { from, to }: DateRange): Promise<FreeWriteOutline[]> {
+  return db
+    .selectFrom('freeWrites')
+    .select(COLUMNS.filter((name) => name !== 'body'))
+    .where('date', '>=', from)
+    .where('date', '<=', to)
     .orderBy('startedAt')
     .execute();
 }

@@ -18,14 +18,22 @@ export async function createPrompt(db: Db, session: Session, text: string): Prom
   await db.insertInto('prompts').values(prompt).execute();
 }
 
-export function getPrompts(db: Db, session: Prompt['session']): Promise<Prompt[]> {
+export function getPrompts(db: Db, ...sessions: Prompt['session'][]): Promise<Prompt[]> {
   return db
     .selectFrom('prompts')
     .selectAll()
-    .where('session', '=', session)
+    .where('session', 'in', sessions)
     .where('active', '=', true)
     .orderBy('order')
     .execute();
+}
+
+export async function getEntryPrompts(db: Db): Promise<Record<Session, Prompt[]>> {
+  const prompts = await getPrompts(db, 'morning', 'evening');
+  return {
+    morning: prompts.filter(({ session }) => session === 'morning'),
+    evening: prompts.filter(({ session }) => session === 'evening')
+  };
 }
 
 export async function rewordPrompt(db: Db, id: string, wording: string): Promise<void> {
