@@ -1,4 +1,4 @@
-import type { GeneratedAlways, Kysely } from 'kysely';
+import type { Kysely } from 'kysely';
 import { z } from 'zod';
 
 import { type Records, tableList } from '@/lib/records/tables';
@@ -13,10 +13,7 @@ type DerivedColumns<Name> = Name extends keyof typeof tablesInBackup
   : unknown;
 
 type RecordTables = { [Name in keyof Records]: Records[Name] & DerivedColumns<Name> };
-type LocalTables = CalendarTables & {
-  reviews: RecordTables['reviews'] & { date: GeneratedAlways<string> };
-  safetyCopy: { part: string; json: string };
-};
+type LocalTables = CalendarTables & { safetyCopy: { part: string; json: string } };
 
 export type Tables = Omit<RecordTables, keyof LocalTables> & LocalTables;
 
@@ -28,7 +25,7 @@ function getColumnKind(field: z.core.$ZodType): 'boolean' | 'json' | null {
     return getColumnKind(field.unwrap());
   }
   if (field instanceof z.ZodBoolean) return 'boolean';
-  return ['array', 'object', 'record'].includes(field._zod.def.type) ? 'json' : null;
+  return ['array', 'object', 'record', 'union'].includes(field._zod.def.type) ? 'json' : null;
 }
 
 /** SQLite has no booleans or arrays. A column name has the same kind in every table. */
