@@ -1,7 +1,8 @@
 import { useRead } from '@/hooks/useRead';
-import type { DatedAnniversary } from '@/rules/anniversaries/yearlyDates';
-import { getAnnouncedOn } from '@/storage/anniversaries/anniversaries';
+import { type DayAnniversary, getAnnouncedOn } from '@/rules/anniversaries/yearlyDates';
+import { getAnniversaries } from '@/storage/anniversaries/anniversaries';
 
-export function useDayAnniversaries(date: string): DatedAnniversary[] | undefined {
-  return useRead(getAnnouncedOn, date);
+export function useDayAnniversaries(date: string): DayAnniversary[] | undefined {
+  const anniversaries = useRead(getAnniversaries);
+  return anniversaries && getAnnouncedOn(anniversaries, date);
 }

@@ -74,6 +74,8 @@ export const reviewTables = {
 } satisfies Record<string, TableRules>;
 
 export type Review = z.infer<typeof reviewSchema>;
+/** A review without its long texts. */
+export type ReviewOutline = Pick<Review, 'id' | 'period' | 'periodKey' | 'status' | 'setAside' | 'steps'>;
 export type Period = Review['period'];
 export type ReviewStep = Review['steps'][number];
 export type StepKey = z.infer<typeof stepKeySchema>;

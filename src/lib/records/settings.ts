@@ -7,7 +7,12 @@ export const settingsSchema = z.object({
   reminderTime: clockTime,
   backupLastAt: instant.nullable(),
   firstUsedAt: added(instant),
-  reviewsCheckedFor: added(isoDate)
+  reviewsCheckedFor: added(isoDate),
+  journalRemindersOffered: z.boolean().default(false),
+  morningReminder: z.boolean().default(false),
+  morningTime: clockTime.default('07:30'),
+  eveningReminder: z.boolean().default(false),
+  eveningTime: clockTime.default('21:00')
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -2,12 +2,18 @@ import type { Anniversary } from '@/lib/records/anniversaries';
 import type { DateRange } from '@/lib/records/fields';
 import { addDays, getClampedDate, getDayOfMonth, getYear, toMonthNumber } from '@/utils/dates';
 import { compareText } from '@/utils/lists';
-import { countOf } from '@/utils/words';
+import { MAX_LEAD_DAYS } from '@/lib/limits';
+import { getDaysBetween } from '@/utils/dates';
+import { countOf, joinParts } from '@/utils/words';
 
 export type DatedAnniversary = { anniversary: Anniversary; date: string };
 
+/** `label` is short, for a chip: "Mum · in 4 days". `spoken` says it in full. */
+export type DayAnniversary = DatedAnniversary & Pick<Anniversary, 'id' | 'kind'> & { label: string; spoken: string };
+
 const USUAL_LEAD_DAYS = 7;
-const NOUNS = { birthday: 'birthday', anniversary: 'anniversary', other: null };
+const COUPLE = / (and|&|\+) /;
+const OCCASION = /['’]s\b|wedding|engagement/i;
 
 /** Each time that one falls in the range, soonest first. 29 February falls on the 28th in common years. */
 export function getAnniversariesIn(
@@ -28,10 +34,26 @@ export function getLeadDate({ anniversary, date }: DatedAnniversary): string {
   return addDays(date, -anniversary.leadDays);
 }
 
-/** "Mum’s birthday". A name that already says what it is stays as typed. */
-export function getAnniversaryTitle({ name, kind }: Anniversary): string {
-  const noun = NOUNS[kind];
-  return !noun || name.toLowerCase().includes(noun) ? name : `${name}’s ${noun}`;
+/** Those that a day lists: each from its lead day through its date. */
+export function getAnnouncedOn(anniversaries: Anniversary[], day: string): DayAnniversary[] {
+  return getAnniversariesIn(anniversaries, { from: day, to: addDays(day, MAX_LEAD_DAYS) })
+    .filter((dated) => getLeadDate(dated) <= day)
+    .map((dated) => {
+      const { id, name, kind } = dated.anniversary;
+      const daysAway = getDaysBetween(day, dated.date);
+      const when = daysAway > 0 && `in ${countOf(daysAway, 'day')}`;
+      const title = getAnniversaryTitle(dated.anniversary);
+      const age = getAgeLabel(dated);
+      const label = when || age ? joinParts(name, when || age) : title;
+      return { ...dated, id, kind, label, spoken: joinParts(title, when, age) };
+    });
+}
+
+/** "Mum’s birthday", "Our wedding anniversary". A name that already says what it is stays as typed. */
+export function getAnniversaryTitle({ name, kind }: Pick<Anniversary, 'name' | 'kind'>): string {
+  if (kind === 'other' || name.toLowerCase().includes(kind)) return name;
+  const namesPeople = kind === 'birthday' || (COUPLE.test(name) && !OCCASION.test(name));
+  return namesPeople ? `${name}’s ${kind}` : `${name} ${kind}`;
 }
 
 /** Counted in the year of the anniversary itself, not that of its reminder. No year, no age. */

@@ -70,17 +70,11 @@ export function generateSteps(period: ReviewPeriod, pattern: DayPattern): Review
   return keys.map((key, index) => ({ key, dueDate: dates[index] ?? '', done: false }));
 }
 
-export function isOpen({ status, setAside }: Pick<Review, 'status' | 'setAside'>): boolean {
-  return status !== 'done' && !setAside;
+/** A clock that was set ahead leaves reviews whose period is still to come. They stay hidden. */
+export function hasStarted(period: ReviewPeriod, today: string): boolean {
+  return getFirstMonth(period) <= toMonthNumber(today);
 }
 
-/** An unfinished step rolls forward to today. Only the display moves, never its due date. */
-export function getStepsOn(
-  review: Pick<Review, 'steps' | 'setAside'>,
-  date: string,
-  today: string
-): ReviewStep[] {
-  return review.steps.filter(({ dueDate, done }) =>
-    done ? dueDate === date : !review.setAside && date === (dueDate < today ? today : dueDate)
-  );
+export function isOpen({ status, setAside }: Pick<Review, 'status' | 'setAside'>): boolean {
+  return status !== 'done' && !setAside;
 }

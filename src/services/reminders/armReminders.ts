@@ -23,7 +23,7 @@ export async function armReminders(
   const anniversaries = await getAnniversaries(db);
   const sources = {
     anniversaries,
-    reviews: await getReviewsAround(db, getLocalDate(now)),
+    reviews: await getReviewsAround(db, { from: getLocalDate(now), to: getLocalDate(now) }),
     reminderTime: (await getSettings(db)).reminderTime
   };
   const wanted = planReminders(sources, now, reminders.capacity);

@@ -44,3 +44,7 @@ export async function saveGoal(
 export function getGoals(db: Db): Promise<Goal[]> {
   return db.selectFrom('goals').selectAll().orderBy(rowid).execute();
 }
+
+export function getActiveGoals(db: Db): Promise<Goal[]> {
+  return db.selectFrom('goals').selectAll().where('status', '=', 'active').orderBy(rowid).execute();
+}

@@ -1,6 +1,7 @@
 import { generateId } from '@/device/ids';
 import { Refusal } from '@/lib/errors';
-import { type Review, reviewSchema, type StepKey, wheelAreaSchema } from '@/lib/records/reviews';
+import type { DateRange } from '@/lib/records/fields';
+import { type Review, type ReviewOutline, reviewSchema, type StepKey, wheelAreaSchema } from '@/lib/records/reviews';
 import {
   comparePeriods,
   generateSteps,
@@ -17,7 +18,7 @@ import { addDays, toMonthNumber } from '@/utils/dates';
 
 import { getWheel } from './wheel';
 
-export type ReviewOutline = Pick<Review, (typeof OUTLINE)[number]>;
+export type { ReviewOutline };
 
 const OUTLINE = ['id', 'period', 'periodKey', 'status', 'setAside', 'steps'] as const;
 
@@ -55,16 +56,16 @@ export async function getAllReviews(db: Db): Promise<ReviewOutline[]> {
   return (await db.selectFrom('reviews').select(OUTLINE).execute()).sort(comparePeriods);
 }
 
-/** Every open review, and the one whose steps fall in the date's month even if it is done. */
-export async function getReviewsAround(db: Db, date: string): Promise<ReviewOutline[]> {
-  const { periodKey } = getPeriodStartingIn(toMonthNumber(date));
+/** Every open review, and those whose steps fall in the range's first or last month. */
+export async function getReviewsAround(db: Db, { from, to }: DateRange): Promise<ReviewOutline[]> {
+  const keys = [from, to].map((date) => getPeriodStartingIn(toMonthNumber(date)).periodKey);
   const reviews = await db
     .selectFrom('reviews')
     .select(OUTLINE)
     .where((row) =>
       row.or([
         row('status', 'in', ['scheduled', 'in_progress']).and('setAside', '=', false),
-        row('periodKey', '=', periodKey)
+        row('periodKey', 'in', keys)
       ])
     )
     .execute();
