@@ -19,7 +19,9 @@ export function useJournalReminderOffer(): Offer | null {
 
   async function answer(isAccepted: boolean): Promise<void> {
     const choice = { morningReminder: isAccepted, eveningReminder: isAccepted };
-    const isSaved = await act((db) => updateSettings(db, { ...choice, journalRemindersOffered: true }));
+    const isSaved = await act((db) =>
+      updateSettings(db, { ...choice, journalRemindersOffered: true })
+    );
     if (isSaved && isAccepted) await ask();
   }
 

@@ -1,15 +1,22 @@
+import { MAX_LEAD_DAYS } from '@/lib/limits';
 import type { Anniversary } from '@/lib/records/anniversaries';
 import type { DateRange } from '@/lib/records/fields';
-import { addDays, getClampedDate, getDayOfMonth, getYear, toMonthNumber } from '@/utils/dates';
+import {
+  addDays,
+  getClampedDate,
+  getDayOfMonth,
+  getDaysBetween,
+  getYear,
+  toMonthNumber
+} from '@/utils/dates';
 import { compareText } from '@/utils/lists';
-import { MAX_LEAD_DAYS } from '@/lib/limits';
-import { getDaysBetween } from '@/utils/dates';
 import { countOf, joinParts } from '@/utils/words';
 
 export type DatedAnniversary = { anniversary: Anniversary; date: string };
 
 /** `label` is short, for a chip: "Mum · in 4 days". `spoken` says it in full. */
-export type DayAnniversary = DatedAnniversary & Pick<Anniversary, 'id' | 'kind'> & { label: string; spoken: string };
+export type DayAnniversary = DatedAnniversary &
+  Pick<Anniversary, 'id' | 'kind'> & { label: string; spoken: string };
 
 const USUAL_LEAD_DAYS = 7;
 const COUPLE = / (and|&|\+) /;

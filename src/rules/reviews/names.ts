@@ -1,5 +1,7 @@
 import { Info } from 'luxon';
 
+import type { WritingStepKey } from '@/lib/records/reviews';
+
 import { getPreviousPeriod, type ReviewPeriod } from './periods';
 
 function getMonthName(month: number): string {
@@ -20,4 +22,10 @@ export function getReviewTitle(period: ReviewPeriod, today?: string): string {
 
 export function getReviewPurpose(period: ReviewPeriod): string {
   return `Looking back on ${getPeriodName(getPreviousPeriod(period))}, setting goals for ${getPeriodName(period)}`;
+}
+
+export function getQuestion(period: ReviewPeriod, step: WritingStepKey): string {
+  return step === 'wentWell'
+    ? `What went well in ${getPeriodName(getPreviousPeriod(period))}?`
+    : 'What would you like to improve?';
 }

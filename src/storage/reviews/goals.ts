@@ -13,7 +13,7 @@ import { updateReview } from './reviews';
 export const NEW_HABIT = 'new';
 
 export const goalFormSchema = goalSchema
-  .omit({ id: true, reviewId: true })
+  .omit({ id: true, reviewId: true, closedOn: true })
   .extend({ habitName: z.string() })
   .superRefine(({ linkedHabitId, habitName }, context) => {
     const issue =

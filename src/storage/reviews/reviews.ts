@@ -1,7 +1,13 @@
 import { generateId } from '@/device/ids';
 import { Refusal } from '@/lib/errors';
 import type { DateRange } from '@/lib/records/fields';
-import { type Review, type ReviewOutline, reviewSchema, type StepKey, wheelAreaSchema } from '@/lib/records/reviews';
+import {
+  type Review,
+  type ReviewOutline,
+  reviewSchema,
+  type StepKey,
+  wheelAreaSchema
+} from '@/lib/records/reviews';
 import {
   comparePeriods,
   generateSteps,
@@ -16,6 +22,7 @@ import { getSettings, updateSettings } from '@/storage/settings';
 import { getRealChanges } from '@/utils/changes';
 import { addDays, toMonthNumber } from '@/utils/dates';
 
+import { deriveReviewColumns } from './inBackup';
 import { getWheel } from './wheel';
 
 export type { ReviewOutline };
@@ -37,7 +44,11 @@ export async function createDueReviews(db: Db, today: string): Promise<void> {
       wentWell: '',
       improve: ''
     });
-    await db.insertInto('reviews').orIgnore().values(review).execute();
+    await db
+      .insertInto('reviews')
+      .orIgnore()
+      .values({ ...review, ...deriveReviewColumns(review) })
+      .execute();
   }
   await updateSettings(db, { reviewsCheckedFor: `${today.slice(0, 7)}-01` });
 }
@@ -85,7 +96,7 @@ export async function updateReview(
     .executeTakeFirstOrThrow();
   const review = reviewSchema.parse({ ...stored, ...getChanges(stored) });
   const status = review.steps.every(({ done }) => done) ? 'done' : 'in_progress';
-  const changes = getRealChanges(stored, { ...review, status });
+  const changes = getRealChanges(stored, { ...review, ...deriveReviewColumns(review), status });
   if (changes) await db.updateTable('reviews').set(changes).where('id', '=', id).execute();
 }
 
