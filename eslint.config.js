@@ -55,7 +55,7 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         {
-          selector: 'CallExpression[callee.name=/^use(Steady|Week)?Read(Ahead)?$/] > :function',
+          selector: 'CallExpression[callee.name=/^use(Steady|Week)?Read(s|Ahead)?$/] > :function',
           message: 'The cache knows a read by its function. Declare it at the top of a module.'
         },
         {

@@ -1,5 +1,6 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
+import { Text } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
 import type { Tone } from '@/lib/theme';
@@ -8,9 +9,25 @@ export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
 type IconProps = { name: IconName; size?: number; tone?: Tone; color?: string };
 
+const FONT_FAMILY = MaterialCommunityIcons.getFontFamily();
+
+/** One text of a fixed size, so that nothing moves as the font arrives. */
 export default function Icon({ name, size = 22, tone = 'text', color }: IconProps): ReactNode {
   const palette = usePalette();
   return (
-    <MaterialCommunityIcons aria-hidden name={name} size={size} color={color ?? palette[tone]} />
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      selectable={false}
+      style={{
+        fontFamily: FONT_FAMILY,
+        fontSize: size,
+        lineHeight: size,
+        width: size,
+        color: color ?? palette[tone]
+      }}
+    >
+      {String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]))}
+    </Text>
   );
 }

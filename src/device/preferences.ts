@@ -6,7 +6,13 @@ import { storeName } from './store';
 type Preferences = {
   dictationTipDismissed: boolean;
   hiddenCalendarFilters: string[];
+  shownCalendarFilters: string[];
   calendarFolded: boolean;
+  /** Half-typed quick tasks by date, kept here because this store writes at once. */
+  quickTaskDrafts: Record<string, string>;
+  /** A damaged database stays where it is, and the app moves on to the next number. */
+  databaseNumber: number;
+  backupOfferDismissedOn: string | null;
   catchUpDismissedUpTo: string | null;
   exactAlarmsAsked: boolean;
   lastCalendarId: string | null;
@@ -19,7 +25,11 @@ export type PreferenceValue<Name extends PreferenceName> = Preferences[Name];
 const DEFAULTS: Preferences = {
   dictationTipDismissed: false,
   hiddenCalendarFilters: [],
+  shownCalendarFilters: [],
   calendarFolded: false,
+  quickTaskDrafts: {},
+  databaseNumber: 1,
+  backupOfferDismissedOn: null,
   catchUpDismissedUpTo: null,
   exactAlarmsAsked: false,
   lastCalendarId: null,

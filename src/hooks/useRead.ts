@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useContext, useEffect, useEffectEvent, useId } from 'react';
 
 import { region } from '@/device/region';
@@ -12,20 +12,33 @@ import { addDays, getWeekStart } from '@/utils/dates';
 /** Undefined stands for "not read yet", so a read answers null for "nothing there". */
 type Answer = NonNullable<unknown> | null;
 
+/** A covered screen keeps what it has, and catches up when it is shown again. */
+function useIsWanted(): (query: { state: { data: unknown } }) => boolean {
+  const screen = useContext(NavigationContext);
+  return ({ state }) => state.data === undefined || (screen?.isFocused() ?? true);
+}
+
+function getAnswer<Data>(result: UseQueryResult<Data>): Data | undefined {
+  if (result.error && !result.isFetching) throw result.error;
+  return result.data;
+}
+
+function getAnswers<Data>(results: UseQueryResult<Data>[]): (Data | undefined)[] {
+  return results.map(getAnswer);
+}
+
 function useCachedRead<Args extends unknown[], Data extends Answer>(
   read: Read<Args, Data>,
   args: Args,
   keepsPrevious: boolean
 ): Data | undefined {
-  const screen = useContext(NavigationContext);
-  const result = useQuery({
-    ...useReadCache().getQuery(read, args),
-    // A covered screen keeps what it has, and catches up when it is shown again.
-    enabled: ({ state }) => state.data === undefined || (screen?.isFocused() ?? true),
-    placeholderData: keepsPrevious ? keepPreviousData : undefined
-  });
-  if (result.error && !result.isFetching) throw result.error;
-  return result.data;
+  return getAnswer(
+    useQuery({
+      ...useReadCache().getQuery(read, args),
+      enabled: useIsWanted(),
+      placeholderData: keepsPrevious ? keepPreviousData : undefined
+    })
+  );
 }
 
 /** Answers from the cache, and again whenever a table that it read is written. */
@@ -42,6 +55,19 @@ export function useSteadyRead<Args extends unknown[], Data extends Answer>(
   ...args: Args
 ): Data | undefined {
   return useCachedRead(read, args, true);
+}
+
+/** One `useRead` for each list of arguments. */
+export function useReads<Args extends unknown[], Data extends Answer>(
+  read: Read<Args, Data>,
+  ...argLists: NoInfer<Args>[]
+): (Data | undefined)[] {
+  const { getQuery } = useReadCache();
+  const enabled = useIsWanted();
+  return useQueries({
+    queries: argLists.map((args) => ({ ...getQuery(read, args), enabled })),
+    combine: getAnswers
+  }) as (Data | undefined)[];
 }
 
 /** Fills the cache, after the paint, with what the user is likely to turn to next. */

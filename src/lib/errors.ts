@@ -3,20 +3,23 @@ import { ZodError } from 'zod';
 /** The app declined on purpose. The message is written for the user. */
 export class Refusal extends Error {}
 
+const DAMAGE = /malformed|not a database|corrupt|unsupported file format/i;
+
 const CAUSES: [RegExp, string][] = [
   [
     /disk is full|no space|ENOSPC|out of space|quota/i,
     'The phone’s storage is full. Free some space, then try again.'
   ],
-  [
-    /malformed|not a database|corrupt/i,
-    'The journal’s file is damaged. Close the app and open it again to recover.'
-  ],
+  [DAMAGE, 'The journal’s file is damaged. Close the app and open it again to recover.'],
   [/I\/O error|is locked|is busy/i, 'The phone’s storage didn’t answer. Try again.']
 ];
 
 export function isRefusal(error: unknown): boolean {
   return error instanceof Refusal || error instanceof ZodError;
+}
+
+export function isDamage(error: unknown): boolean {
+  return DAMAGE.test(String(error));
 }
 
 /** The cause and what to do, in whole sentences. An engine's own text never reaches the user. */

@@ -47,6 +47,10 @@ async function crowd(user) {
 function findLayoutFaults() {
   const isShown = (element) =>
     element.checkVisibility() && !element.closest('[aria-hidden=true], svg');
+  const scrollsSideways = (element) =>
+    !!element &&
+    (getComputedStyle(element).overflow === 'auto hidden' ||
+      scrollsSideways(element.parentElement));
   const nameOf = (element) => (element.ariaLabel ?? element.textContent).slice(0, 40);
   const controls = [
     ...document.querySelectorAll(
@@ -59,7 +63,7 @@ function findLayoutFaults() {
   const small = controls.filter((each) => Math.min(each.offsetWidth, each.offsetHeight) < 44);
   const outside = [...controls, ...texts].filter((each) => {
     const { left, right } = each.getBoundingClientRect();
-    return left < -1 || right > innerWidth + 1;
+    return (left < -1 || right > innerWidth + 1) && !scrollsSideways(each);
   });
   const cut = texts.filter(
     (each) =>

@@ -58,13 +58,13 @@ test.each([
 );
 
 test('when the keyboard opens, a sheet scrolls to the field being typed in', async () => {
-  const listen = jest.spyOn(Keyboard, 'addListener');
   await user.launch('/anniversaries');
+  const listen = jest.spyOn(Keyboard, 'addListener');
   await user.tap('Add anniversary');
   jest
     .spyOn(TextInput.State, 'currentlyFocusedInput')
     .mockReturnValueOnce({ measureLayout: (_within, report) => report(0, 400) });
-  for (const [name, listener] of listen.mock.calls) if (name === 'keyboardDidShow') listener();
+  listen.mock.calls.find(([name]) => name === 'keyboardDidShow')[1]();
   expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 344 });
 });
 

@@ -1,10 +1,10 @@
 // Makes up a backup of heavy use. Each day's content depends only on the seed and its date, so a
 // short history and a long one show the same thing on the days that they share.
-import { getDefaultPrompts } from '@/lib/defaultPrompts';
 import { wheelAreaSchema } from '@/lib/records/reviews';
 import { personColors } from '@/lib/theme';
 import { toWhenColumns } from '@/rules/calendar/when';
 import { generateSteps, getPeriodStartingIn } from '@/rules/reviews/periods';
+import { VERSION_1_PROMPTS } from '@/storage/migrations/version1Prompts';
 import {
   addDays,
   getDayOfMonth,
@@ -50,7 +50,7 @@ export function makeUpBackup({
   const first = addDays(today, -days);
   const at = (date, time = '08:00') => `${date}T${time}:00.000Z`;
   const fixed = createRandom(seed);
-  const prompts = ['morning', 'evening', 'free'].flatMap(getDefaultPrompts);
+  const prompts = VERSION_1_PROMPTS.map((prompt) => ({ ...prompt }));
   const people = ['Me', 'Sam', 'Mia'].map((name, index) => ({
     id: `person-${index}`,
     name,

@@ -33,11 +33,11 @@ export default function Chip({
   const ink = color ?? (isQuiet ? palette.quiet : palette.text);
   const pill = (
     <View
-      className="max-w-full flex-row items-center gap-1.5 rounded-lg border bg-card px-3 py-1.5"
+      className="max-w-full flex-row items-center gap-1 rounded-lg border bg-card px-2.5 py-1"
       style={{ borderColor: color ?? palette.card }}
     >
       {icon && <Icon name={icon} size={icon === 'circle' ? 10 : 16} color={iconColor ?? ink} />}
-      <AppText variant="caption" color={ink} className="shrink" numberOfLines={2}>
+      <AppText variant="caption" color={ink} className="shrink" numberOfLines={1}>
         {label}
       </AppText>
     </View>
