@@ -1,50 +1,67 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import Chip from '@/components/buttons/Chip';
+import TextButton from '@/components/buttons/TextButton';
 import BadAddress from '@/components/feedback/BadAddress';
-import SaveState from '@/components/feedback/SaveState';
 import DictationTip from '@/components/journal/DictationTip';
 import EntryFields from '@/components/journal/EntryFields';
+import KeyboardBar from '@/components/journal/KeyboardBar';
 import Heading from '@/components/layout/Heading';
-import Page from '@/components/layout/Page';
+import WritingPage from '@/components/layout/WritingPage';
 import AppText from '@/components/text/AppText';
 import { formatDate } from '@/device/formats';
-import { getEntryDraftKey, useOpeningText } from '@/hooks/journal/useEntryEditor';
-import { useRead } from '@/hooks/useRead';
+import { useEntryOutline } from '@/hooks/journal/useDayJournal';
+import { type EntryOpening, useEntryEditor, useEntryOpening } from '@/hooks/journal/useEntryEditor';
 import { useToday } from '@/hooks/useToday';
 import { sessionLabels } from '@/lib/labels/journal';
-import type { EntrySlot } from '@/lib/records/journal';
-import { sessionSchema } from '@/lib/records/journal';
-import type { ScreenProps } from '@/lib/routes';
+import { type EntrySlot, sessionSchema } from '@/lib/records/journal';
+import { navigation, type ScreenProps } from '@/lib/routes';
 import { getDateFault } from '@/rules/addresses';
-import { getEntry } from '@/storage/journal/entries';
 
-function EntryDate({ slot }: { slot: EntrySlot }): ReactNode {
+type EntryProps = { slot: EntrySlot; opening: EntryOpening };
+
+function EntryHeading({ slot }: { slot: EntrySlot }): ReactNode {
   const today = useToday();
-  const isBackfilled = useRead(getEntry, slot)?.backfilled;
+  const isBackfilled = useEntryOutline(slot)?.backfilled;
   return (
-    <View className="min-h-9 flex-row flex-wrap items-center gap-x-2">
-      <AppText variant="caption" tone="quiet">
-        {formatDate(slot.date, 'long', today)}
-      </AppText>
-      {isBackfilled && <Chip icon="history" label="Backfilled" />}
+    <View>
+      <Heading title={sessionLabels[slot.session].title} />
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <AppText variant="caption" tone="quiet">
+          {formatDate(slot.date, 'long', today)}
+        </AppText>
+        {/* No taller than the date, so that the prompts stay still when it appears. */}
+        {isBackfilled && (
+          <View className="rounded-full bg-card px-2">
+            <AppText variant="caption">Backfilled</AppText>
+          </View>
+        )}
+      </View>
     </View>
   );
 }
 
-function Entry({ slot }: { slot: EntrySlot }): ReactNode {
-  const opening = useOpeningText(slot);
+function Entry({ slot, opening }: EntryProps): ReactNode {
+  const editor = useEntryEditor(slot, opening.text);
   return (
-    <Page corner={<SaveState draftKey={getEntryDraftKey(slot)} />}>
-      <View className="-mb-2">
-        <Heading title={sessionLabels[slot.session].title} />
-        <EntryDate slot={slot} />
-      </View>
-      <DictationTip />
-      {opening && <EntryFields slot={slot} opening={opening} />}
-    </Page>
+    <>
+      <WritingPage
+        draftKey={editor.draftKey}
+        hidesSaveState={editor.isBlank}
+        controls={<TextButton look="filled" label="Done" onPress={() => navigation.goBack()} />}
+      >
+        <EntryHeading slot={slot} />
+        <DictationTip />
+        <EntryFields editor={editor} opening={opening.text} />
+      </WritingPage>
+      <KeyboardBar />
+    </>
   );
+}
+
+function OpenedEntry({ slot }: { slot: EntrySlot }): ReactNode {
+  const opening = useEntryOpening(slot);
+  return opening && <Entry slot={slot} opening={opening} />;
 }
 
 export default function EntryPage({ route }: ScreenProps<'Entry'>): ReactNode {
@@ -53,5 +70,5 @@ export default function EntryPage({ route }: ScreenProps<'Entry'>): ReactNode {
     ? getDateFault(date)
     : 'A journal entry is either “morning” or “evening”.';
   if (fault) return <BadAddress reason={fault} />;
-  return <Entry slot={{ date, session }} />;
+  return <OpenedEntry slot={{ date, session }} />;
 }

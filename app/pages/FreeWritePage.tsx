@@ -3,41 +3,29 @@ import { View } from 'react-native';
 
 import RoundButton from '@/components/buttons/RoundButton';
 import TextButton from '@/components/buttons/TextButton';
-import Banner from '@/components/feedback/Banner';
-import SaveState from '@/components/feedback/SaveState';
 import LongText from '@/components/form/LongText';
+import Icon from '@/components/Icon';
 import Countdown from '@/components/journal/Countdown';
-import Page from '@/components/layout/Page';
 import Section from '@/components/layout/Section';
+import WritingPage from '@/components/layout/WritingPage';
+import AppText from '@/components/text/AppText';
 import KeepAwake from '@/device/KeepAwake';
+import { type FreeWriteControls, useFreeWrite } from '@/hooks/journal/useFreeWrite';
 import {
   FREE_WRITE_DRAFT,
   type FreeWriteOpening,
-  useFreeWrite,
   useFreeWriteOpening
-} from '@/hooks/journal/useFreeWrite';
+} from '@/hooks/journal/useFreeWriteOpening';
 import { FREE_WRITE_SECONDS } from '@/lib/limits';
 import type { ScreenProps } from '@/lib/routes';
 import { formatSeconds } from '@/rules/journal/freeWriteClock';
 
 type SessionProps = { opening: FreeWriteOpening; resumes: boolean };
+type StoppedLineProps = { writing: FreeWriteControls; hasText: boolean };
 
-function Session({ opening, resumes }: SessionProps): ReactNode {
-  const {
-    phase,
-    stopwatch,
-    promptText,
-    hasTyped,
-    isTooLong,
-    onType,
-    onNewPrompt,
-    onPause,
-    onResume,
-    onFinish
-  } = useFreeWrite(opening, resumes);
-  const seconds = Math.floor(stopwatch.bankedMs / 1000);
-
-  const controls = (
+function Controls({ writing }: { writing: FreeWriteControls }): ReactNode {
+  const { phase, stopwatch, onPause, onResume, onFinish } = writing;
+  return (
     <View className="flex-row items-center gap-2">
       <Countdown stopwatch={stopwatch} />
       {phase === 'running' && <RoundButton icon="pause" label="Pause" onPress={onPause} />}
@@ -47,38 +35,72 @@ function Session({ opening, resumes }: SessionProps): ReactNode {
       {phase !== 'finished' && <TextButton label="Finish" onPress={onFinish} />}
     </View>
   );
+}
 
+/** Says why the text takes no typing. */
+function StoppedLine({ writing, hasText }: StoppedLineProps): ReactNode {
+  const isPaused = writing.phase === 'paused';
+  const seconds = Math.floor(writing.stopwatch.bankedMs / 1000);
+  const isFull = seconds === FREE_WRITE_SECONDS;
+  const ending = isFull
+    ? 'Time’s up: the full twenty minutes.'
+    : `Finished after ${formatSeconds(seconds)}.`;
   return (
-    <Page corner={controls}>
-      {phase === 'running' && <KeepAwake />}
-      {phase === 'paused' && (
-        <Banner icon="timer-pause-outline" message="Paused. The clock waits for you." />
-      )}
-      {phase === 'finished' && (
-        <Banner
-          icon="lock-outline"
-          message={
-            seconds === FREE_WRITE_SECONDS
-              ? 'Time’s up: the full twenty minutes. The text is locked.'
-              : `Finished after ${formatSeconds(seconds)}. ${hasTyped ? 'The text is locked.' : 'Nothing was written.'}`
-          }
+    <View className="min-h-11 flex-row items-center gap-2 rounded-lg bg-card pl-3">
+      <Icon name={isPaused ? 'timer-pause-outline' : 'lock-outline'} size={20} tone="accent" />
+      <AppText
+        variant="caption"
+        tone="quiet"
+        aria-live="polite"
+        maxScale={1.3}
+        className="flex-1 py-1.5"
+      >
+        {isPaused
+          ? 'Paused. The clock waits for you.'
+          : `${ending} ${hasText ? 'The text is locked.' : 'Nothing was written.'}`}
+      </AppText>
+      {(hasText || isFull) && (
+        <RoundButton
+          icon="trash-can-outline"
+          look="bare"
+          label="Delete"
+          onPress={writing.onDelete}
         />
       )}
-      <SaveState draftKey={FREE_WRITE_DRAFT} isQuiet={phase === 'running' || !hasTyped} />
+    </View>
+  );
+}
+
+function Session({ opening, resumes }: SessionProps): ReactNode {
+  const writing = useFreeWrite(opening, resumes);
+
+  const { phase, promptText, bodyState } = writing;
+  const isRunning = phase === 'running';
+  const hasText = bodyState === 'written' || bodyState === 'tooLong';
+
+  return (
+    <WritingPage
+      draftKey={FREE_WRITE_DRAFT}
+      controls={<Controls writing={writing} />}
+      status={!isRunning && <StoppedLine writing={writing} hasText={hasText} />}
+      hidesSaveState={isRunning || !hasText}
+    >
+      {isRunning && <KeepAwake />}
       <Section title={promptText}>
         <LongText
           label={promptText}
           initialText={opening.session.body}
           minHeight={200}
-          autoFocus={phase === 'running'}
-          readOnly={phase !== 'running' && !isTooLong}
-          onChange={onType}
+          autoFocus={isRunning}
+          // Text that is too long to save stays editable, so that it can be shortened.
+          readOnly={!isRunning && bodyState !== 'tooLong'}
+          onChange={writing.onType}
         />
-        {!hasTyped && phase !== 'finished' && (
-          <TextButton icon="shuffle-variant" label="New prompt" onPress={onNewPrompt} />
+        {bodyState === 'untouched' && phase !== 'finished' && (
+          <TextButton icon="shuffle-variant" label="New prompt" onPress={writing.onNewPrompt} />
         )}
       </Section>
-    </Page>
+    </WritingPage>
   );
 }
 

@@ -1,6 +1,6 @@
 import debounce from 'lodash.debounce';
 
-import { getErrorMessage, isRefusal } from '@/lib/errors';
+import { getSaveMessage, isRefusal } from '@/lib/errors';
 import { Superseded } from '@/storage/database';
 import { createSignal } from '@/utils/signal';
 
@@ -21,6 +21,7 @@ export type Drafts = {
   subscribe: (listener: () => void) => () => void;
   /** Never rejects: a draft that fails stays, with its reason. */
   saveAll: () => Promise<void>;
+  discard: (key: string) => void;
   discardAll: () => void;
 };
 
@@ -37,10 +38,9 @@ export function createDrafts(): Drafts {
     try {
       await draft.save();
     } catch (error) {
-      const cause = getErrorMessage(error);
-      if (isRefusal(error)) failure = cause;
+      if (isRefusal(error)) failure = getSaveMessage(error);
       else if (!(error instanceof Superseded))
-        failure = `Couldn’t save (${cause}). Your words are still here.`;
+        failure = `${getSaveMessage(error)} Your words are still here.`;
     }
     draft.saving = undefined;
     const latest = drafts.get(key);
@@ -72,6 +72,10 @@ export function createDrafts(): Drafts {
     hasAny: () => drafts.size > 0,
     subscribe: changed.subscribe,
     saveAll,
+    discard(key) {
+      drafts.delete(key);
+      changed.emit();
+    },
     discardAll() {
       saveSoon.cancel();
       drafts.clear();

@@ -103,6 +103,8 @@ export const journal = {
     await user.seesValue(ANY_PROMPT, 'One, two');
     await user.wait(60_000);
     await user.tap('Finish');
+    await user.sees('Finish early?');
+    await user.tap('Finish');
     await user.sees('Finished after 3:');
     await user.tap('Back');
     await user.counts('button', /^Free write · 3:\d\d$/, 1);

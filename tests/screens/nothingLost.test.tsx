@@ -61,7 +61,7 @@ test('a failed save keeps the text, also after leaving, until Retry works', asyn
   await user.launch(MORNING);
   failWrites();
   await user.type(FIRST, 'Precious');
-  await user.sees('disk is full');
+  await user.sees('storage is full');
   await user.tap('Back');
   await user.sees('Some writing isn’t saved');
   await user.tap('Morning check-in');

@@ -1,27 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useSyncExternalStore } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import TextButton from '@/components/buttons/TextButton';
-import { useDrafts } from '@/providers/DatabaseProvider';
+import { useSaveStatus } from '@/hooks/useSaveStatus';
 
-import Banner from './Banner';
+import SaveFailure from './SaveFailure';
 
 /** Stays on the tabs for as long as some writing has failed to save. */
 export default function UnsavedBanner(): ReactNode {
-  const drafts = useDrafts();
-  const failure = useSyncExternalStore(drafts.subscribe, () => drafts.getFailure());
+  const { failure, onRetry } = useSaveStatus();
   const isFocused = useIsFocused();
   if (!failure || !isFocused) return null;
   return (
     <View className="bg-page px-4 py-1">
-      <Banner
-        icon="alert-circle-outline"
-        tone="danger"
-        message={`Some writing isn’t saved. ${failure}`}
-      >
-        <TextButton label="Retry" onPress={drafts.saveAll} />
-      </Banner>
+      <SaveFailure message={`Some writing isn’t saved. ${failure}`} onRetry={onRetry} />
     </View>
   );
 }

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 
-export type LockedTextProps = { isLocked: boolean; getText: () => string; children: ReactNode };
+import TextArea from './TextArea';
 
-/** A read-only field can be copied from as it is. Android's cannot, and has a twin of this file. */
-export default function LockedText({ children }: LockedTextProps): ReactNode {
-  return children;
+export type LockedTextProps = { label: string; text: string; minHeight?: number };
+
+/** Text that can be copied but not changed. */
+export default function LockedText({ text, ...rest }: LockedTextProps): ReactNode {
+  return <TextArea readOnly value={text} {...rest} />;
 }

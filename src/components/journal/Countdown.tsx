@@ -7,11 +7,11 @@ import { formatSeconds, getElapsedMs, type Stopwatch } from '@/rules/journal/fre
 const LOOK_EVERY_MS = 250;
 
 export default function Countdown({ stopwatch }: { stopwatch: Stopwatch }): ReactNode {
-  const [now, setNow] = useState(Date.now);
+  const [now, setNow] = useState(0);
 
   useEffect(() => {
     if (stopwatch.since === null) return;
-    const timer = setInterval(() => setNow(Date.now()), LOOK_EVERY_MS);
+    const timer = setInterval(() => setNow(performance.now()), LOOK_EVERY_MS);
     return () => clearInterval(timer);
   }, [stopwatch]);
 

@@ -3,13 +3,13 @@ import { type ReactNode, useState } from 'react';
 import TextButton from '@/components/buttons/TextButton';
 import LongText from '@/components/form/LongText';
 import Section from '@/components/layout/Section';
-import { useEntryEditor } from '@/hooks/journal/useEntryEditor';
-import type { EntrySlot, EntryText } from '@/lib/records/journal';
+import type { EntryEditor } from '@/hooks/journal/useEntryEditor';
+import type { EntryText } from '@/lib/records/journal';
 
-type EntryFieldsProps = { slot: EntrySlot; opening: EntryText };
+type EntryFieldsProps = { editor: EntryEditor; opening: EntryText };
 
-export default function EntryFields({ slot, opening }: EntryFieldsProps): ReactNode {
-  const { onAnswer, onNotes } = useEntryEditor(slot, opening);
+export default function EntryFields({ editor, opening }: EntryFieldsProps): ReactNode {
+  const { onAnswer, onNotes } = editor;
   const [wantsNotes, setWantsNotes] = useState(false);
   return (
     <>

@@ -1,48 +1,89 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 
 import { useAutosave } from '@/hooks/useAutosave';
 import { useSnapshot } from '@/hooks/useRead';
-import type { EntrySlot, EntryText } from '@/lib/records/journal';
+import type { Answer, EntrySlot, EntryText, Session } from '@/lib/records/journal';
 import { useDrafts } from '@/providers/DatabaseProvider';
-import { generateAnswerFields } from '@/rules/journal/entryText';
-import { getEntry, saveEntry } from '@/storage/journal/entries';
-import { getPrompts } from '@/storage/journal/prompts';
+import {
+  generateAnswerFields,
+  getWrittenAnswers,
+  getWrittenTexts,
+  hasTooLongText,
+  keepWhatFits
+} from '@/rules/journal/entryText';
+import type { Drafts } from '@/services/drafts';
+import { getEntries, getEntry, saveEntry } from '@/storage/journal/entries';
+import { getEntryPrompts } from '@/storage/journal/prompts';
+import type { Db } from '@/storage/schema';
 
-type EntryEditor = {
+export type EntryOpening = { text: EntryText; morningAnswers: Answer[] };
+
+export type EntryEditor = {
+  draftKey: string;
+  isBlank: boolean;
   onAnswer: (index: number, answer: string) => void;
   onNotes: (notes: string) => void;
 };
 
-export function getEntryDraftKey({ date, session }: EntrySlot): string {
+const UNWRITTEN: EntryText = { answers: [], notes: null };
+const TOO_LONG =
+  'An answer or note is over the limit of 100,000 characters. Shorten it so that it can be kept.';
+
+function getDraftKey({ date, session }: EntrySlot): string {
   return `entry:${date}:${session}`;
 }
 
 /** Text that is still waiting to be saved is newer than the stored entry, so it comes first. */
-export function useOpeningText(slot: EntrySlot): EntryText | undefined {
+async function getDayTexts(
+  db: Db,
+  drafts: Drafts,
+  date: string
+): Promise<Record<Session, EntryText>> {
+  const morning = drafts.get<EntryText>(getDraftKey({ date, session: 'morning' }));
+  const evening = drafts.get<EntryText>(getDraftKey({ date, session: 'evening' }));
+  const entries = await getEntries(db, [date]);
+  const getStored = (session: Session): EntryText =>
+    entries.find((entry) => entry.session === session) ?? UNWRITTEN;
+  return { morning: morning ?? getStored('morning'), evening: evening ?? getStored('evening') };
+}
+
+async function saveWhatFits(db: Db, slot: EntrySlot, text: EntryText): Promise<void> {
+  const fitting = hasTooLongText(text) ? keepWhatFits(text, await getEntry(db, slot)) : text;
+  await saveEntry(db, slot, fitting, new Date());
+}
+
+export function useEntryOpening({ date, session }: EntrySlot): EntryOpening | undefined {
   const drafts = useDrafts();
-  return useSnapshot(async (db) => {
-    const text = drafts.get<EntryText>(getEntryDraftKey(slot)) ?? (await getEntry(db, slot));
-    const prompts = await getPrompts(db, slot.session);
-    return {
-      answers: generateAnswerFields(text?.answers ?? [], prompts),
-      notes: text?.notes ?? null
-    };
-  });
+  const texts = useSnapshot((db) => getDayTexts(db, drafts, date));
+  const prompts = useSnapshot(getEntryPrompts);
+  if (!texts || !prompts) return undefined;
+  const { answers, notes } = texts[session];
+  return {
+    text: { answers: generateAnswerFields(answers, prompts[session]), notes },
+    morningAnswers: getWrittenAnswers(texts.morning)
+  };
 }
 
 /** The text lives in a ref, so that a keystroke draws nothing but its own field. */
 export function useEntryEditor(slot: EntrySlot, opening: EntryText): EntryEditor {
-  const text = useRef(opening);
-  const autosave = useAutosave<EntryText>(getEntryDraftKey(slot), (db, value) =>
-    saveEntry(db, slot, value, new Date())
+  const draftKey = getDraftKey(slot);
+  const autosave = useAutosave<EntryText>(
+    draftKey,
+    (db, value) => saveWhatFits(db, slot, value),
+    (value) => (hasTooLongText(value) ? TOO_LONG : null)
   );
+  const text = useRef(opening);
+  const [isBlank, setIsBlank] = useState(!getWrittenTexts(opening).length);
 
   function change(changes: Partial<EntryText>): void {
     text.current = { ...text.current, ...changes };
+    setIsBlank(!getWrittenTexts(text.current).length);
     autosave(text.current);
   }
 
   return {
+    draftKey,
+    isBlank,
     onAnswer: (index, answer) =>
       change({
         answers: text.current.answers.map((field, at) =>

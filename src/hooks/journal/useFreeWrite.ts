@@ -1,65 +1,79 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { generateId } from '@/device/ids';
 import { onLeaving } from '@/device/lifecycle';
 import { useAutosave } from '@/hooks/useAutosave';
-import { useSnapshot } from '@/hooks/useRead';
 import { useAction } from '@/hooks/useWrite';
-import { FREE_WRITE_SECONDS, MAX_LONG_TEXT } from '@/lib/limits';
+import { FREE_WRITE_SECONDS } from '@/lib/limits';
 import type { FreeWrite } from '@/lib/records/journal';
 import { useDrafts } from '@/providers/DatabaseProvider';
+import { isBlank } from '@/rules/journal/entryText';
 import { getElapsedMs, type Stopwatch } from '@/rules/journal/freeWriteClock';
-import type { Drafts } from '@/services/drafts';
-import { getFreeWrite, saveFreeWrite } from '@/storage/journal/freeWrites';
+import { getExcess } from '@/rules/journal/longText';
+import { isSecondTap } from '@/rules/secondTap';
+import { saveFreeWrite } from '@/storage/journal/freeWrites';
 import { getUnusedPrompt, markPromptUsed } from '@/storage/journal/prompts';
-import type { Db } from '@/storage/schema';
 import { getLocalDate } from '@/utils/dates';
 
-export type FreeWriteOpening = { session: FreeWrite; isNew: boolean };
+import { useFreeWriteActions } from './useFreeWriteActions';
+import { FREE_WRITE_DRAFT, type FreeWriteOpening } from './useFreeWriteOpening';
 
-type FreeWriteControls = {
+type BodyState = 'untouched' | 'blank' | 'written' | 'tooLong';
+
+export type FreeWriteControls = {
   phase: 'running' | 'paused' | 'finished';
   stopwatch: Stopwatch;
   promptText: string;
-  hasTyped: boolean;
-  /** Text that is too long to save stays editable, so that it can be shortened. */
-  isTooLong: boolean;
+  bodyState: BodyState;
   onType: (body: string) => void;
   onNewPrompt: () => void;
   onPause: () => void;
   onResume: () => void;
   onFinish: () => void;
+  onDelete: () => void;
 };
 
 const FULL_MS = FREE_WRITE_SECONDS * 1000;
 const NOTE_TIME_EVERY_MS = 4000;
 
-export const FREE_WRITE_DRAFT = 'freeWrite';
-
-/** A session that is still waiting to be saved comes first, then one that was left unfinished. */
-async function getOpening(db: Db, drafts: Drafts, id?: string): Promise<FreeWriteOpening> {
-  const waiting = drafts.get<FreeWrite>(FREE_WRITE_DRAFT);
-  const known = waiting && (!id || waiting.id === id) ? waiting : await getFreeWrite(db, id);
-  if (known) return { session: known, isNew: false };
-  const now = new Date();
-  const promptText = await getUnusedPrompt(db);
-  const session = {
-    id: generateId(),
-    date: getLocalDate(now),
-    promptText,
-    body: '',
-    startedAt: now.toISOString(),
-    durationSec: 0,
-    completed: false,
-    draft: true
-  };
-  return { session, isNew: true };
+function getBodyState(body: string): BodyState {
+  if (getExcess(body)) return 'tooLong';
+  return isBlank(body) ? 'blank' : 'written';
 }
 
-export function useFreeWriteOpening(id?: string): FreeWriteOpening | undefined {
-  const drafts = useDrafts();
-  return useSnapshot((db) => getOpening(db, drafts, id));
+/** Calls back every few seconds while the stopwatch runs, and at the moment that time is up. */
+function useTicks(stopwatch: Stopwatch, onTick: (isTimeUp: boolean) => void): void {
+  const tick = useEffectEvent(onTick);
+  useEffect(() => {
+    if (stopwatch.since === null) return;
+    const getMsLeft = (): number => FULL_MS - getElapsedMs(stopwatch, performance.now());
+    let timer: ReturnType<typeof setTimeout>;
+    function wait(): void {
+      timer = setTimeout(
+        () => {
+          tick(getMsLeft() === 0);
+          wait();
+        },
+        Math.max(10, Math.min(NOTE_TIME_EVERY_MS, getMsLeft()))
+      );
+    }
+    wait();
+    return () => clearTimeout(timer);
+  }, [stopwatch]);
+}
+
+/** Calls back when the user leaves the screen or the app. */
+function useOnLeaving(onLeave: () => void): void {
+  const screen = useNavigation();
+  const leave = useEffectEvent(onLeave);
+  useEffect(() => {
+    const stops = [
+      onLeaving(() => leave()),
+      screen.addListener('blur', () => leave()),
+      screen.addListener('beforeRemove', () => leave())
+    ];
+    return () => stops.forEach((stopListening) => stopListening());
+  }, [screen]);
 }
 
 export function useFreeWrite(
@@ -69,80 +83,81 @@ export function useFreeWrite(
   const act = useAction();
   const drafts = useDrafts();
   const screen = useNavigation();
+  const { confirmFinish, remove } = useFreeWriteActions();
   const autosave = useAutosave<FreeWrite>(FREE_WRITE_DRAFT, saveFreeWrite);
   const [stopwatch, setStopwatch] = useState<Stopwatch>(() => ({
     bankedMs: opened.durationSec * 1000,
-    since: opened.draft && (isNew || resumes) ? Date.now() : null
+    since: opened.draft && (isNew || resumes) ? performance.now() : null
   }));
   const [isFinished, setIsFinished] = useState(!opened.draft);
   const [promptText, setPromptText] = useState(opened.promptText);
-  const [hasTyped, setHasTyped] = useState(!!opened.body);
-  const [isTooLong, setIsTooLong] = useState(opened.body.length > MAX_LONG_TEXT);
-  // In a ref, so that a keystroke draws nothing, and one that races the bell is still saved whole.
+  const [bodyState, setBodyState] = useState(opened.body ? getBodyState(opened.body) : 'untouched');
+  // In a ref, so that a keystroke draws nothing, and one that arrives at 0:00 is still saved.
   const session = useRef(opened);
+
+  const isRunning = stopwatch.since !== null;
 
   function note(changes: Partial<FreeWrite>): void {
     const timing = session.current.draft && {
-      durationSec: Math.floor(getElapsedMs(stopwatch, Date.now()) / 1000)
+      durationSec: Math.floor(getElapsedMs(stopwatch, performance.now()) / 1000)
     };
     session.current = { ...session.current, ...timing, ...changes };
     autosave(session.current);
   }
 
-  function stop(isFinal: boolean): void {
-    if (!session.current.draft) return;
-    const bankedMs = getElapsedMs(stopwatch, Date.now());
+  /** Stopping the clock at 0:00 also ends the session. */
+  function pause(): void {
+    if (!isRunning || !session.current.draft) return;
+    const bankedMs = getElapsedMs(stopwatch, performance.now());
     const completed = bankedMs >= FULL_MS;
-    note({ completed, draft: !isFinal && !completed });
+    note({ completed, draft: !completed });
     void drafts.saveAll();
     setStopwatch({ bankedMs, since: null });
-    setIsFinished(isFinal || completed);
+    setIsFinished(completed);
   }
 
-  const pause = useEffectEvent(() => stopwatch.since !== null && stop(false));
-  const tick = useEffectEvent(() => {
-    if (getElapsedMs(stopwatch, Date.now()) >= FULL_MS) stop(true);
+  function resume(): void {
+    const since = performance.now();
+    if (session.current.draft) setStopwatch(({ bankedMs }) => ({ bankedMs, since }));
+  }
+
+  /** The clock waits while the question is open. */
+  async function finish(): Promise<void> {
+    pause();
+    const { durationSec } = session.current;
+    if (!(await confirmFinish())) return isRunning ? resume() : undefined;
+    note({ durationSec, draft: false });
+    void drafts.saveAll();
+    setIsFinished(true);
+  }
+
+  useTicks(stopwatch, (isTimeUp) => {
+    if (isTimeUp) pause();
     else if (session.current.body) note({});
   });
+  useOnLeaving(pause);
 
+  // A session belongs to the day on which it was started or last resumed.
+  const fileUnderToday = useEffectEvent(() => {
+    const date = getLocalDate(new Date());
+    if (date !== session.current.date) note({ date });
+  });
   useEffect(() => {
-    if (stopwatch.since === null) return;
-    let timer: ReturnType<typeof setTimeout>;
-    function wait(): void {
-      timer = setTimeout(
-        () => {
-          tick();
-          wait();
-        },
-        Math.max(10, Math.min(NOTE_TIME_EVERY_MS, FULL_MS - getElapsedMs(stopwatch, Date.now())))
-      );
-    }
-    wait();
-    return () => clearTimeout(timer);
+    if (stopwatch.since !== null) fileUnderToday();
   }, [stopwatch]);
 
+  const markUsed = useEffectEvent((text: string) => void act((db) => markPromptUsed(db, text)));
   useEffect(() => {
-    const stops = [
-      onLeaving(() => pause()),
-      screen.addListener('blur', () => pause()),
-      screen.addListener('beforeRemove', () => pause())
-    ];
-    return () => stops.forEach((stopListening) => stopListening());
-  }, [screen]);
-
-  useEffect(() => {
-    if (isNew) void act((db) => markPromptUsed(db, promptText));
-  }, [act, isNew, promptText]);
+    if (isNew) markUsed(promptText);
+  }, [isNew, promptText]);
 
   return {
-    phase: isFinished ? 'finished' : stopwatch.since === null ? 'paused' : 'running',
+    phase: isFinished ? 'finished' : isRunning ? 'running' : 'paused',
     stopwatch,
     promptText,
-    hasTyped,
-    isTooLong,
+    bodyState,
     onType(body) {
-      setHasTyped(true);
-      setIsTooLong(body.length > MAX_LONG_TEXT);
+      setBodyState(getBodyState(body));
       note({ body });
     },
     onNewPrompt: () =>
@@ -151,10 +166,13 @@ export function useFreeWrite(
         if (session.current.body) return;
         session.current = { ...session.current, promptText: text };
         setPromptText(text);
-        setStopwatch({ bankedMs: 0, since: Date.now() });
+        setStopwatch({ bankedMs: 0, since: performance.now() });
       }),
-    onPause: () => stop(false),
-    onResume: () => setStopwatch({ ...stopwatch, since: Date.now() }),
-    onFinish: () => stop(true)
+    onPause: () => isSecondTap() || pause(),
+    onResume: () => isSecondTap() || resume(),
+    onFinish: () => isSecondTap() || void finish(),
+    async onDelete() {
+      if ((await remove(session.current)) && screen.isFocused()) screen.goBack();
+    }
   };
 }

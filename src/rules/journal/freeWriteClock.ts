@@ -2,7 +2,10 @@ import { FREE_WRITE_SECONDS } from '@/lib/limits';
 import type { FreeWriteOutline } from '@/lib/records/journal';
 import { joinParts } from '@/utils/words';
 
-/** Time comes from the clock and not from counting ticks. `since` is null while it is stopped. */
+/**
+ * `since` is a reading of `performance.now()`, which setting the phone's clock does not move. It is
+ * null while the stopwatch is stopped.
+ */
 export type Stopwatch = { bankedMs: number; since: number | null };
 
 export function getElapsedMs({ bankedMs, since }: Stopwatch, now: number): number {

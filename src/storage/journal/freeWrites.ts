@@ -9,8 +9,7 @@ const COLUMNS = freeWriteSchema.keyof().options;
 
 /** A session that is left blank is not kept, unless it was sat through to the end. */
 export async function saveFreeWrite(db: Db, session: FreeWrite): Promise<void> {
-  if (isBlank(session.body) && !session.completed)
-    await db.deleteFrom('freeWrites').where('id', '=', session.id).execute();
+  if (isBlank(session.body) && !session.completed) await deleteFreeWrite(db, session.id);
   else
     await saveById(db, 'freeWrites', {
       ...freeWriteSchema.parse(session),
@@ -47,6 +46,6 @@ export async function getFreeWrite(db: Db, id?: string): Promise<FreeWrite | nul
   );
 }
 
-export async function finishFreeWrite(db: Db, id: string): Promise<void> {
-  await db.updateTable('freeWrites').set({ draft: false }).where('id', '=', id).execute();
+export async function deleteFreeWrite(db: Db, id: string): Promise<void> {
+  await db.deleteFrom('freeWrites').where('id', '=', id).execute();
 }
