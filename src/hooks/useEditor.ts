@@ -15,6 +15,8 @@ type Outcome = Promise<unknown>;
 export type Editor<Values extends FieldValues> = {
   form: UseFormReturn<Values>;
   failure: string | null;
+  /** For a cause that goes away while the values stay the same. */
+  clearFailure: () => void;
   onSave: () => void;
   /** Runs another way of finishing, such as deleting, and closes when it succeeds. */
   finishWith: (work: () => Outcome) => Promise<void>;
@@ -68,5 +70,5 @@ export function useEditor<Values extends FieldValues>(
     if (!isSecondTap()) void form.handleSubmit((values) => finishWith(() => save(values)))();
   }
 
-  return { form, failure, onSave, finishWith };
+  return { form, failure, clearFailure: () => setFailure(null), onSave, finishWith };
 }

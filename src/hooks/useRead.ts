@@ -90,13 +90,14 @@ function getWeek(date: string): DateRange {
 }
 
 /** Reads the week that holds the date, and then the weeks on either side. */
-export function useWeekRead<Data extends Answer>(
-  read: Read<[DateRange], Data>,
-  date: string
+export function useWeekRead<Rest extends unknown[], Data extends Answer>(
+  read: Read<[DateRange, ...Rest], Data>,
+  date: string,
+  ...rest: Rest
 ): Data | undefined {
-  const week = useRead(read, getWeek(date));
-  const sides = week === undefined ? [] : [7, -7];
-  useReadAhead(read, ...sides.map((days): [DateRange] => [getWeek(addDays(date, days))]));
+  const getArgs = (days: number): [DateRange, ...Rest] => [getWeek(addDays(date, days)), ...rest];
+  const week = useRead(read, ...getArgs(0));
+  useReadAhead(read, ...(week === undefined ? [] : [7, -7]).map(getArgs));
   return week;
 }
 

@@ -50,7 +50,16 @@ export function makeUpBackup({
   const first = addDays(today, -days);
   const at = (date, time = '08:00') => `${date}T${time}:00.000Z`;
   const fixed = createRandom(seed);
-  const prompts = VERSION_1_PROMPTS.map((prompt) => ({ ...prompt }));
+  const prompts = Object.entries(VERSION_1_PROMPTS).flatMap(([session, texts]) =>
+    texts.map((text, order) => ({
+      id: `${session}-${order + 1}`,
+      session,
+      text,
+      order,
+      active: true,
+      used: false
+    }))
+  );
   const people = ['Me', 'Sam', 'Mia'].map((name, index) => ({
     id: `person-${index}`,
     name,
