@@ -48,6 +48,7 @@ module.exports = {
   android: {
     package: APP_ID,
     allowBackup: false,
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: {
       foregroundImage: './assets/icon-foreground.png',
       monochromeImage: './assets/icon-foreground.png',

@@ -1,5 +1,5 @@
 import * as library from 'expo-calendar';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import type { DeviceCalendar } from '@/lib/deviceTypes';
 
@@ -7,6 +7,6 @@ import { createCalendarAdapter } from './calendarAdapter';
 
 /** Null where there is no phone calendar at all. */
 export const deviceCalendar: DeviceCalendar | null = createCalendarAdapter(
-  library,
+  { ...library, openURL: (url) => Linking.openURL(url) },
   Platform.OS === 'ios' ? 'ios' : 'android'
 );

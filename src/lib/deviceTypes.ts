@@ -18,39 +18,74 @@ export type PhoneCalendar = {
   staleReason: 'hidden' | 'unsynced' | null;
 };
 
-export type DeviceEvent = {
-  id: string;
-  calendarId: string;
+export type PhoneRepeat = {
+  unit: 'day' | 'week' | 'month' | 'year';
+  interval: number;
+  /** The last date, inclusive. */
+  until: string | null;
+};
+
+/** Names an event, or one date of a series. Calendar and time find it where its id alone does not. */
+export type EventRef = { id: string; calendarId: string; when: When };
+
+export type DeviceEvent = EventRef & {
   title: string;
-  when: When;
+  place?: string;
   notes: string;
-  /** Shared by every occurrence of a repeating event. */
+  /** Minutes before the start, ascending. Null in an Android listing, which leaves them out. */
+  alerts?: number[] | null;
+  /** The series' own id, on each of its occurrences. On Android a changed one has another `id`. */
   seriesId: string | null;
+  /** Other apps' rules can also name weekdays or a count, so only a listing gives the dates. */
+  repeat?: PhoneRepeat | null;
+  /** An occurrence that was edited apart from its series. */
+  isChanged?: boolean;
+  /** Called off by its organiser, or declined by the calendar's owner. */
   cancelled: boolean;
 };
 
 /** What the app does not edit but must carry along when an event changes calendar. */
-export type EventExtras = { location: string | null; url: string | null; alarms: object[] };
+export type EventExtras = { url: string | null; alarms: object[] };
 
-export type EventWrite = Pick<DeviceEvent, 'title' | 'when' | 'notes'> & Partial<EventExtras>;
+/** Replaces one alert and keeps every other alarm. Null on either side means none. */
+export type AlertChange = { from: number | null; to: number | null };
+
+export type EventWrite = Pick<DeviceEvent, 'title' | 'when' | 'notes'> &
+  Partial<EventExtras & { place: string; alert: AlertChange }>;
+
+/** An event that does not repeat, a whole series, one of its dates, or that date and all later. */
+export type EventScope = 'single' | 'series' | 'date' | 'onward';
 
 type EventLookup =
   { kind: 'found'; event: DeviceEvent; extras: EventExtras } | { kind: 'missing' | 'unknown' };
 
+/** Calls fail with `NoAnswer` after a time-out, and with `NeedsHandOver` where a write is unsafe. */
 export type DeviceCalendar = {
+  /** Whether the scopes `date` and `onward` work on this phone. */
+  canChangeOneDate: boolean;
   getPermission(): Promise<Permission>;
   requestPermission(): Promise<Permission>;
   listCalendars(): Promise<PhoneCalendar[]>;
   /** Every event that overlaps the dates, both inclusive. */
   listEvents(calendarId: string, from: string, to: string): Promise<DeviceEvent[]>;
-  findEvent(deviceEventId: string): Promise<EventLookup>;
-  hasGuests(deviceEventId: string): Promise<boolean>;
-  createEvent(calendarId: string, event: EventWrite): Promise<string>;
-  /** Writes only the given fields. */
-  updateEvent(deviceEventId: string, event: Partial<EventWrite>): Promise<void>;
-  /** An event that is already gone counts as deleted. */
-  deleteEvent(deviceEventId: string): Promise<void>;
-  openEvent(deviceEventId: string, when: When): Promise<void>;
+  /** A series is answered by its first occurrence, where that can be told. */
+  findEvent(ref: EventRef | string): Promise<EventLookup>;
+  /** The organiser is not a guest. */
+  hasGuests(ref: EventRef | string): Promise<boolean>;
+  createEvent(
+    calendarId: string,
+    event: EventWrite & { repeat?: PhoneRepeat | null }
+  ): Promise<string>;
+  /** Writes only the given fields. The times of a series can't be changed. */
+  updateEvent(
+    ref: EventRef | string,
+    changes: Partial<EventWrite>,
+    scope?: 'single' | 'series'
+  ): Promise<void>;
+  /** What is already gone counts as deleted. */
+  deleteEvent(ref: EventRef | string, scope?: EventScope): Promise<void>;
+  /** iOS answers when its sheet is closed. Android leaves for the calendar app and answers at once. */
+  openEvent(ref: EventRef | string, when?: When): Promise<void>;
 };
 
 export type Reminder = { id: string; fireAt: Date; title: string; body: string };
@@ -60,6 +95,10 @@ export type Reminders = {
   capacity: number;
   getPermission(): Promise<Permission>;
   requestPermission(): Promise<Permission>;
+  /** Without this, Android may deliver a reminder up to an hour late. */
+  canBeExact(): Promise<boolean>;
+  /** Leaves for a page of Android's Settings. Reminders gain from it once they are scheduled again. */
+  requestExact(): Promise<boolean>;
   /** Replaces a waiting reminder that has the same id. */
   schedule(id: string, fireAt: Date, title: string, body: string): Promise<'scheduled' | 'denied'>;
   listIds(): Promise<string[]>;
