@@ -7,7 +7,8 @@ import DictationTip from '@/components/journal/DictationTip';
 import EntryFields from '@/components/journal/EntryFields';
 import KeyboardBar from '@/components/journal/KeyboardBar';
 import Heading from '@/components/layout/Heading';
-import WritingPage from '@/components/layout/WritingPage';
+import Screen from '@/components/layout/Screen';
+import WritingHeader from '@/components/layout/WritingHeader';
 import AppText from '@/components/text/AppText';
 import { formatDate } from '@/device/formats';
 import { useEntryOutline } from '@/hooks/journal/useDayJournal';
@@ -45,15 +46,19 @@ function Entry({ slot, opening }: EntryProps): ReactNode {
   const editor = useEntryEditor(slot, opening.text);
   return (
     <>
-      <WritingPage
-        draftKey={editor.draftKey}
-        hidesSaveState={editor.isBlank}
-        controls={<TextButton look="filled" label="Done" onPress={() => navigation.goBack()} />}
+      <Screen
+        header={
+          <WritingHeader
+            draftKey={editor.draftKey}
+            hidesSaveState={editor.isBlank}
+            controls={<TextButton look="filled" label="Done" onPress={() => navigation.goBack()} />}
+          />
+        }
       >
         <EntryHeading slot={slot} />
         <DictationTip />
         <EntryFields editor={editor} opening={opening.text} />
-      </WritingPage>
+      </Screen>
       <KeyboardBar />
     </>
   );

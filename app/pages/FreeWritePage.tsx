@@ -6,8 +6,9 @@ import TextButton from '@/components/buttons/TextButton';
 import LongText from '@/components/form/LongText';
 import Icon from '@/components/Icon';
 import Countdown from '@/components/journal/Countdown';
+import Screen from '@/components/layout/Screen';
 import Section from '@/components/layout/Section';
-import WritingPage from '@/components/layout/WritingPage';
+import WritingHeader from '@/components/layout/WritingHeader';
 import AppText from '@/components/text/AppText';
 import KeepAwake from '@/device/KeepAwake';
 import { type FreeWriteControls, useFreeWrite } from '@/hooks/journal/useFreeWrite';
@@ -79,11 +80,15 @@ function Session({ opening, resumes }: SessionProps): ReactNode {
   const hasText = bodyState === 'written' || bodyState === 'tooLong';
 
   return (
-    <WritingPage
-      draftKey={FREE_WRITE_DRAFT}
-      controls={<Controls writing={writing} />}
-      status={!isRunning && <StoppedLine writing={writing} hasText={hasText} />}
-      hidesSaveState={isRunning || !hasText}
+    <Screen
+      header={
+        <WritingHeader
+          draftKey={FREE_WRITE_DRAFT}
+          controls={<Controls writing={writing} />}
+          status={!isRunning && <StoppedLine writing={writing} hasText={hasText} />}
+          hidesSaveState={isRunning || !hasText}
+        />
+      }
     >
       {isRunning && <KeepAwake />}
       <Section title={promptText}>
@@ -100,7 +105,7 @@ function Session({ opening, resumes }: SessionProps): ReactNode {
           <TextButton icon="shuffle-variant" label="New prompt" onPress={writing.onNewPrompt} />
         )}
       </Section>
-    </WritingPage>
+    </Screen>
   );
 }
 

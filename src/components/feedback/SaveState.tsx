@@ -7,7 +7,7 @@ import { useSaveStatus } from '@/hooks/useSaveStatus';
 
 type SaveStateProps = { draftKey: string; isHidden?: boolean };
 
-/** Says "Saving…" or "Saved" once something has been typed. `WritingPage` shows any failure. */
+/** Says "Saving…" or "Saved" once something has been typed. `WritingHeader` shows any failure. */
 export default function SaveState({ draftKey, isHidden }: SaveStateProps): ReactNode {
   const { isWaiting, failure } = useSaveStatus(draftKey);
   const [hasTyped, setHasTyped] = useState(false);

@@ -5,39 +5,27 @@ import SaveFailure from '@/components/feedback/SaveFailure';
 import SaveState from '@/components/feedback/SaveState';
 import { useSaveStatus } from '@/hooks/useSaveStatus';
 
-import Heading from './Heading';
 import PageHeader from './PageHeader';
-import Screen from './Screen';
 
-type WritingPageProps = {
+type WritingHeaderProps = {
   draftKey: string;
-  title?: string;
-  subtitle?: string;
   /** Beside the save state. */
   controls?: ReactNode;
   /** A line under the controls. */
   status?: ReactNode;
   /** Leaves out "Saving…" and "Saved". A failure always shows. */
   hidesSaveState?: boolean;
-  children: ReactNode;
 };
 
-function DraftFailure({ draftKey }: { draftKey: string }): ReactNode {
-  const { failure, onRetry } = useSaveStatus(draftKey);
-  return !!failure && <SaveFailure message={failure} onRetry={onRetry} />;
-}
-
-/** A page of long text. Whether that text is saved stays in view, however far it is scrolled. */
-export default function WritingPage({
+/** Heads a page of long text, so that whether it is saved stays in view however far it scrolls. */
+export default function WritingHeader({
   draftKey,
-  title,
-  subtitle,
   controls,
   status,
-  hidesSaveState,
-  children
-}: WritingPageProps): ReactNode {
-  const header = (
+  hidesSaveState
+}: WritingHeaderProps): ReactNode {
+  const { failure, onRetry } = useSaveStatus(draftKey);
+  return (
     <View className="gap-2">
       <PageHeader>
         <View className="shrink flex-row flex-wrap items-center justify-end gap-x-2">
@@ -46,13 +34,7 @@ export default function WritingPage({
         </View>
       </PageHeader>
       {status}
-      <DraftFailure draftKey={draftKey} />
+      {!!failure && <SaveFailure message={failure} onRetry={onRetry} />}
     </View>
-  );
-  return (
-    <Screen header={header}>
-      {!!title && <Heading title={title} subtitle={subtitle} />}
-      {children}
-    </Screen>
   );
 }
