@@ -7,7 +7,7 @@ import Frame, { type FrameProps } from './Frame';
 
 type ScreenProps = FrameProps & Pick<ScrollViewProps, 'refreshControl'>;
 
-const ROOM_BELOW_CARET = 72;
+export const ROOM_BELOW_CARET = 72;
 
 /** Lets the last row be scrolled clear of a notice. */
 export const ROOM_AT_END = 72;
