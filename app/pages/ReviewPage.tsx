@@ -1,111 +1,56 @@
-import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
 
-import Chip from '@/components/buttons/Chip';
-import TextButton from '@/components/buttons/TextButton';
 import EmptyState from '@/components/feedback/EmptyState';
-import SaveState from '@/components/feedback/SaveState';
 import Page from '@/components/layout/Page';
-import GoalsStep from '@/components/reviews/GoalsStep';
-import HabitsStep from '@/components/reviews/HabitsStep';
-import WheelStep from '@/components/reviews/WheelStep';
-import WritingStep, { getReviewDraftKey } from '@/components/reviews/WritingStep';
-import { usePalette } from '@/hooks/usePalette';
-import { useRead } from '@/hooks/useRead';
-import { useToday } from '@/hooks/useToday';
-import { useAction } from '@/hooks/useWrite';
-import { stepLabels } from '@/lib/labels/reviews';
+import GoalsStep, { FinishedGoals } from '@/components/reviews/GoalsStep';
+import HabitsStep, { FinishedHabits } from '@/components/reviews/HabitsStep';
+import ReviewHeading from '@/components/reviews/ReviewHeading';
+import ReviewSummary from '@/components/reviews/ReviewSummary';
+import StepButtons from '@/components/reviews/StepButtons';
+import WheelStep, { FinishedWheel } from '@/components/reviews/WheelStep';
+import WritingStep from '@/components/reviews/WritingStep';
+import { useReview } from '@/hooks/reviews/useReview';
+import { useReviewFlow } from '@/hooks/reviews/useReviewFlow';
 import type { Review, StepKey } from '@/lib/records/reviews';
-import { navigation, openTab, type ScreenProps } from '@/lib/routes';
-import { getReviewPurpose, getReviewTitle } from '@/rules/reviews/names';
-import { getReview, setStepDone, updateReview } from '@/storage/reviews/reviews';
+import { openTab, type ScreenProps } from '@/lib/routes';
+import { isStepDone } from '@/rules/reviews/steps';
 
-type StepProps = { review: Review; step?: StepKey };
+const STEPS = {
+  goals: { Open: GoalsStep, Finished: FinishedGoals },
+  wheel: { Open: WheelStep, Finished: FinishedWheel },
+  habits: { Open: HabitsStep, Finished: FinishedHabits }
+};
 
-function StepContent({ review, step }: Required<StepProps>): ReactNode {
-  if (step === 'goals') return <GoalsStep review={review} />;
-  if (step === 'wheel') return <WheelStep review={review} />;
-  if (step === 'habits') return <HabitsStep review={review} />;
-  return <WritingStep key={step} review={review} field={step} />;
-}
-
-function ReviewFlow({ review, step: asked }: StepProps): ReactNode {
-  const act = useAction();
-  const today = useToday();
-  const { accent } = usePalette();
-  const { id, steps, status, setAside } = review;
-  const [step, setStep] = useState(
-    () =>
-      (steps.find(({ key }) => key === asked) ?? steps.find(({ done }) => !done))?.key ?? 'wentWell'
-  );
-
-  const isDone = steps.some(({ key, done }) => key === step && done);
-
-  // Steps are meant for a day each, so the next is opened only if it is already due.
-  async function handleDone(): Promise<void> {
-    if (!(await act((db) => setStepDone(db, id, step, true)))) return;
-    const next = steps.find(({ key, done, dueDate }) => !done && key !== step && dueDate <= today);
-    if (next) setStep(next.key);
-    else navigation.goBack();
-  }
-
-  async function handleSetAside(): Promise<void> {
-    const isSaved = await act((db) => updateReview(db, id, () => ({ setAside: !setAside })));
-    if (isSaved && !setAside) navigation.goBack();
-  }
-
+// Each step has its own key. It then starts at the top, and a double tap on "Mark step done" is
+// seen to land on a different button.
+function ReviewSteps({ review, asked }: { review: Review; asked?: StepKey }): ReactNode {
+  const flow = useReviewFlow(review, asked);
+  const step = flow.shown;
+  if (step === 'summary') return <ReviewSummary flow={flow} />;
+  if (step === 'wentWell' || step === 'improve')
+    return <WritingStep key={step} flow={flow} step={step} />;
+  const { Open, Finished } = STEPS[step];
   return (
-    <Page
-      title={getReviewTitle(review, today)}
-      subtitle={getReviewPurpose(review)}
-      corner={<SaveState key={step} draftKey={getReviewDraftKey(review, step)} />}
-    >
-      <View role="radiogroup" aria-label="Steps" className="-my-2 flex-row flex-wrap gap-x-1.5">
-        {steps.map(({ key, done }) => (
-          <Chip
-            key={key}
-            role="radio"
-            aria-checked={key === step}
-            aria-label={stepLabels[key].name + (done ? ', done' : '')}
-            label={stepLabels[key].name}
-            icon={done ? 'check-circle' : key === step ? 'circle' : undefined}
-            color={key === step ? accent : undefined}
-            onPress={() => setStep(key)}
-          />
-        ))}
-      </View>
-      <StepContent review={review} step={step} />
-      {isDone ? (
-        <TextButton
-          look="card"
-          label="Reopen this step"
-          onPress={() => void act((db) => setStepDone(db, id, step, false))}
-        />
-      ) : (
-        <TextButton look="filled" label="Mark step done" onPress={() => void handleDone()} />
-      )}
-      {status !== 'done' && (
-        <TextButton
-          tone="quiet"
-          label={setAside ? 'Take this review up again' : 'Set this review aside'}
-          onPress={() => void handleSetAside()}
-        />
-      )}
+    <Page key={step}>
+      <ReviewHeading flow={flow} />
+      {isStepDone(review, step) ? <Finished review={review} /> : <Open review={review} />}
+      <StepButtons flow={flow} step={step} />
     </Page>
   );
 }
 
 export default function ReviewPage({ route: { params } }: ScreenProps<'Review'>): ReactNode {
-  const review = useRead(getReview, params.periodKey);
-  if (review) return <ReviewFlow review={review} step={params.step} />;
+  const review = useReview(params.periodKey);
+  if (!review) return null;
+  if (typeof review === 'object') return <ReviewSteps review={review} asked={params.step} />;
   return (
-    review === null && (
-      <Page title="Review">
+    <Page title="Review">
+      {review === 'none' && (
         <EmptyState
           message="There is no review for that period."
           action={{ label: 'See your reviews', onPress: () => openTab('Reviews') }}
         />
-      </Page>
-    )
+      )}
+    </Page>
   );
 }

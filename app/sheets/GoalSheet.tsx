@@ -4,57 +4,33 @@ import { useWatch } from 'react-hook-form';
 import ChoiceField from '@/components/form/ChoiceField';
 import TextField from '@/components/form/TextField';
 import Sheet from '@/components/layout/Sheet';
-import { useEditor } from '@/hooks/useEditor';
-import { useSnapshot } from '@/hooks/useRead';
-import { useWrite } from '@/hooks/useWrite';
+import Hint from '@/components/text/Hint';
+import { type OpenedGoal, useGoalEditor, useOpenedGoal } from '@/hooks/reviews/useGoalEditor';
 import { goalStatusLabels } from '@/lib/labels/reviews';
-import type { Habit } from '@/lib/records/planner';
-import { type Goal, goalSchema } from '@/lib/records/reviews';
+import { MAX_HABITS } from '@/lib/limits';
+import { goalSchema } from '@/lib/records/reviews';
 import type { ScreenProps } from '@/lib/routes';
 import { isBlank } from '@/rules/journal/entryText';
-import { getAllHabits } from '@/storage/planner/habits';
-import {
-  getGoals,
-  type GoalForm,
-  goalFormSchema,
-  NEW_HABIT,
-  saveGoal
-} from '@/storage/reviews/goals';
+import { NEW_HABIT } from '@/rules/reviews/goals';
 
-type GoalEditorProps = { reviewId: string; goal?: Goal; habits: Habit[] };
+type GoalEditorProps = OpenedGoal & { reviewId: string };
 
-const BLANK: GoalForm = {
-  title: '',
-  plan: '',
-  system: '',
-  linkedHabitId: null,
-  habitName: '',
-  status: 'active'
-};
 const STATUSES = goalSchema.shape.status.options.map((value) => ({
   value,
   label: goalStatusLabels[value].name
 }));
 
 function GoalEditor({ reviewId, goal, habits }: GoalEditorProps): ReactNode {
-  const write = useWrite();
-  const {
-    form: { control },
-    failure,
-    onSave
-  } = useEditor(goalFormSchema, { ...BLANK, ...goal }, (values) =>
-    write((db) => saveGoal(db, { reviewId, id: goal?.id }, values, new Date()))
-  );
+  const { form: { control }, failure, onSave, onDelete } = useGoalEditor(reviewId, goal);
   const [linkedHabitId, ...required] = useWatch({
     control,
     name: ['linkedHabitId', 'title', 'plan', 'system']
   });
 
+  const isFull = habits.filter(({ archived }) => !archived).length >= MAX_HABITS;
   const habitChoices = [
     { value: null, label: 'None' },
-    ...habits
-      .filter(({ id, archived }) => !archived || id === goal?.linkedHabitId)
-      .map(({ id, name }) => ({ value: id, label: name })),
+    ...habits.map(({ id, name, archived }) => ({ value: id, label: archived ? `${name} (archived)` : name })),
     { value: NEW_HABIT, label: 'New habit' }
   ];
 
@@ -64,6 +40,7 @@ function GoalEditor({ reviewId, goal, habits }: GoalEditorProps): ReactNode {
       failure={failure}
       canSave={!required.some(isBlank)}
       onSave={onSave}
+      onDelete={onDelete}
     >
       {goal && <ChoiceField control={control} name="status" label="Status" choices={STATUSES} />}
       <TextField control={control} name="title" label="Title" autoFocus={!goal} />
@@ -89,13 +66,15 @@ function GoalEditor({ reviewId, goal, habits }: GoalEditorProps): ReactNode {
         label="Daily habit that carries it"
         choices={habitChoices}
       />
+      {linkedHabitId === NEW_HABIT && isFull && (
+<Hint>All five habits are in use. Choose one of them, or archive one in Settings.</Hint>)}
       {linkedHabitId === NEW_HABIT && (
         <TextField
           control={control}
           name="habitName"
           label="Name"
           placeholder="The habit’s name"
-          autoFocus
+          autoFocus={!isFull}
         />
       )}
     </Sheet>
@@ -103,16 +82,6 @@ function GoalEditor({ reviewId, goal, habits }: GoalEditorProps): ReactNode {
 }
 
 export default function GoalSheet({ route: { params } }: ScreenProps<'Goal'>): ReactNode {
-  const goals = useSnapshot(getGoals);
-  const habits = useSnapshot(getAllHabits);
-  return (
-    goals &&
-    habits && (
-      <GoalEditor
-        reviewId={params.reviewId}
-        goal={goals.find(({ id }) => id === params.id)}
-        habits={habits}
-      />
-    )
-  );
+  const opened = useOpenedGoal(params.id);
+  return opened && <GoalEditor reviewId={params.reviewId} {...opened} />;
 }

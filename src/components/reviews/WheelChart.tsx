@@ -4,9 +4,8 @@ import Svg, { Circle, Line, Polygon, Text } from 'react-native-svg';
 
 import { usePalette } from '@/hooks/usePalette';
 import { MAX_SCORE } from '@/lib/limits';
-import { wheelAreaSchema } from '@/lib/records/reviews';
+import { type Wheel, wheelAreaSchema } from '@/lib/records/reviews';
 import { fonts } from '@/lib/theme';
-import type { Wheel } from '@/storage/reviews/wheel';
 
 type WheelChartProps = { wheel: Wheel; earlier: Wheel | null };
 

@@ -1,63 +1,85 @@
 import type { ReactNode } from 'react';
+import { type ScrollViewProps, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import Banner from '@/components/feedback/Banner';
 import LongText from '@/components/form/LongText';
+import Frame from '@/components/layout/Frame';
+import LongList from '@/components/layout/LongList';
+import { ROOM_BELOW_CARET } from '@/components/layout/Screen';
 import Section from '@/components/layout/Section';
-import { useAutosave } from '@/hooks/useAutosave';
-import { useRead, useSnapshot } from '@/hooks/useRead';
-import type { Review } from '@/lib/records/reviews';
-import { useDrafts } from '@/providers/DatabaseProvider';
-import { getPeriodName } from '@/rules/reviews/names';
-import { getPeriodRange, getPreviousPeriod } from '@/rules/reviews/periods';
-import { getFigures } from '@/storage/reviews/figures';
-import { getReview, updateReview } from '@/storage/reviews/reviews';
-import { countOf } from '@/utils/words';
+import WritingHeader from '@/components/layout/WritingHeader';
+import AppText from '@/components/text/AppText';
+import { useFigures } from '@/hooks/reviews/useFigures';
+import { useOwnWords } from '@/hooks/reviews/useOwnWords';
+import { getDraftKey, useReviewText } from '@/hooks/reviews/useReview';
+import type { ReviewFlow } from '@/hooks/reviews/useReviewFlow';
+import type { WritingStepKey } from '@/lib/records/reviews';
+import { getPeriodName, getQuestion } from '@/rules/reviews/names';
+import { getPreviousPeriod, type ReviewPeriod } from '@/rules/reviews/periods';
+import { isStepDone } from '@/rules/reviews/steps';
 
-type WritingStepProps = { review: Review; field: 'wentWell' | 'improve' };
+import OwnWordsRow from './OwnWordsRow';
+import PeriodFigures from './PeriodFigures';
+import ReviewHeading from './ReviewHeading';
+import StepButtons from './StepButtons';
 
-const LABELS_NAMED = 5;
+type WritingStepProps = { flow: ReviewFlow; step: WritingStepKey };
+type OwnWordsListProps = { review: ReviewPeriod; hasLabels: boolean; children: ReactNode };
 
-export function getReviewDraftKey(review: Review, field: string): string {
-  return `review:${review.id}:${field}`;
+function Scroller(props: ScrollViewProps): ReactNode {
+  return <KeyboardAwareScrollView bottomOffset={ROOM_BELOW_CARET} {...props} />;
 }
 
-function PeriodFigures({ review }: { review: Review }): ReactNode {
-  const figures = useRead(getFigures, getPeriodRange(getPreviousPeriod(review)));
-  if (!figures) return null;
-  const { dayCount, daysJournalled, tasksDone, labels, habits } = figures;
-  const named =
-    labels.slice(0, LABELS_NAMED).join(', ') + (labels.length > LABELS_NAMED ? ', …' : '');
-  const lines = [
-    `You journalled on ${daysJournalled} of ${dayCount} days, did ${countOf(tasksDone, 'task')} and labelled ${countOf(labels.length, 'day')}${named && ` (${named})`}.`,
-    habits.map(({ name, percent }) => `${name}:\u00a0${percent}%`).join(' · ')
-  ];
-  return <Banner icon="chart-line" message={lines.filter(Boolean).join('\n')} />;
-}
-
-export default function WritingStep({ review, field }: WritingStepProps): ReactNode {
-  const drafts = useDrafts();
-  const draftKey = getReviewDraftKey(review, field);
-  const autosave = useAutosave<string>(draftKey, (db, text) =>
-    updateReview(db, review.id, () => ({ [field]: text }))
+/** Its children, and under them what the user wrote in the period. */
+function OwnWordsList({ review, hasLabels, children }: OwnWordsListProps): ReactNode {
+  const { rows, onToggle } = useOwnWords(review, hasLabels);
+  const header = (
+    <View className="gap-4">
+      {children}
+      {rows.length > 0 && (
+        <AppText variant="heading" role="heading" aria-level={2}>
+          {`${getPeriodName(getPreviousPeriod(review))} in your own words`}
+        </AppText>
+      )}
+    </View>
   );
-  // Read afresh: the review in hand may be older than a save that has just finished.
-  const opening = useSnapshot(
-    async (db, key) => drafts.get<string>(draftKey) ?? (await getReview(db, key))?.[field] ?? '',
-    review.periodKey
-  );
-
-  const question =
-    field === 'wentWell'
-      ? `What went well in ${getPeriodName(getPreviousPeriod(review))}?`
-      : 'What would you like to improve?';
   return (
-    <>
-      {field === 'wentWell' && <PeriodFigures review={review} />}
-      <Section title={question}>
-        {opening !== undefined && (
-          <LongText label={question} initialText={opening} minHeight={180} onChange={autosave} />
-        )}
-      </Section>
-    </>
+    <LongList
+      data={rows}
+      keyExtractor={({ key }) => key}
+      getItemType={({ kind }) => kind}
+      renderItem={({ item }) => <OwnWordsRow row={item} onToggle={onToggle} />}
+      renderScrollComponent={Scroller}
+      ListHeaderComponent={header}
+    />
+  );
+}
+
+export default function WritingStep({ flow, step }: WritingStepProps): ReactNode {
+  const { review } = flow;
+  const { opening, onChange } = useReviewText(review, step);
+  const figures = useFigures(review);
+
+  const isFirst = step === 'wentWell';
+  const question = getQuestion(review, step);
+  return (
+    <Frame header={<WritingHeader draftKey={getDraftKey(review, step)} />}>
+      {opening !== undefined && figures && (
+        <OwnWordsList review={review} hasLabels={isFirst}>
+          <ReviewHeading flow={flow} />
+          {isFirst && <PeriodFigures figures={figures} />}
+          <Section title={question}>
+            <LongText
+              label={question}
+              initialText={opening}
+              minHeight={100}
+              readOnly={isStepDone(review, step)}
+              onChange={onChange}
+            />
+          </Section>
+          <StepButtons flow={flow} step={step} />
+        </OwnWordsList>
+      )}
+    </Frame>
   );
 }

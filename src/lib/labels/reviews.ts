@@ -1,4 +1,4 @@
-import type { Goal, StepKey } from '@/lib/records/reviews';
+import type { Goal, HabitChoice, StepKey } from '@/lib/records/reviews';
 
 export const stepLabels = {
   wentWell: { name: 'Went well', action: 'what went well' },
@@ -9,7 +9,14 @@ export const stepLabels = {
 } as const satisfies Record<StepKey, object>;
 
 export const goalStatusLabels = {
-  active: { name: 'Active', icon: 'flag-outline' },
+  active: { name: 'Active', icon: 'check-circle' },
   achieved: { name: 'Achieved', icon: 'flag-checkered' },
   dropped: { name: 'Dropped', icon: 'flag-off-outline' }
 } as const satisfies Record<Goal['status'], object>;
+
+export const habitOutcomeLabels: Record<HabitChoice, string> = {
+  keep: 'Kept',
+  replace: 'Replaced',
+  remove: 'Removed',
+  new: 'New from this review'
+};

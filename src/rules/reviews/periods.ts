@@ -1,16 +1,12 @@
 import type { DateRange } from '@/lib/records/fields';
-import type { DayPattern } from '@/lib/records/planner';
-import { type Period, type Review, type ReviewStep, stepKeySchema } from '@/lib/records/reviews';
-import { getDayKind } from '@/rules/planner/taskFlags';
-import { addDays, getClampedDate, getYear, listDates, toMonthNumber } from '@/utils/dates';
+import type { Period, Review } from '@/lib/records/reviews';
+import { addDays, getClampedDate, getYear, toMonthNumber } from '@/utils/dates';
 
 /** A period is named by the one that starts: "2027-Q2" looks back on Q1 and sets goals for Q2. */
 export type ReviewPeriod = Pick<Review, 'period' | 'periodKey'>;
 
 const MONTHS_IN = { year: 12, quarter: 3, month: 1 };
 const LARGEST_FIRST = ['year', 'quarter', 'month'] as const;
-
-export const YEAR_STEP_DAYS = 7;
 
 function getPeriodAt(period: Period, monthNumber: number): ReviewPeriod {
   const month = getClampedDate(monthNumber, 1).slice(0, 7);
@@ -19,7 +15,7 @@ function getPeriodAt(period: Period, monthNumber: number): ReviewPeriod {
   return { period, periodKey: keys[period] };
 }
 
-function getFirstMonth({ period, periodKey }: ReviewPeriod): number {
+export function getFirstMonth({ period, periodKey }: ReviewPeriod): number {
   if (period === 'month') return toMonthNumber(periodKey);
   return (
     getYear(periodKey) * 12 + (period === 'quarter' ? (Number(periodKey.slice(6)) - 1) * 3 : 0)
@@ -42,6 +38,11 @@ export function getPreviousPeriod(period: ReviewPeriod): ReviewPeriod {
   return getPeriodAt(period.period, getFirstMonth(period) - 1);
 }
 
+/** The days that a review looks back on. */
+export function getReviewedRange(period: ReviewPeriod): DateRange {
+  return getPeriodRange(getPreviousPeriod(period));
+}
+
 /** Periods that start on the same day merge into the largest. */
 export function getPeriodStartingIn(monthNumber: number): ReviewPeriod {
   return getPeriodAt(
@@ -50,24 +51,10 @@ export function getPeriodStartingIn(monthNumber: number): ReviewPeriod {
   );
 }
 
-/** The running year, quarter and month that began since the app last looked. A first look takes only this month's. */
-export function getNewPeriods(today: string, lastLooked: string | null): ReviewPeriod[] {
-  const month = toMonthNumber(today);
-  const since = lastLooked ? toMonthNumber(lastLooked) : month - 1;
-  const starts = new Set(LARGEST_FIRST.map((period) => month - (month % MONTHS_IN[period])));
-  return [...starts].filter((start) => start > since).map(getPeriodStartingIn);
-}
-
-/** One step a day. A year's steps avoid days off, as far as its first week allows. */
-export function generateSteps(period: ReviewPeriod, pattern: DayPattern): ReviewStep[] {
-  const keys = stepKeySchema.options.slice(0, period.period === 'month' ? 3 : 5);
-  const week = listDates(getPeriodRange(period).from, YEAR_STEP_DAYS);
-  const isAvoided = (date: string): boolean =>
-    period.period === 'year' && getDayKind(pattern, date) === 'off';
-  const dates = [...week.filter((date) => !isAvoided(date)), ...week.filter(isAvoided)]
-    .slice(0, keys.length)
-    .sort();
-  return keys.map((key, index) => ({ key, dueDate: dates[index] ?? '', done: false }));
+/** The year, quarter and month that are running in that month. */
+export function getRunningPeriods(monthNumber: number): ReviewPeriod[] {
+  const starts = LARGEST_FIRST.map((period) => monthNumber - (monthNumber % MONTHS_IN[period]));
+  return [...new Set(starts)].map(getPeriodStartingIn);
 }
 
 /** A clock that was set ahead leaves reviews whose period is still to come. They stay hidden. */

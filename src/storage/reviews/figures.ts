@@ -1,72 +1,78 @@
 import { sql } from 'kysely';
 
 import type { DateRange } from '@/lib/records/fields';
-import { getWrittenSlots } from '@/storage/journal/entries';
+import { countDays, type Figures, type Progress, PROGRESS_DAYS, type Tally } from '@/rules/reviews/figures';
 import type { Db } from '@/storage/schema';
-import { getDaysBetween, getLocalDate } from '@/utils/dates';
+import type { Habit } from '@/lib/records/planner';
+import { addDays, getLocalDate } from '@/utils/dates';
 
-type HabitRate = { id: string; name: string; percent: number };
+type Days = Tally & { joinedDates: string | null };
 
-export type Figures = {
-  dayCount: number;
-  daysJournalled: number;
-  tasksDone: number;
-  labels: string[];
-  habits: HabitRate[];
-};
+// One joined value crosses from the database far faster than a row for each day.
+const DAYS = [
+  sql<number>`count(distinct date)`.as('count'),
+  sql<string | null>`min(date)`.as('firstDate'),
+  sql<string | null>`group_concat(distinct date)`.as('joinedDates')
+] as const;
 
-/** A habit's rate counts from the day it was begun, or from an earlier day that was ticked. */
-async function getHabitRates(db: Db, { from, to }: DateRange): Promise<HabitRate[]> {
-  const habits = await db
+function getJournalDays(db: Db, { from, to }: DateRange): Promise<Days> {
+  return db
+    .selectFrom('journalEntries')
+    .select(DAYS)
+    .where((row) => row.between('date', from, to))
+    .executeTakeFirstOrThrow();
+}
+
+function getHabitDays(db: Db, { from, to }: DateRange): Promise<(Habit & Days)[]> {
+  return db
     .selectFrom('habits')
     .leftJoin('habitChecks', (join) =>
       join
         .onRef('habitId', '=', 'id')
-        .on('date', '>=', from)
-        .on('date', '<=', to)
+        .on((row) => row.between('date', from, to))
         .on('done', '=', true)
     )
-    .select([
-      'id',
-      'name',
-      'archived',
-      'createdAt',
-      sql<number>`count(date)`.as('count'),
-      sql<string | null>`min(date)`.as('firstTick')
-    ])
+    .selectAll('habits')
+    .select(DAYS)
     .groupBy('id')
     .orderBy('archived')
     .orderBy('order')
     .execute();
-  return habits.flatMap(({ id, name, archived, createdAt, count, firstTick }) => {
-    const created = getLocalDate(new Date(createdAt));
-    const begun = firstTick && firstTick < created ? firstTick : created;
-    const days = getDaysBetween(begun > from ? begun : from, to) + 1;
-    return days > 0 && (count || !archived)
-      ? { id, name, percent: Math.round((100 * count) / days) }
-      : [];
-  });
 }
 
-export async function getFigures(db: Db, range: DateRange): Promise<Figures> {
-  const isInRange = sql<boolean>`date between ${range.from} and ${range.to}`;
-  const tasks = await db
-    .selectFrom('tasks')
-    .select(db.fn.countAll<number>().as('count'))
-    .where(isInRange)
-    .where('done', '=', true)
+export async function getFigures(db: Db, range: DateRange, today: string): Promise<Figures> {
+  const { firstUsedAt, tasksDone } = await db
+    .selectFrom('settings')
+    .select('firstUsedAt')
+    .select(
+      db
+        .selectFrom('tasks')
+        .select(db.fn.countAll<number>().as('count'))
+        .where((row) => row.between('date', range.from, range.to))
+        .where('done', '=', true)
+        .as('tasksDone')
+    )
     .executeTakeFirstOrThrow();
-  const labels = await db
-    .selectFrom('dayLabels')
-    .select('text')
-    .where(isInRange)
-    .orderBy('date')
-    .execute();
+  const firstUsed = firstUsedAt ? getLocalDate(new Date(firstUsedAt)) : today;
+  // A first use that lies ahead was dated by a wrong clock.
+  const begun = firstUsed <= today ? firstUsed : today;
+  const journal = countDays(range, begun, await getJournalDays(db, range));
+  const habits = (await getHabitDays(db, range)).flatMap((habit) => {
+    const { id, name, archived, createdAt } = habit;
+    const { count, days } = countDays(range, getLocalDate(new Date(createdAt)), habit);
+    return days && (count || !archived) ? { id, name, count, days } : [];
+  });
+  return { journal, tasksDone: tasksDone ?? 0, habits };
+}
+
+export async function getProgress(db: Db, today: string): Promise<Progress> {
+  const range = { from: addDays(today, 1 - PROGRESS_DAYS), to: today };
+  const listDays = ({ joinedDates }: Days): string[] => joinedDates?.split(',') ?? [];
   return {
-    dayCount: getDaysBetween(range.from, range.to) + 1,
-    daysJournalled: new Set((await getWrittenSlots(db, range)).map(({ date }) => date)).size,
-    tasksDone: tasks.count,
-    labels: labels.map(({ text }) => text),
-    habits: await getHabitRates(db, range)
+    journalDates: listDays(await getJournalDays(db, range)),
+    habits: (await getHabitDays(db, range)).map((habit) => {
+      const { id, name, archived } = habit;
+      return { id, name, archived, dates: listDays(habit) };
+    })
   };
 }

@@ -7,16 +7,17 @@ import {
 } from '@/storage/planner/habits';
 import type { Db } from '@/storage/schema';
 
-import { updateReview } from './reviews';
+import { beginStep, updateReview } from './reviews';
 
 // A choice takes effect when it is made, so finishing or reopening the step applies nothing again.
-function recordChoice(
+async function recordChoice(
   db: Db,
   reviewId: string,
   habitId: string,
   choice: HabitChoice
 ): Promise<void> {
-  return updateReview(db, reviewId, ({ habitChoices }) => ({
+  await beginStep(db, reviewId, 'habits');
+  await updateReview(db, reviewId, ({ habitChoices }) => ({
     habitChoices: [...habitChoices.filter((each) => each.habitId !== habitId), { habitId, choice }]
   }));
 }

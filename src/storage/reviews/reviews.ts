@@ -1,113 +1,97 @@
 import { generateId } from '@/device/ids';
 import { Refusal } from '@/lib/errors';
 import type { DateRange } from '@/lib/records/fields';
-import {
-  type Review,
-  type ReviewOutline,
-  reviewSchema,
-  type StepKey,
-  wheelAreaSchema
-} from '@/lib/records/reviews';
-import {
-  comparePeriods,
-  generateSteps,
-  getNewPeriods,
-  getPeriodRange,
-  getPeriodStartingIn,
-  YEAR_STEP_DAYS
-} from '@/rules/reviews/periods';
+import { type Review, type ReviewOutline, reviewSchema, type StepKey } from '@/lib/records/reviews';
+import { foldReview } from '@/rules/reviews/answers';
+import { comparePeriods, type ReviewPeriod } from '@/rules/reviews/periods';
+import { generateSteps, getStepWeek, isStepDone } from '@/rules/reviews/steps';
 import { getDayPattern } from '@/storage/planner/days';
 import type { Db } from '@/storage/schema';
-import { getSettings, updateSettings } from '@/storage/settings';
 import { getRealChanges } from '@/utils/changes';
-import { addDays, toMonthNumber } from '@/utils/dates';
+import { sql } from 'kysely';
 
-import { deriveReviewColumns } from './inBackup';
-import { getWheel } from './wheel';
-
-export type { ReviewOutline };
-
+const COLUMNS = reviewSchema.keyof().options;
 const OUTLINE = ['id', 'period', 'periodKey', 'status', 'setAside', 'steps'] as const;
+const IS_OPEN = sql<boolean>`(status in ('scheduled', 'in_progress') and setAside = 0)`;
 
-export async function createDueReviews(db: Db, today: string): Promise<void> {
-  for (const period of getNewPeriods(today, (await getSettings(db)).reviewsCheckedFor)) {
-    const { from } = getPeriodRange(period);
-    const steps = generateSteps(
-      period,
-      await getDayPattern(db, { from, to: addDays(from, YEAR_STEP_DAYS) })
-    );
-    const review = reviewSchema.parse({
-      id: generateId(),
-      ...period,
-      status: 'scheduled',
-      steps,
-      wentWell: '',
-      improve: ''
-    });
-    await db
-      .insertInto('reviews')
-      .orIgnore()
-      .values({ ...review, ...deriveReviewColumns(review) })
-      .execute();
-  }
-  await updateSettings(db, { reviewsCheckedFor: `${today.slice(0, 7)}-01` });
+/** Does nothing when the period has its review already. */
+export async function createReview(db: Db, period: ReviewPeriod): Promise<void> {
+  const review = reviewSchema.parse({
+    id: generateId(),
+    ...period,
+    status: 'scheduled',
+    steps: generateSteps(period, await getDayPattern(db, getStepWeek(period))),
+    wentWell: '',
+    improve: ''
+  });
+  const date = getStepWeek(period).from;
+  await db.insertInto('reviews').orIgnore().values({ ...review, date, folded: '' }).execute();
 }
 
 export async function getReview(db: Db, periodKey: string): Promise<Review | null> {
-  return (
-    (await db
-      .selectFrom('reviews')
-      .selectAll()
-      .where('periodKey', '=', periodKey)
-      .executeTakeFirst()) ?? null
-  );
+  const found = db.selectFrom('reviews').select(COLUMNS).where('periodKey', '=', periodKey);
+  return (await found.executeTakeFirst()) ?? null;
 }
 
-export async function getAllReviews(db: Db): Promise<ReviewOutline[]> {
-  return (await db.selectFrom('reviews').select(OUTLINE).execute()).sort(comparePeriods);
+export function getReviewPeriods(db: Db): Promise<ReviewPeriod[]> {
+  return db.selectFrom('reviews').select(['period', 'periodKey']).orderBy('date').execute();
 }
 
-/** Every open review, and those whose steps fall in the range's first or last month. */
+/** Every open review, and those whose steps fall in a month of the range. Oldest first. */
 export async function getReviewsAround(db: Db, { from, to }: DateRange): Promise<ReviewOutline[]> {
-  const keys = [from, to].map((date) => getPeriodStartingIn(toMonthNumber(date)).periodKey);
   const reviews = await db
     .selectFrom('reviews')
     .select(OUTLINE)
-    .where((row) =>
-      row.or([
-        row('status', 'in', ['scheduled', 'in_progress']).and('setAside', '=', false),
-        row('periodKey', 'in', keys)
-      ])
-    )
+    .where((row) => row.or([IS_OPEN, row.between('date', `${from.slice(0, 7)}-01`, to)]))
     .execute();
   return reviews.sort(comparePeriods);
 }
 
-/** Any change means that the review has begun. It is done when its steps are. */
+/** Every open review that has started, and the latest of the others. Newest first. */
+export function getLatestReviews(db: Db, today: string, pastCount: number): Promise<ReviewOutline[]> {
+  const started = db.selectFrom('reviews').where('date', '<=', today).orderBy('date', 'desc');
+  const past = started.select('id').where(({ not }) => not(IS_OPEN)).limit(pastCount);
+  return started
+    .select(OUTLINE)
+    .where((row) => row.or([IS_OPEN, row('id', 'in', past)]))
+    .execute();
+}
+
+/** Any change by the user means that the review has begun. It is done when its steps are. */
 export async function updateReview(
   db: Db,
   id: string,
-  getChanges: (review: Review) => Partial<Review>
+  getChanges: (review: Review) => Partial<Review> | Promise<Partial<Review>>
 ): Promise<void> {
-  const stored = await db
-    .selectFrom('reviews')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
-  const review = reviewSchema.parse({ ...stored, ...getChanges(stored) });
+  const stored = await db.selectFrom('reviews').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+  const review = reviewSchema.parse({ ...stored, ...(await getChanges(stored)) });
   const status = review.steps.every(({ done }) => done) ? 'done' : 'in_progress';
-  const changes = getRealChanges(stored, { ...review, ...deriveReviewColumns(review), status });
+  const changes = getRealChanges(stored, { ...review, status, folded: foldReview(review) });
   if (changes) await db.updateTable('reviews').set(changes).where('id', '=', id).execute();
 }
 
-export async function setStepDone(db: Db, id: string, key: StepKey, done: boolean): Promise<void> {
-  if (key === 'wheel' && done) {
-    const wheel = await getWheel(db, id);
-    const unscored = wheelAreaSchema.options.filter((area) => !wheel[area]);
-    if (unscored.length)
-      throw new Refusal(`Give each area a score first. Still open: ${unscored.join(', ')}.`);
-  }
-  await updateReview(db, id, ({ steps }) => ({
-    steps: steps.map((step) => (step.key === key ? { ...step, done } : step))
-  }));
+/** Marks the review as begun, and refuses if the step is finished. */
+export function beginStep(db: Db, id: string, step: StepKey): Promise<void> {
+  return updateReview(db, id, (review) => {
+    if (isStepDone(review, step)) throw new Refusal('This step is done. Reopen it to change it.');
+    return {};
+  });
+}
+
+/** Unlike a change by the user, this leaves the review's status alone. */
+export async function moveSteps(db: Db, id: string, steps: Review['steps']): Promise<void> {
+  await db.updateTable('reviews').set({ steps }).where('id', '=', id).execute();
+}
+
+/** Reviews that were never begun are deleted. The others are set aside, with all that they hold. */
+export async function retireReviewsBefore(db: Db, date: string): Promise<void> {
+  const referred = sql<string>`(select reviewId from goals union select reviewId from wheelScores
+    union select reviewId from tasks where reviewId is not null)`;
+  await db
+    .deleteFrom('reviews')
+    .where('date', '<', date)
+    .where(({ and }) => and({ status: 'scheduled', folded: '' }))
+    .where('id', 'not in', referred)
+    .execute();
+  await db.updateTable('reviews').set({ setAside: true }).where('date', '<', date).where(IS_OPEN).execute();
 }
