@@ -1,13 +1,32 @@
 import { reminders } from '@/device/reminders';
+import { StackActions } from '@react-navigation/native';
 import { stepKeySchema } from '@/lib/records/reviews';
-import { navigation } from '@/lib/routes';
+import { navigation, openTab } from '@/lib/routes';
+import { parseReminderId } from '@/rules/reminders/plan';
 
-/** A reminder's id says what it is about. Call this once the navigator is ready. */
+// Going back to a screen that is already open means that one text never has two editors.
+const REUSE = { pop: true };
+
+/** Opens the screen that a reminder is about. */
+function openReminder(id: string): void {
+  const { kind, parts } = parseReminderId(id);
+  const [first = '', second, ...rest] = parts;
+  switch (kind) {
+    case 'journal':
+      return navigation.navigate('Entry', { date: first, session: second === 'morning' ? second : 'evening' }, REUSE);
+    case 'review':
+      return navigation.navigate('Review', { periodKey: first, step: stepKeySchema.safeParse(second).data }, REUSE);
+    case 'task':
+      return openTab('Today', { date: first });
+    case 'event':
+      // Pushed, so that another event's open editor keeps what was typed in it.
+      return navigation.dispatch(StackActions.push('Event', { id: rest.join(':'), date: first }));
+    case 'anniversary':
+      return navigation.navigate('Anniversaries');
+  }
+}
+
+/** Call this once the navigator is ready. It also follows the tap that launched the app. */
 export function followReminderTaps(): (() => void) | undefined {
-  return reminders?.onTap((id) => {
-    const [kind, periodKey = '', step] = id.split(':');
-    if (kind === 'review')
-      navigation.navigate('Review', { periodKey, step: stepKeySchema.safeParse(step).data });
-    else navigation.navigate('Anniversaries');
-  });
+  return reminders?.onTap(openReminder);
 }

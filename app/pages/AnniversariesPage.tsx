@@ -1,67 +1,49 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import AnniversaryLine from '@/components/anniversaries/AnniversaryLine';
+import AnniversaryRow from '@/components/anniversaries/AnniversaryRow';
 import RoundButton from '@/components/buttons/RoundButton';
-import DatedRow from '@/components/calendar/DatedRow';
 import EmptyState from '@/components/feedback/EmptyState';
-import Page from '@/components/layout/Page';
+import Frame from '@/components/layout/Frame';
+import Heading from '@/components/layout/Heading';
+import LongList from '@/components/layout/LongList';
+import PageHeader from '@/components/layout/PageHeader';
 import ReminderBanner from '@/components/reminders/ReminderBanner';
-import { useRead } from '@/hooks/useRead';
-import { useToday } from '@/hooks/useToday';
-import type { Anniversary } from '@/lib/records/anniversaries';
+import { useAnniversaries } from '@/hooks/anniversaries/useAnniversaries';
 import { navigation } from '@/lib/routes';
-import { getNextDate } from '@/rules/anniversaries/yearlyDates';
-import { getAnniversaries } from '@/storage/anniversaries/anniversaries';
-import { getYear } from '@/utils/dates';
-import { compareText, groupBy } from '@/utils/lists';
-import { joinParts } from '@/utils/words';
 
-function describe({ year, month, day }: Anniversary, today: string): string {
-  const age = year ? getYear(today) - year : 0;
-  return joinParts(age > 0 && `${age} this year`, month === 2 && day === 29 && '29 February');
+function handleAdd(): void {
+  navigation.navigate('Anniversary');
 }
 
 export default function AnniversariesPage(): ReactNode {
-  const today = useToday();
-  const anniversaries = useRead(getAnniversaries);
-  const byDate = [...groupBy(anniversaries ?? [], (each) => getNextDate(each, today))].sort(
-    ([a], [b]) => compareText(a, b)
+  const anniversaries = useAnniversaries();
+  const header = (
+    <PageHeader>
+      <RoundButton icon="plus" look="filled" label="Add anniversary" onPress={handleAdd} />
+    </PageHeader>
   );
-
   return (
-    <Page
-      title="Anniversaries"
-      corner={
-        <RoundButton
-          icon="plus"
-          look="filled"
-          label="Add anniversary"
-          onPress={() => navigation.navigate('Anniversary')}
-        />
-      }
-    >
-      {byDate.length > 0 && <ReminderBanner />}
-      {anniversaries?.length === 0 && (
-        <EmptyState
-          message="Enter a date once, and be reminded every year."
-          action={{ label: 'Add a birthday', onPress: () => navigation.navigate('Anniversary') }}
+    <Frame header={header}>
+      {anniversaries && (
+        <LongList
+          data={anniversaries}
+          keyExtractor={({ anniversary }) => anniversary.id}
+          renderItem={({ item }) => <AnniversaryRow {...item} />}
+          ListHeaderComponent={
+            <View className="gap-4 pb-2">
+              <Heading title="Anniversaries" />
+              {anniversaries.length > 0 && <ReminderBanner />}
+            </View>
+          }
+          ListEmptyComponent={
+            <EmptyState
+              message="Enter a date once, and be reminded every year."
+              action={{ label: 'Add a birthday', onPress: handleAdd }}
+            />
+          }
         />
       )}
-      <View>
-        {byDate.map(([date, onDate]) => (
-          <DatedRow key={date} date={date} today={today}>
-            {onDate.map((anniversary) => (
-              <AnniversaryLine
-                key={anniversary.id}
-                anniversary={anniversary}
-                date={date}
-                detail={describe(anniversary, today)}
-              />
-            ))}
-          </DatedRow>
-        ))}
-      </View>
-    </Page>
+    </Frame>
   );
 }

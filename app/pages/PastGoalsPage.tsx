@@ -23,7 +23,9 @@ export default function PastGoalsPage(): ReactNode {
             </View>
           )}
           ListHeaderComponent={<Heading title="Past goals" />}
-          ListEmptyComponent={<EmptyState message="Goals that you achieve or drop are kept here." />}
+          ListEmptyComponent={
+            <EmptyState message="Goals that you achieve or drop are kept here." />
+          }
         />
       )}
     </Frame>

@@ -13,7 +13,7 @@ import { useReview } from '@/hooks/reviews/useReview';
 import { useReviewFlow } from '@/hooks/reviews/useReviewFlow';
 import type { Review, StepKey } from '@/lib/records/reviews';
 import { openTab, type ScreenProps } from '@/lib/routes';
-import { isStepDone } from '@/rules/reviews/steps';
+import { isStepDone } from '@/rules/reviews/periods';
 
 const STEPS = {
   goals: { Open: GoalsStep, Finished: FinishedGoals },

@@ -21,7 +21,12 @@ const STATUSES = goalSchema.shape.status.options.map((value) => ({
 }));
 
 function GoalEditor({ reviewId, goal, habits }: GoalEditorProps): ReactNode {
-  const { form: { control }, failure, onSave, onDelete } = useGoalEditor(reviewId, goal);
+  const {
+    form: { control },
+    failure,
+    onSave,
+    onDelete
+  } = useGoalEditor(reviewId, goal);
   const [linkedHabitId, ...required] = useWatch({
     control,
     name: ['linkedHabitId', 'title', 'plan', 'system']
@@ -30,7 +35,10 @@ function GoalEditor({ reviewId, goal, habits }: GoalEditorProps): ReactNode {
   const isFull = habits.filter(({ archived }) => !archived).length >= MAX_HABITS;
   const habitChoices = [
     { value: null, label: 'None' },
-    ...habits.map(({ id, name, archived }) => ({ value: id, label: archived ? `${name} (archived)` : name })),
+    ...habits.map(({ id, name, archived }) => ({
+      value: id,
+      label: archived ? `${name} (archived)` : name
+    })),
     { value: NEW_HABIT, label: 'New habit' }
   ];
 
@@ -67,7 +75,8 @@ function GoalEditor({ reviewId, goal, habits }: GoalEditorProps): ReactNode {
         choices={habitChoices}
       />
       {linkedHabitId === NEW_HABIT && isFull && (
-<Hint>All five habits are in use. Choose one of them, or archive one in Settings.</Hint>)}
+        <Hint>All five habits are in use. Choose one of them, or archive one in Settings.</Hint>
+      )}
       {linkedHabitId === NEW_HABIT && (
         <TextField
           control={control}

@@ -2,10 +2,16 @@ import { dequal } from 'dequal';
 
 import { getDuePeriods, hasReturnedFromPast, isFirstUseFalse } from '@/rules/reviews/dueReviews';
 import { getPeriodStartingIn } from '@/rules/reviews/periods';
-import { getStepWeek, spreadSteps } from '@/rules/reviews/steps';
+import { getStepWeek, spreadSteps } from '@/rules/reviews/periods';
 import { beginWork, type Database } from '@/storage/database';
 import { getDayPattern } from '@/storage/planner/days';
-import { createReview, getReview, getReviewPeriods, moveSteps, retireReviewsBefore } from '@/storage/reviews/reviews';
+import {
+  createReview,
+  getReview,
+  getReviewPeriods,
+  moveSteps,
+  retireReviewsBefore
+} from '@/storage/reviews/reviews';
 import type { Db } from '@/storage/schema';
 import { getSettings, updateSettings } from '@/storage/settings';
 import { getClampedDate, getLocalDate, toMonthNumber } from '@/utils/dates';
@@ -24,7 +30,8 @@ async function startMonth(db: Db, moment: Date): Promise<void> {
   }
   if (firstUsedAt && reviewsCheckedFor && hasReturnedFromPast(months))
     await retireReviewsBefore(db, getClampedDate(months.firstUsed, 1));
-  for (const period of getDuePeriods(months, await getReviewPeriods(db))) await createReview(db, period);
+  for (const period of getDuePeriods(months, await getReviewPeriods(db)))
+    await createReview(db, period);
   await updateSettings(db, { reviewsCheckedFor: getClampedDate(now, 1) });
 }
 

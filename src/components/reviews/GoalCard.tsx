@@ -38,9 +38,17 @@ export default function GoalCard({ goal, habits, isReadOnly }: GoalCardProps): R
 
   const content = (
     <>
-      <AppText variant="strong" className="max-w-full">{title}</AppText>
+      <AppText variant="strong" className="max-w-full">
+        {title}
+      </AppText>
       {lines.map((line) => (
-        <AppText key={line} variant="caption" tone="quiet" className="max-w-full" numberOfLines={isReadOnly ? undefined : 3}>
+        <AppText
+          key={line}
+          variant="caption"
+          tone="quiet"
+          className="max-w-full"
+          numberOfLines={isReadOnly ? undefined : 3}
+        >
           {line}
         </AppText>
       ))}

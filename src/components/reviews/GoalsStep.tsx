@@ -17,11 +17,15 @@ export function FinishedGoals({ review }: { review: Review }): ReactNode {
     <>
       {carried.length > 0 && (
         <Section title="Earlier goals">
-          {carried.map((goal) => <GoalCard key={goal.id} goal={goal} isReadOnly />)}
+          {carried.map((goal) => (
+            <GoalCard key={goal.id} goal={goal} isReadOnly />
+          ))}
         </Section>
       )}
       <Section title={`Goals for ${getPeriodName(review)}`}>
-        {own.map((goal) => <GoalCard key={goal.id} goal={goal} isReadOnly />)}
+        {own.map((goal) => (
+          <GoalCard key={goal.id} goal={goal} isReadOnly />
+        ))}
         {!own.length && <Hint>You set no new goals.</Hint>}
       </Section>
     </>
@@ -36,12 +40,16 @@ export default function GoalsStep({ review }: { review: Review }): ReactNode {
       {carried.length > 0 && (
         <Section title="Do these still hold?">
           <Hint>Open one to mark it achieved or dropped.</Hint>
-          {carried.map((goal) => <GoalCard key={goal.id} goal={goal} habits={habits} />)}
+          {carried.map((goal) => (
+            <GoalCard key={goal.id} goal={goal} habits={habits} />
+          ))}
         </Section>
       )}
       <Section title={`What do you want to achieve in ${getPeriodName(review)}?`}>
         <Hint>Each goal has a Plan, the route there, and a System, the habit that carries it.</Hint>
-        {own.map((goal) => <GoalCard key={goal.id} goal={goal} habits={habits} />)}
+        {own.map((goal) => (
+          <GoalCard key={goal.id} goal={goal} habits={habits} />
+        ))}
         <TextButton
           icon="plus"
           label="Add goal"

@@ -11,7 +11,7 @@ import Hint from '@/components/text/Hint';
 import { useFigures } from '@/hooks/reviews/useFigures';
 import { useHabitReview } from '@/hooks/reviews/useHabitReview';
 import { habitOutcomeLabels } from '@/lib/labels/reviews';
-import type { HabitChoice, Review } from '@/lib/records/reviews';
+import type { Review } from '@/lib/records/reviews';
 import { navigation } from '@/lib/routes';
 import { countOf } from '@/utils/words';
 

@@ -9,7 +9,9 @@ type ListHeadingProps = { title: string; children?: ReactNode };
 export default function ListHeading({ title, children }: ListHeadingProps): ReactNode {
   return (
     <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-2">
-      <AppText variant="heading" role="heading" aria-level={2} className="shrink">{title}</AppText>
+      <AppText variant="heading" role="heading" aria-level={2} className="shrink">
+        {title}
+      </AppText>
       {children}
     </View>
   );

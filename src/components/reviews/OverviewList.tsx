@@ -30,7 +30,9 @@ function PastGoalsLink({ achieved, dropped }: ReviewsOverview['goalCounts']): Re
       className="max-w-full flex-row items-center gap-1 self-start px-1"
       onPress={() => navigation.navigate('PastGoals')}
     >
-      <AppText variant="caption" tone="quiet" className="shrink">{label}</AppText>
+      <AppText variant="caption" tone="quiet" className="shrink">
+        {label}
+      </AppText>
       <Icon name="chevron-right" size={18} tone="quiet" />
     </Tap>
   );
@@ -38,8 +40,10 @@ function PastGoalsLink({ achieved, dropped }: ReviewsOverview['goalCounts']): Re
 
 function RemindButton(): ReactNode {
   const { access, ask } = useReminderAccess();
-  return access === 'undetermined' && (
-    <TextButton icon="bell-outline" label="Remind me on review days" onPress={() => void ask()} />
+  return (
+    access === 'undetermined' && (
+      <TextButton icon="bell-outline" label="Remind me on review days" onPress={() => void ask()} />
+    )
   );
 }
 
@@ -53,13 +57,23 @@ function toReviewItem(review: ReviewOutline): Item {
 
 function listGoalItems({ latest, goals, goalCounts, progress }: ReviewsOverview): Item[] {
   const addButton = latest && (
-    <TextButton label="Add goal" onPress={() => navigation.navigate('Goal', { reviewId: latest.id })} />
+    <TextButton
+      label="Add goal"
+      onPress={() => navigation.navigate('Goal', { reviewId: latest.id })}
+    />
   );
   const items = [toHeading('Goals', addButton)];
   for (const goal of goals)
-    items.push({ kind: 'goal', id: goal.id, content: <GoalCard goal={goal} habits={progress.habits} /> });
+    items.push({
+      kind: 'goal',
+      id: goal.id,
+      content: <GoalCard goal={goal} habits={progress.habits} />
+    });
   if (!goals.length)
-    items.push({ kind: 'noGoals', content: <Hint>The goals that you are working on show here.</Hint> });
+    items.push({
+      kind: 'noGoals',
+      content: <Hint>The goals that you are working on show here.</Hint>
+    });
   if (goalCounts.achieved || goalCounts.dropped)
     items.push({ kind: 'pastGoals', content: <PastGoalsLink {...goalCounts} /> });
   return items;

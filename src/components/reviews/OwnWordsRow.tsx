@@ -25,8 +25,12 @@ export default function OwnWordsRow({ row, onToggle }: OwnWordsRowProps): ReactN
           className="flex-row items-center gap-2 py-2.5 pl-4 pr-3"
           onPress={() => onToggle(key)}
         >
-          <AppText variant="strong" maxScale={1.5} className="flex-1">{title}</AppText>
-          <AppText variant="small" tone="quiet">{count}</AppText>
+          <AppText variant="strong" maxScale={1.5} className="flex-1">
+            {title}
+          </AppText>
+          <AppText variant="small" tone="quiet">
+            {count}
+          </AppText>
           <Icon name={row.isUnfolded ? 'chevron-up' : 'chevron-down'} tone="quiet" />
         </Tap>
       </View>
@@ -43,7 +47,9 @@ export default function OwnWordsRow({ row, onToggle }: OwnWordsRowProps): ReactN
         <AppText variant="small" tone="quiet" className={isStacked ? '' : 'w-14 pt-1'}>
           {formatDate(date, 'dayMonthShort')}
         </AppText>
-        <AppText className="shrink" numberOfLines={isWhole ? undefined : 2}>{text}</AppText>
+        <AppText className="shrink" numberOfLines={isWhole ? undefined : 2}>
+          {text}
+        </AppText>
       </Tap>
     </View>
   );

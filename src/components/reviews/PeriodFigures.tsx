@@ -20,9 +20,13 @@ function Figure({ name, count, days }: FigureProps): ReactNode {
     >
       <AppText variant="heading">
         {count}
-        <AppText variant="small" tone="quiet">{total}</AppText>
+        <AppText variant="small" tone="quiet">
+          {total}
+        </AppText>
       </AppText>
-      <AppText variant="small" tone="accent">{name}</AppText>
+      <AppText variant="small" tone="accent">
+        {name}
+      </AppText>
     </View>
   );
 }
@@ -34,7 +38,9 @@ export default function PeriodFigures({ figures }: { figures: Figures }): ReactN
     <View className="flex-row flex-wrap gap-y-2.5 rounded-lg bg-card py-3 pl-4 pr-2">
       {journal.count > 0 && <Figure name="Journal" {...journal} />}
       {tasksDone > 0 && <Figure name="Tasks done" count={tasksDone} />}
-      {habits.map(({ id, ...habit }) => <Figure key={id} {...habit} />)}
+      {habits.map(({ id, ...habit }) => (
+        <Figure key={id} {...habit} />
+      ))}
     </View>
   );
 }

@@ -35,10 +35,19 @@ function Strip({ name, dates, color }: StripProps): ReactNode {
   return (
     <View accessible role="img" aria-label={`${name}, ${count} days`} className="gap-1">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-        <AppText variant="caption" className="shrink">{name}</AppText>
-        <AppText variant="small" tone="quiet">{count}</AppText>
+        <AppText variant="caption" className="shrink">
+          {name}
+        </AppText>
+        <AppText variant="small" tone="quiet">
+          {count}
+        </AppText>
       </View>
-      <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="none">
+      <Svg
+        width="100%"
+        height={HEIGHT}
+        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+        preserveAspectRatio="none"
+      >
         <Path d={drawDays(PLACES)} fill={well} />
         {filled.length > 0 && <Path d={drawDays(filled)} fill={color} />}
       </Svg>
@@ -55,7 +64,9 @@ export default function ProgressCard({ progress }: { progress: Progress }): Reac
   return (
     <View className="gap-2 rounded-lg bg-card px-4 pb-4 pt-3">
       <Strip name="Journal" dates={progress.journalDates} color={warning} />
-      {habits.map(({ id, name, dates }) => <Strip key={id} name={name} dates={dates} color={accent} />)}
+      {habits.map(({ id, name, dates }) => (
+        <Strip key={id} name={name} dates={dates} color={accent} />
+      ))}
     </View>
   );
 }

@@ -18,7 +18,11 @@ export default function ReviewHeading({ flow }: { flow: ReviewFlow }): ReactNode
   return (
     <>
       <Heading title={getReviewTitle(review, today)} subtitle={getReviewPurpose(review)} />
-      <View role="radiogroup" aria-label="Steps" className="flex-row flex-wrap rounded-lg bg-card p-0.5">
+      <View
+        role="radiogroup"
+        aria-label="Steps"
+        className="flex-row flex-wrap rounded-lg bg-card p-0.5"
+      >
         {review.steps.map(({ key, dueDate, done }) => {
           const isShown = key === shown;
           return (
@@ -35,7 +39,9 @@ export default function ReviewHeading({ flow }: { flow: ReviewFlow }): ReactNode
                 {stepLabels[key].name}
               </AppText>
               <View className="flex-row items-center gap-0.5">
-                {done && <Icon name="check-circle" size={12} tone={isShown ? 'onAccent' : 'accent'} />}
+                {done && (
+                  <Icon name="check-circle" size={12} tone={isShown ? 'onAccent' : 'accent'} />
+                )}
                 <AppText variant="weekday" maxScale={1.5} tone={isShown ? 'onAccent' : 'quiet'}>
                   {formatDate(dueDate, 'dayMonthShort').toUpperCase()}
                 </AppText>

@@ -12,7 +12,7 @@ import { WRITING_STEPS } from '@/lib/records/reviews';
 import { navigation } from '@/lib/routes';
 import { isBlank } from '@/rules/journal/entryText';
 import { getQuestion } from '@/rules/reviews/names';
-import { isStepDone } from '@/rules/reviews/steps';
+import { isStepDone } from '@/rules/reviews/periods';
 
 import { FinishedGoals } from './GoalsStep';
 import { FinishedHabits } from './HabitsStep';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import TextButton from '@/components/buttons/TextButton';
 import type { ReviewFlow } from '@/hooks/reviews/useReviewFlow';
 import type { StepKey } from '@/lib/records/reviews';
-import { isStepDone } from '@/rules/reviews/steps';
+import { isStepDone } from '@/rules/reviews/periods';
 
 type StepButtonsProps = { flow: ReviewFlow; step: StepKey };
 

@@ -27,9 +27,21 @@ function ScoreRow({ reviewId, area, stored, earlier }: ScoreRowProps): ReactNode
 
   return (
     <FieldRow label={earlier ? `${area} (was ${earlier})` : area} error={error}>
-      <RoundButton icon="minus" look="bare" label={`Lower ${area}`} disabled={score === 1} onPress={() => handleStep(-1)} />
+      <RoundButton
+        icon="minus"
+        look="bare"
+        label={`Lower ${area}`}
+        disabled={score === 1}
+        onPress={() => handleStep(-1)}
+      />
       <NumberInput label={area} text={text} width={48} onChange={onType} />
-      <RoundButton icon="plus" look="bare" label={`Raise ${area}`} disabled={score === MAX_SCORE} onPress={() => handleStep(1)} />
+      <RoundButton
+        icon="plus"
+        look="bare"
+        label={`Raise ${area}`}
+        disabled={score === MAX_SCORE}
+        onPress={() => handleStep(1)}
+      />
     </FieldRow>
   );
 }
@@ -58,7 +70,13 @@ export default function WheelStep({ review }: { review: Review }): ReactNode {
       <Hint>Score each from 1 to 10. {earlier && LEGEND}</Hint>
       <Group>
         {wheelAreaSchema.options.map((area) => (
-          <ScoreRow key={area} reviewId={review.id} area={area} stored={wheel[area]} earlier={earlier?.[area]} />
+          <ScoreRow
+            key={area}
+            reviewId={review.id}
+            area={area}
+            stored={wheel[area]}
+            earlier={earlier?.[area]}
+          />
         ))}
       </Group>
     </Section>

@@ -16,7 +16,7 @@ import type { ReviewFlow } from '@/hooks/reviews/useReviewFlow';
 import type { WritingStepKey } from '@/lib/records/reviews';
 import { getPeriodName, getQuestion } from '@/rules/reviews/names';
 import { getPreviousPeriod, type ReviewPeriod } from '@/rules/reviews/periods';
-import { isStepDone } from '@/rules/reviews/steps';
+import { isStepDone } from '@/rules/reviews/periods';
 
 import OwnWordsRow from './OwnWordsRow';
 import PeriodFigures from './PeriodFigures';

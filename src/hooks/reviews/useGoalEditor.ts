@@ -16,10 +16,16 @@ export function useOpenedGoal(id: string = ''): OpenedGoal | undefined {
   const goal = useSnapshot(getGoal, id);
   const habits = useSnapshot(getAllHabits);
   if (goal === undefined || !habits) return undefined;
-  return { goal, habits: habits.filter((habit) => !habit.archived || habit.id === goal?.linkedHabitId) };
+  return {
+    goal,
+    habits: habits.filter((habit) => !habit.archived || habit.id === goal?.linkedHabitId)
+  };
 }
 
-export function useGoalEditor(reviewId: string, goal: Goal | null): Editor<GoalForm> & { onDelete?: () => void } {
+export function useGoalEditor(
+  reviewId: string,
+  goal: Goal | null
+): Editor<GoalForm> & { onDelete?: () => void } {
   const write = useWrite();
   const confirm = useConfirm();
   const notices = useNotices();
@@ -32,9 +38,15 @@ export function useGoalEditor(reviewId: string, goal: Goal | null): Editor<GoalF
   });
 
   async function remove({ id, title }: Goal): Promise<unknown> {
-    const warning = 'It also goes from your past reviews. To keep a record, mark it Dropped instead.';
-    return (await confirm(`Delete “${title}”?`, warning, 'Delete')) && write((db) => deleteGoal(db, id));
+    const warning =
+      'It also goes from your past reviews. To keep a record, mark it Dropped instead.';
+    return (
+      (await confirm(`Delete “${title}”?`, warning, 'Delete')) && write((db) => deleteGoal(db, id))
+    );
   }
 
-  return { ...editor, onDelete: goal ? () => void editor.finishWith(() => remove(goal)) : undefined };
+  return {
+    ...editor,
+    onDelete: goal ? () => void editor.finishWith(() => remove(goal)) : undefined
+  };
 }

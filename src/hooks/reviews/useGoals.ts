@@ -1,7 +1,7 @@
 import { useRead } from '@/hooks/useRead';
 import { useToday } from '@/hooks/useToday';
 import type { Goal, Review } from '@/lib/records/reviews';
-import { isStepDone } from '@/rules/reviews/steps';
+import { isStepDone } from '@/rules/reviews/periods';
 import { getActiveGoals, getGoalsToReview, getPastGoals } from '@/storage/reviews/goals';
 
 export function useActiveGoals(): Goal[] | undefined {
@@ -17,6 +17,8 @@ export function useReviewGoals(review: Review): { own: Goal[]; carried: Goal[] }
   const current = useRead(getGoalsToReview, review.id, useToday()) ?? [];
   const isOwn = ({ reviewId }: Goal): boolean => reviewId === review.id;
   // The first release kept no record of a finished step, so only its own goals are known.
-  const goals = isStepDone(review, 'goals') ? (review.goalsAsLeft ?? current.filter(isOwn)) : current;
+  const goals = isStepDone(review, 'goals')
+    ? (review.goalsAsLeft ?? current.filter(isOwn))
+    : current;
   return { own: goals.filter(isOwn), carried: goals.filter((goal) => !isOwn(goal)) };
 }

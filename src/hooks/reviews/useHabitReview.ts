@@ -28,9 +28,11 @@ export function useHabitReview(review: Review): HabitReview | undefined {
     else if (await mayArchive(habit)) await act((db) => removeHabit(db, review.id, habit.id));
   }
 
-  return all && {
-    habits: listReviewedHabits(review, all),
-    hasFreeSlot: all.filter(({ archived }) => !archived).length < MAX_HABITS,
-    choose
-  };
+  return (
+    all && {
+      habits: listReviewedHabits(review, all),
+      hasFreeSlot: all.filter(({ archived }) => !archived).length < MAX_HABITS,
+      choose
+    }
+  );
 }

@@ -26,8 +26,13 @@ export function useOwnWords(review: ReviewPeriod, hasLabels: boolean): OwnWords 
   useEffect(() => afterPaint(() => setIsPainted(true)), []);
 
   return {
-    rows: listWordRows(groups.filter(({ key }) => hasLabels || key !== LABELS_KEY), unfolded),
+    rows: listWordRows(
+      groups.filter(({ key }) => hasLabels || key !== LABELS_KEY),
+      unfolded
+    ),
     onToggle: (key) =>
-      setUnfoldedKeys((keys) => (keys.includes(key) ? keys.filter((each) => each !== key) : [...keys, key]))
+      setUnfoldedKeys((keys) =>
+        keys.includes(key) ? keys.filter((each) => each !== key) : [...keys, key]
+      )
   };
 }

@@ -48,14 +48,19 @@ export function useReviewFlow(review: Review, asked?: StepKey): ReviewFlow {
     const next = steps.find(({ key, done }) => !done && key !== step);
     // Steps are meant for a day each, so the next is opened only if it is already due.
     if (!next || next.dueDate <= today) return show(next?.key ?? 'summary');
-    notices.show(`Step done. Next: ${stepLabels[next.key].action}, on ${formatDate(next.dueDate, 'long')}.`);
+    notices.show(
+      `Step done. Next: ${stepLabels[next.key].action}, on ${formatDate(next.dueDate, 'long')}.`
+    );
     leave();
   }
 
   async function toggleSetAside(): Promise<void> {
     const setTo = (value: boolean) => (db: Db) => updateReview(db, id, () => ({ setAside: value }));
     if (!(await act(setTo(!setAside))) || setAside) return;
-    notices.offerUndo(`${getReviewTitle(review, today)} set aside. It stays in Reviews.`, setTo(false));
+    notices.offerUndo(
+      `${getReviewTitle(review, today)} set aside. It stays in Reviews.`,
+      setTo(false)
+    );
     leave();
   }
 

@@ -15,7 +15,7 @@ export const anniversarySchema = z
     month: wholeNumber('The month', 1, 12),
     day: wholeNumber('The day', 1, 31),
     year: wholeNumber('The year', 1600, 2999).nullable(),
-    leadDays: wholeNumber('Lead days', 0, MAX_LEAD_DAYS),
+    leadDays: wholeNumber('The number of days', 0, MAX_LEAD_DAYS),
     notificationIds: z.array(z.string())
   })
   .superRefine(({ month, day, year }, context) => {

@@ -78,6 +78,16 @@ export function getNextDate({ month, day }: Anniversary, today: string): string 
   return getClampedDate(thisYears + (getClampedDate(thisYears, day) < today ? 12 : 0), day);
 }
 
+/** "51 this year", and also "turns 52" once the next date is next year's. */
+export function describeAge(anniversary: Anniversary, today: string): string {
+  const date = getNextDate(anniversary, today);
+  const age = anniversary.year ? getYear(today) - anniversary.year : 0;
+  return joinParts(
+    age > 0 && `${age} this year`,
+    getYear(date) > getYear(today) && getAgeLabel({ anniversary, date })
+  );
+}
+
 export function generateAnniversary(id: string, today: string): Anniversary {
   const month = (toMonthNumber(today) % 12) + 1;
   return {

@@ -2,7 +2,7 @@ import type { Habit } from '@/lib/records/planner';
 import type { HabitChoice, Review } from '@/lib/records/reviews';
 import { compareText } from '@/utils/lists';
 
-import { isStepDone } from './steps';
+import { isStepDone } from './periods';
 
 export type ReviewedHabit = { id: string; name: string; choice?: HabitChoice };
 

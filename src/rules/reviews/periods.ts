@@ -1,12 +1,15 @@
 import type { DateRange } from '@/lib/records/fields';
-import type { Period, Review } from '@/lib/records/reviews';
-import { addDays, getClampedDate, getYear, toMonthNumber } from '@/utils/dates';
+import type { DayPattern } from '@/lib/records/planner';
+import { type Period, type Review, type ReviewStep, type StepKey, stepKeySchema } from '@/lib/records/reviews';
+import { getDayKind } from '@/rules/planner/taskFlags';
+import { addDays, getClampedDate, getYear, listDates, toMonthNumber } from '@/utils/dates';
 
 /** A period is named by the one that starts: "2027-Q2" looks back on Q1 and sets goals for Q2. */
 export type ReviewPeriod = Pick<Review, 'period' | 'periodKey'>;
 
 const MONTHS_IN = { year: 12, quarter: 3, month: 1 };
 const LARGEST_FIRST = ['year', 'quarter', 'month'] as const;
+const STEP_DAYS = 7;
 
 function getPeriodAt(period: Period, monthNumber: number): ReviewPeriod {
   const month = getClampedDate(monthNumber, 1).slice(0, 7);
@@ -64,4 +67,46 @@ export function hasStarted(period: ReviewPeriod, today: string): boolean {
 
 export function isOpen({ status, setAside }: Pick<Review, 'status' | 'setAside'>): boolean {
   return status !== 'done' && !setAside;
+}
+
+/** The days on which a review's steps can fall. */
+export function getStepWeek(period: ReviewPeriod): DateRange {
+  const { from } = getPeriodRange(period);
+  return { from, to: addDays(from, STEP_DAYS - 1) };
+}
+
+/**
+ * Gives a day each to the steps that are still ahead. A year's steps avoid days off, as far as its
+ * first week allows.
+ */
+export function spreadSteps(
+  review: ReviewPeriod & Pick<Review, 'steps'>,
+  pattern: DayPattern,
+  today: string
+): ReviewStep[] {
+  const isAhead = ({ dueDate, done }: ReviewStep): boolean => !done && dueDate >= today;
+  const isAvoided = (date: string): boolean =>
+    review.period === 'year' && getDayKind(pattern, date) === 'off';
+  const taken = review.steps.filter((step) => !isAhead(step)).map(({ dueDate }) => dueDate);
+  const free = listDates(getStepWeek(review).from, STEP_DAYS).filter(
+    (date) => date >= today && !taken.includes(date)
+  );
+  const dates = [...free.filter((date) => !isAvoided(date)), ...free.filter(isAvoided)]
+    .slice(0, review.steps.length - taken.length)
+    .sort();
+  return review.steps.map((step) =>
+    isAhead(step) ? { ...step, dueDate: dates.shift() ?? step.dueDate } : step
+  );
+}
+
+export function generateSteps(period: ReviewPeriod, pattern: DayPattern): ReviewStep[] {
+  const { from } = getStepWeek(period);
+  const steps = stepKeySchema.options
+    .slice(0, period.period === 'month' ? 3 : 5)
+    .map((key) => ({ key, dueDate: from, done: false }));
+  return spreadSteps({ ...period, steps }, pattern, from);
+}
+
+export function isStepDone({ steps }: Pick<Review, 'steps'>, step: StepKey): boolean {
+  return steps.some(({ key, done }) => key === step && done);
 }

@@ -1,16 +1,12 @@
-import { sql } from 'kysely';
-
-import { MAX_LEAD_DAYS } from '@/lib/limits';
 import { type Anniversary, anniversarySchema } from '@/lib/records/anniversaries';
 import type { DateRange } from '@/lib/records/fields';
 import {
   type DatedAnniversary,
-  getAnniversariesIn,
-  getLeadDate
+  getAnniversariesIn
 } from '@/rules/anniversaries/yearlyDates';
 import type { Db } from '@/storage/schema';
 import { rowid, saveById } from '@/storage/sqlParts';
-import { addDays, getDayOfMonth, toMonthNumber } from '@/utils/dates';
+import { toMonthNumber } from '@/utils/dates';
 
 export async function saveAnniversary(db: Db, anniversary: Anniversary): Promise<void> {
   await saveById(db, 'anniversaries', anniversarySchema.parse(anniversary));
@@ -46,22 +42,6 @@ export async function getDatedAnniversaries(db: Db, range: DateRange): Promise<D
       .execute(),
     range
   );
-}
-
-/** Those that the day lists: each from its lead day through its date. */
-export async function getAnnouncedOn(db: Db, date: string): Promise<DatedAnniversary[]> {
-  const reach = { from: date, to: addDays(date, MAX_LEAD_DAYS) };
-  const months = listMonths(reach);
-  // No month is shorter than 28 days, which lets the database leave out most of those still far off.
-  const fewestDaysAway = sql<number>`(month - ${months[0]} + 12) % 12 * 28 + day - ${getDayOfMonth(date)}`;
-  const near = await db
-    .selectFrom('anniversaries')
-    .selectAll()
-    .where('month', 'in', months)
-    .where(sql<boolean>`${fewestDaysAway} <= leadDays + 1`)
-    .where((row) => row('month', '!=', months[0] ?? 0).or('day', '>=', getDayOfMonth(date)))
-    .execute();
-  return getAnniversariesIn(near, reach).filter((dated) => getLeadDate(dated) <= date);
 }
 
 export async function setNotificationIds(

@@ -1,9 +1,15 @@
 import { sql } from 'kysely';
 
 import type { DateRange } from '@/lib/records/fields';
-import { countDays, type Figures, type Progress, PROGRESS_DAYS, type Tally } from '@/rules/reviews/figures';
-import type { Db } from '@/storage/schema';
 import type { Habit } from '@/lib/records/planner';
+import {
+  countDays,
+  type Figures,
+  type Progress,
+  PROGRESS_DAYS,
+  type Tally
+} from '@/rules/reviews/figures';
+import type { Db } from '@/storage/schema';
 import { addDays, getLocalDate } from '@/utils/dates';
 
 type Days = Tally & { joinedDates: string | null };

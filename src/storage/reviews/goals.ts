@@ -18,10 +18,16 @@ export async function saveGoal(
 ): Promise<void> {
   const stored = await getGoal(db, id);
   const linkedHabitId =
-    fields.linkedHabitId === NEW_HABIT ? await createHabit(db, habitName, now) : fields.linkedHabitId;
+    fields.linkedHabitId === NEW_HABIT
+      ? await createHabit(db, habitName, now)
+      : fields.linkedHabitId;
   const changedOn = stored?.status === fields.status ? stored.closedOn : getLocalDate(now);
   const closedOn = fields.status === 'active' ? null : changedOn;
-  await saveById(db, 'goals', goalSchema.parse({ ...fields, id, reviewId, linkedHabitId, closedOn }));
+  await saveById(
+    db,
+    'goals',
+    goalSchema.parse({ ...fields, id, reviewId, linkedHabitId, closedOn })
+  );
   if (!stored) await updateReview(db, reviewId, () => ({}));
 }
 

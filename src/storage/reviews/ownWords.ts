@@ -55,6 +55,10 @@ export function getWordGroups(db: Db, range: DateRange): Promise<WordGroup[]> {
   );
 }
 
-export async function getWholeGroups(db: Db, range: DateRange, keys: string[]): Promise<WordGroup[]> {
+export async function getWholeGroups(
+  db: Db,
+  range: DateRange,
+  keys: string[]
+): Promise<WordGroup[]> {
   return keys.length ? getGroups(db, range, sql`key in ${anyOf(keys)}`) : [];
 }

@@ -1,14 +1,17 @@
+import { sql } from 'kysely';
+
 import { generateId } from '@/device/ids';
 import { Refusal } from '@/lib/errors';
 import type { DateRange } from '@/lib/records/fields';
 import { type Review, type ReviewOutline, reviewSchema, type StepKey } from '@/lib/records/reviews';
 import { foldReview } from '@/rules/reviews/answers';
 import { comparePeriods, type ReviewPeriod } from '@/rules/reviews/periods';
-import { generateSteps, getStepWeek, isStepDone } from '@/rules/reviews/steps';
+import { generateSteps, getStepWeek, isStepDone } from '@/rules/reviews/periods';
 import { getDayPattern } from '@/storage/planner/days';
 import type { Db } from '@/storage/schema';
 import { getRealChanges } from '@/utils/changes';
-import { sql } from 'kysely';
+
+export type { ReviewOutline };
 
 const COLUMNS = reviewSchema.keyof().options;
 const OUTLINE = ['id', 'period', 'periodKey', 'status', 'setAside', 'steps'] as const;
@@ -25,7 +28,11 @@ export async function createReview(db: Db, period: ReviewPeriod): Promise<void> 
     improve: ''
   });
   const date = getStepWeek(period).from;
-  await db.insertInto('reviews').orIgnore().values({ ...review, date, folded: '' }).execute();
+  await db
+    .insertInto('reviews')
+    .orIgnore()
+    .values({ ...review, date, folded: '' })
+    .execute();
 }
 
 export async function getReview(db: Db, periodKey: string): Promise<Review | null> {
@@ -48,9 +55,16 @@ export async function getReviewsAround(db: Db, { from, to }: DateRange): Promise
 }
 
 /** Every open review that has started, and the latest of the others. Newest first. */
-export function getLatestReviews(db: Db, today: string, pastCount: number): Promise<ReviewOutline[]> {
+export function getLatestReviews(
+  db: Db,
+  today: string,
+  pastCount: number
+): Promise<ReviewOutline[]> {
   const started = db.selectFrom('reviews').where('date', '<=', today).orderBy('date', 'desc');
-  const past = started.select('id').where(({ not }) => not(IS_OPEN)).limit(pastCount);
+  const past = started
+    .select('id')
+    .where(({ not }) => not(IS_OPEN))
+    .limit(pastCount);
   return started
     .select(OUTLINE)
     .where((row) => row.or([IS_OPEN, row('id', 'in', past)]))
@@ -63,7 +77,11 @@ export async function updateReview(
   id: string,
   getChanges: (review: Review) => Partial<Review> | Promise<Partial<Review>>
 ): Promise<void> {
-  const stored = await db.selectFrom('reviews').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+  const stored = await db
+    .selectFrom('reviews')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
   const review = reviewSchema.parse({ ...stored, ...(await getChanges(stored)) });
   const status = review.steps.every(({ done }) => done) ? 'done' : 'in_progress';
   const changes = getRealChanges(stored, { ...review, status, folded: foldReview(review) });
@@ -93,5 +111,10 @@ export async function retireReviewsBefore(db: Db, date: string): Promise<void> {
     .where(({ and }) => and({ status: 'scheduled', folded: '' }))
     .where('id', 'not in', referred)
     .execute();
-  await db.updateTable('reviews').set({ setAside: true }).where('date', '<', date).where(IS_OPEN).execute();
+  await db
+    .updateTable('reviews')
+    .set({ setAside: true })
+    .where('date', '<', date)
+    .where(IS_OPEN)
+    .execute();
 }

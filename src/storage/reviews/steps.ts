@@ -1,7 +1,7 @@
 import { Refusal } from '@/lib/errors';
 import { type Review, type StepKey, wheelAreaSchema } from '@/lib/records/reviews';
 import { listReviewedHabits } from '@/rules/reviews/habitChoices';
-import { isStepDone } from '@/rules/reviews/steps';
+import { isStepDone } from '@/rules/reviews/periods';
 import { getAllHabits } from '@/storage/planner/habits';
 import type { Db } from '@/storage/schema';
 
@@ -14,11 +14,18 @@ function markStep({ steps }: Review, key: StepKey, done: boolean): Review['steps
 }
 
 /** What the review must remember, so that the step reads the same when goals and habits change. */
-async function recordStep(db: Db, review: Review, step: StepKey, today: string): Promise<Partial<Review>> {
+async function recordStep(
+  db: Db,
+  review: Review,
+  step: StepKey,
+  today: string
+): Promise<Partial<Review>> {
   if (step === 'goals') return { goalsAsLeft: await getGoalsToReview(db, review.id, today) };
   if (step !== 'habits') return {};
   const habits = listReviewedHabits(review, await getAllHabits(db));
-  return { habitChoices: habits.map(({ id, name, choice = 'keep' }) => ({ habitId: id, choice, name })) };
+  return {
+    habitChoices: habits.map(({ id, name, choice = 'keep' }) => ({ habitId: id, choice, name }))
+  };
 }
 
 export async function finishStep(db: Db, id: string, step: StepKey, today: string): Promise<void> {

@@ -1,14 +1,27 @@
-import { type Wheel, type WheelArea, wheelAreaSchema, wheelScoreSchema } from '@/lib/records/reviews';
+import {
+  type Wheel,
+  type WheelArea,
+  wheelAreaSchema,
+  wheelScoreSchema
+} from '@/lib/records/reviews';
 import type { Db } from '@/storage/schema';
 import { fromIncoming } from '@/storage/sqlParts';
 
 import { beginStep } from './reviews';
 
 /** With no score, the area goes back to being unscored. */
-export async function setWheelScore(db: Db, reviewId: string, area: WheelArea, score: number | undefined): Promise<void> {
+export async function setWheelScore(
+  db: Db,
+  reviewId: string,
+  area: WheelArea,
+  score: number | undefined
+): Promise<void> {
   await beginStep(db, reviewId, 'wheel');
   if (score === undefined) {
-    await db.deleteFrom('wheelScores').where(({ and }) => and({ reviewId, area })).execute();
+    await db
+      .deleteFrom('wheelScores')
+      .where(({ and }) => and({ reviewId, area }))
+      .execute();
     return;
   }
   await db
@@ -19,7 +32,11 @@ export async function setWheelScore(db: Db, reviewId: string, area: WheelArea, s
 }
 
 export async function getWheel(db: Db, reviewId: string): Promise<Wheel> {
-  const scores = await db.selectFrom('wheelScores').selectAll().where('reviewId', '=', reviewId).execute();
+  const scores = await db
+    .selectFrom('wheelScores')
+    .selectAll()
+    .where('reviewId', '=', reviewId)
+    .execute();
   return Object.fromEntries(scores.map(({ area, score }) => [area, score]));
 }
 
