@@ -1,5 +1,6 @@
-import { reminders } from '@/device/reminders';
 import { StackActions } from '@react-navigation/native';
+
+import { reminders } from '@/device/reminders';
 import { stepKeySchema } from '@/lib/records/reviews';
 import { navigation, openTab } from '@/lib/routes';
 import { parseReminderId } from '@/rules/reminders/plan';
@@ -13,9 +14,17 @@ function openReminder(id: string): void {
   const [first = '', second, ...rest] = parts;
   switch (kind) {
     case 'journal':
-      return navigation.navigate('Entry', { date: first, session: second === 'morning' ? second : 'evening' }, REUSE);
+      return navigation.navigate(
+        'Entry',
+        { date: first, session: second === 'morning' ? second : 'evening' },
+        REUSE
+      );
     case 'review':
-      return navigation.navigate('Review', { periodKey: first, step: stepKeySchema.safeParse(second).data }, REUSE);
+      return navigation.navigate(
+        'Review',
+        { periodKey: first, step: stepKeySchema.safeParse(second).data },
+        REUSE
+      );
     case 'task':
       return openTab('Today', { date: first });
     case 'event':

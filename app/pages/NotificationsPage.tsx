@@ -12,7 +12,12 @@ import ComingReminders from '@/components/reminders/ComingReminders';
 import ReminderBanner from '@/components/reminders/ReminderBanner';
 import Hint from '@/components/text/Hint';
 import { LATE_WARNING, useReminderAccess } from '@/hooks/reminders/useReminderAccess';
-import { type TimeSetting, useJournalReminder, useSettings, useTimeSetting } from '@/hooks/reminders/useReminderSettings';
+import {
+  type TimeSetting,
+  useJournalReminder,
+  useSettings,
+  useTimeSetting
+} from '@/hooks/reminders/useReminderSettings';
 import { sessionLabels } from '@/lib/labels/journal';
 import type { Session } from '@/lib/records/journal';
 import type { Settings } from '@/lib/records/settings';
@@ -28,7 +33,13 @@ function TimeRow({ settings, name, label }: TimeRowProps): ReactNode {
   );
 }
 
-function JournalReminder({ settings, session }: { settings: Settings; session: Session }): ReactNode {
+function JournalReminder({
+  settings,
+  session
+}: {
+  settings: Settings;
+  session: Session;
+}): ReactNode {
   const [isOn, setIsOn] = useJournalReminder(settings, session);
   const { name, icon } = sessionLabels[session];
   return (
@@ -66,7 +77,9 @@ export default function NotificationsPage(): ReactNode {
             <Group>
               <TimeRow settings={settings} name="reminderTime" label="Reminder time" />
             </Group>
-            <Hint>Tasks with a time and events with an alert are announced at their own times.</Hint>
+            <Hint>
+              Tasks with a time and events with an alert are announced at their own times.
+            </Hint>
           </Section>
           <ComingReminders />
         </>

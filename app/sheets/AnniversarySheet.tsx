@@ -10,7 +10,10 @@ import Sheet from '@/components/layout/Sheet';
 import Hint from '@/components/text/Hint';
 import { formatDate, formatTime } from '@/device/formats';
 import { useOpenedAnniversary } from '@/hooks/anniversaries/useAnniversaries';
-import { useAnniversaryEditor, useNextAnnouncement } from '@/hooks/anniversaries/useAnniversaryEditor';
+import {
+  useAnniversaryEditor,
+  useNextAnnouncement
+} from '@/hooks/anniversaries/useAnniversaryEditor';
 import { useReminderAccess } from '@/hooks/reminders/useReminderAccess';
 import { useToday } from '@/hooks/useToday';
 import { anniversaryKindLabels } from '@/lib/labels/anniversaries';
@@ -45,7 +48,12 @@ function NextNotification({ control }: { control: Control<Anniversary> }): React
 }
 
 function AnniversaryEditor({ opened }: { opened: Anniversary | null }): ReactNode {
-  const { form: { control, clearErrors }, failure, onSave, onDelete } = useAnniversaryEditor(opened);
+  const {
+    form: { control, clearErrors },
+    failure,
+    onSave,
+    onDelete
+  } = useAnniversaryEditor(opened);
   const { field: kind } = useController({ control, name: 'kind' });
   const { field: month } = useController({ control, name: 'month' });
 
@@ -55,7 +63,12 @@ function AnniversaryEditor({ opened }: { opened: Anniversary | null }): ReactNod
   }
 
   return (
-    <Sheet title={opened ? 'Edit anniversary' : 'New anniversary'} failure={failure} onSave={onSave} onDelete={onDelete}>
+    <Sheet
+      title={opened ? 'Edit anniversary' : 'New anniversary'}
+      failure={failure}
+      onSave={onSave}
+      onDelete={onDelete}
+    >
       <TextField control={control} name="name" label="Name" autoFocus={!opened} />
       <Choices label="Kind" choices={KINDS} value={kind.value} onChange={kind.onChange} />
       <Group>

@@ -74,7 +74,9 @@ function keepRemindersArmed(db: Database, phone: Reminders, store: Store): Stop[
   armAfresh();
   return [
     armSoon.cancel,
-    ...[todayAtom, zoneAtom, reminderAccessAtom, mayBeLateAtom].map((atom) => store.sub(atom, armAfresh)),
+    ...[todayAtom, zoneAtom, reminderAccessAtom, mayBeLateAtom].map((atom) =>
+      store.sub(atom, armAfresh)
+    ),
     db.replaced.subscribe(armAfresh),
     db.written.subscribe((tables) => {
       if (!keeper.noteWrite(tables) || store.get(reminderAccessAtom) !== 'granted') return;
@@ -101,7 +103,8 @@ export default function Upkeep({ hasScreens }: { hasScreens: boolean }): null {
   useEffect(() => {
     if (!hasScreens) return;
     const stops = keepReviewsDue(db, store);
-    if (reminders) stops.push(followAccess(reminders, store), ...keepRemindersArmed(db, reminders, store));
+    if (reminders)
+      stops.push(followAccess(reminders, store), ...keepRemindersArmed(db, reminders, store));
     else store.set(reminderAccessAtom, 'unavailable');
     return () => stops.forEach((stop) => stop());
   }, [db, store, hasScreens]);

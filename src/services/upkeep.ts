@@ -1,8 +1,7 @@
 import { dequal } from 'dequal';
 
 import { getDuePeriods, hasReturnedFromPast, isFirstUseFalse } from '@/rules/reviews/dueReviews';
-import { getPeriodStartingIn } from '@/rules/reviews/periods';
-import { getStepWeek, spreadSteps } from '@/rules/reviews/periods';
+import { getPeriodStartingIn, getStepWeek, spreadSteps } from '@/rules/reviews/periods';
 import { beginWork, type Database } from '@/storage/database';
 import { getDayPattern } from '@/storage/planner/days';
 import {

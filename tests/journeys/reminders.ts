@@ -1,6 +1,6 @@
 // All names and text are made up.
 import { check, save } from './steps/common';
-import { addAnniversary } from './steps/reminders';
+import { addAnniversary, armedIds } from './steps/reminders';
 
 async function firstReminder(user) {
   return (await user.phone('reminders'))
@@ -21,7 +21,7 @@ export const reminders = {
     await user.eventually(async () => check(await firstReminder(user), '2027-06-07T16:30:00.000Z'));
 
     await user.launch('/calendar/2027-06');
-    await user.tap(/^Mum’s birthday · turns 51/);
+    await user.tap(/^Mum’s birthday.*turns 51/);
     await user.tap('Delete');
     await user.tap('Delete');
     await user.eventually(async () => check(await firstReminder(user), undefined));
@@ -45,10 +45,11 @@ export const reminders = {
     await user.launch('/anniversaries');
     await user.tap('Add anniversary');
     await user.type('Name', 'Gran');
-    await user.tap('Apr', 'radio');
+    await user.tap(/^Month/);
+    await user.tap('April', 'menuitem');
     for (const [field, wrong, message, right] of [
       ['Day', '31', 'April has only 30 days', '30'],
-      ['Lead days', '61', 'from 0 to 60', '60'],
+      ['Remind me', '61', 'from 0 to 60', '60'],
       ['Year', '2028', 'can’t be in the future', '1950']
     ]) {
       await user.type(field, wrong);
@@ -59,5 +60,42 @@ export const reminders = {
     }
     await save(user);
     await user.counts('button', /^Gran’s birthday · 77 this year/, 1);
+  },
+
+  async 'a birthday entered inside its lead is announced on the day, as the editor says'(user) {
+    await user.launch('/anniversaries');
+    await addAnniversary(user, { name: 'Mum', month: 'Mar', day: 14, leadDays: 7 });
+    await user.eventually(async () => check(await firstReminder(user), '2027-03-14T08:00:00.000Z'));
+    await user.tap(/^Mum’s birthday/);
+    await user.sees(/The next notification comes on Sunday,? 14 March at 09:00/);
+    await user.type('Remind me', '2');
+    await user.sees(/comes on Friday,? 12 March at 09:00/);
+    await user.type('Day', '2');
+    await user.type('Year', '1958');
+    await save(user);
+    await user.sees('69 this year · turns 70');
+  },
+
+  async 'journal reminders are offered after the first entry, and skip what is written'(user) {
+    await user.launch('/journal/2027-03-10/morning');
+    await user.counts('button', 'Remind me', 0);
+    await user.type('Notes', 'A first line');
+    await user.tap('Remind me');
+    await user.eventually(async () => check((await armedIds(user, 'journal')).length, 19));
+    check(JSON.stringify(await user.phone('reminders')).includes('A first line'), false);
+
+    await user.launch('/settings/notifications');
+    await user.pick('Evening time', '21:30');
+    await user.tap('Morning reminder', 'switch');
+    await user.sees('Today at 21:30');
+    await user.eventually(async () => check((await armedIds(user, 'journal')).length, 10));
+
+    await user.phone('tapReminder', 'journal:2027-03-10:evening');
+    await user.type('Notes', 'A good day');
+    await user.sees('Saved');
+    await user.counts('button', 'Remind me', 0);
+    await user.eventually(async () =>
+      check((await armedIds(user, 'journal'))[0], 'journal:2027-03-11:evening')
+    );
   }
 };

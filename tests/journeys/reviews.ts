@@ -1,8 +1,7 @@
 // All names and text are made up.
 import { discard, save } from './steps/common';
 import { addHabit } from './steps/planner';
-
-const AREAS = ['Health', 'Work', 'Money', 'Family', 'Partner', 'Friends', 'Growth', 'Fun'];
+import { addGoal, AREAS } from './steps/reviews';
 
 export const reviews = {
   async 'acceptance 8: a first launch on 1 April makes one quarter review over five days'(user) {
@@ -24,12 +23,15 @@ export const reviews = {
     }
     await user.setClock('2027-04-03T08:00');
     await user.launch();
-    await user.counts('button', /review:/, 3);
-    await user.tap('Q2 review: set goals');
+    await user.counts('button', /review:/, 1);
+    await user.tap('Q2 review: what went well, 2 more waiting');
+    await user.sees('5 APR');
     await user.sees('Looking back on Q1, setting goals for Q2');
     await user.tap('Set this review aside');
-    await user.seesValue('New task', '');
+    await user.sees('Q2 review set aside');
     await user.counts('button', /review:/, 0);
+    await user.tap('Undo');
+    await user.counts('button', /review:/, 1);
   },
 
   async 'acceptance 9: a goal cannot be saved without a System'(user) {
@@ -48,7 +50,13 @@ export const reviews = {
     await user.seesChecked('Run', true, 'radio');
     await user.tap('Achieved', 'radio');
     await save(user);
-    await user.seesNo('Run 10 km');
+    await user.counts('button', /^Run 10 km/, 0);
+    await user.tap('Achieved · 1');
+    await user.tap(/^Run 10 km.*Achieved · 10 March/);
+    await user.tap('Delete');
+    await user.tap('Delete');
+    await user.sees('Goals that you achieve or drop are kept here');
+    await user.tap('Back');
     await user.tap('Today', 'tab');
     await user.counts('checkbox', 'Run', 1);
   },
@@ -58,8 +66,8 @@ export const reviews = {
     await user.launch('/settings/habits');
     for (const name of ['Walk', 'Read', 'Stretch', 'Spanish', 'Bed']) await addHabit(user, name);
     await user.launch('/reviews/2027-Q2');
-    await user.sees('You journalled on 0 of 90 days');
     await user.type('What went well in Q1?', 'We kept Sundays free.');
+    await user.seesNo('of 90 days');
     await user.tap('Mark step done');
     await user.type('What would you like to improve?', 'Fewer late nights.');
     await user.sees('Saved');
@@ -99,13 +107,102 @@ export const reviews = {
     await save(user);
     await user.tap('Remove', 'radio', 'Bed');
     await user.tap('Mark step done');
+    for (const text of [
+      'This review is finished',
+      'We kept Sundays free.',
+      'Fewer late nights.',
+      'A Title',
+      'Replaced',
+      'Removed'
+    ])
+      await user.sees(text);
+    await user.tap('Done');
     await user.counts('checkbox', /^(Walk|Stretch|Spanish|Draw|Read|Bed)$/, 4);
     await user.counts('button', /review:/, 0);
     await user.tap('Reviews', 'tab');
     await user.tap('Q2 review, Done');
-    await user.seesValue('What went well in Q1?', 'We kept Sundays free.');
+    await user.tap('Went well, done', 'radio');
+    await user.seesLocked();
     await user.tap('Reopen this step');
+    await user.seesValue('What went well in Q1?', 'We kept Sundays free.');
     await user.tap('Back');
     await user.counts('button', /^Q2 review, 4 of 5/, 1);
+  },
+
+  async 'a finished step reads as it was left'(user) {
+    await user.setClock('2027-04-06T08:00');
+    await user.launch('/reviews/2027-Q2?step=goals');
+    await addGoal(user, 'Swim a mile', 'Swim');
+    await user.tap('Mark step done');
+    await user.counts('radio', 'Goals, done', 1);
+    await user.tap('Habit review', 'radio');
+    await user.tap('Mark step done');
+    await user.counts('radio', 'Habit review, done', 1);
+
+    await user.setClock('2027-06-10T08:00');
+    await user.launch('/reviews');
+    await user.sees('June review');
+    await addGoal(user, 'Learn the ukulele', 'Strum');
+    await user.tap(/^Swim a mile/);
+    await user.type('Title', 'Swim two miles');
+    await save(user);
+    await user.tap(/^Q2 review/);
+    await user.tap('Goals, done', 'radio');
+    await user.sees('Swim a mile');
+    await user.seesNo('ukulele');
+    await user.counts('button', 'Add goal', 0);
+    await user.tap('Habit review, done', 'radio');
+    await user.sees('Kept');
+    await user.seesNo('Strum');
+    await user.counts('radio', 'Remove', 0);
+  },
+
+  async 'a goal shows how its habit is going, and warns before the habit goes'(user) {
+    await user.setClock('2027-04-06T08:00');
+    await user.launch('/reviews');
+    await addGoal(user, 'Swim a mile', 'Swim');
+    await user.tap('Today', 'tab');
+    await user.tap('Swim', 'checkbox');
+    await user.tap('Reviews', 'tab');
+    await user.counts('img', 'Swim, 1 of 28 days', 1);
+    await user.sees('Swim · 1 of the last 7 days');
+    await user.tap(/^Q2 review, /);
+    await user.tap('Habit review', 'radio');
+    await user.tap('Remove', 'radio', 'Swim');
+    await user.sees('This habit carries your goal “Swim a mile”');
+    await user.tap('Archive');
+    await user.tap('Back');
+    await user.sees('Swim · archived');
+  },
+
+  async 'a clock set to 2037 and back leaves no review due, and keeps what was written'(user) {
+    await user.launch('/reviews');
+    await user.sees('March review');
+    await user.setClock('2037-08-10T09:00');
+    await user.launch('/reviews');
+    await user.counts('button', /review, 0 of/, 4);
+    await addGoal(user, 'Set in 2037');
+    await user.setClock('2027-03-10T10:00');
+    await user.launch();
+    await user.counts('button', /^March review:/, 1);
+    await user.tap('Reviews', 'tab');
+    await user.sees('Set in 2037');
+    await user.counts('button', /review, \d of/, 1);
+    await addGoal(user, 'Set in March');
+    await user.launch('/reviews/2027-03?step=goals');
+    await user.sees('Do these still hold?');
+    await user.counts('button', /^Set in/, 2);
+  },
+
+  async 'a clock set back a year and put right leaves no overdue steps'(user) {
+    for (const year of [2027, 2026, 2027]) {
+      await user.setClock(`${year}-05-10T09:00`);
+      await user.launch('/reviews');
+      await user.sees('May review');
+    }
+    await user.wait(500);
+    await user.launch('/reviews');
+    await user.sees('May review');
+    await user.counts('button', /review, \d of/, 1);
   }
 };

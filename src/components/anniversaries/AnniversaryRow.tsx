@@ -11,7 +11,11 @@ import { useToday } from '@/hooks/useToday';
 import { anniversaryKindLabels } from '@/lib/labels/anniversaries';
 import { navigation } from '@/lib/routes';
 import { anniversaryColor } from '@/lib/theme';
-import { type DatedAnniversary, describeAge, getAnniversaryTitle } from '@/rules/anniversaries/yearlyDates';
+import {
+  type DatedAnniversary,
+  describeAge,
+  getAnniversaryTitle
+} from '@/rules/anniversaries/yearlyDates';
 import { getCountdown, joinParts } from '@/utils/words';
 
 export default function AnniversaryRow({ anniversary, date }: DatedAnniversary): ReactNode {
@@ -21,7 +25,10 @@ export default function AnniversaryRow({ anniversary, date }: DatedAnniversary):
 
   const { id, kind, month, day } = anniversary;
   const title = getAnniversaryTitle(anniversary);
-  const detail = joinParts(describeAge(anniversary, today), month === 2 && day === 29 && '29 February');
+  const detail = joinParts(
+    describeAge(anniversary, today),
+    month === 2 && day === 29 && '29 February'
+  );
   return (
     <Tap
       aria-label={joinParts(title, detail, formatDate(date, 'dayMonth'))}
@@ -32,12 +39,20 @@ export default function AnniversaryRow({ anniversary, date }: DatedAnniversary):
         <AppText variant="strong" tone={date === today ? 'accent' : 'text'}>
           {formatDate(date, 'dayMonthShort').toUpperCase()}
         </AppText>
-        <AppText variant="small" tone="quiet">{getCountdown(date, today)}</AppText>
+        <AppText variant="small" tone="quiet">
+          {getCountdown(date, today)}
+        </AppText>
       </View>
-      {!isStacked && <Icon name={anniversaryKindLabels[kind].icon} size={18} color={ink(anniversaryColor)} />}
+      {!isStacked && (
+        <Icon name={anniversaryKindLabels[kind].icon} size={18} color={ink(anniversaryColor)} />
+      )}
       <View className="shrink">
         <AppText>{title}</AppText>
-        {!!detail && <AppText variant="small" tone="quiet">{detail}</AppText>}
+        {!!detail && (
+          <AppText variant="small" tone="quiet">
+            {detail}
+          </AppText>
+        )}
       </View>
     </Tap>
   );

@@ -21,7 +21,8 @@ const ICONS: Record<ReminderKind, IconName> = {
 
 function describeMoment(moment: Date, today: string): string {
   const date = getLocalDate(moment);
-  const day = date <= addDays(today, 1) ? getRelativeLabel(date, today) : formatDate(date, 'short', today);
+  const day =
+    date <= addDays(today, 1) ? getRelativeLabel(date, today) : formatDate(date, 'short', today);
   return `${day} at ${formatTime(getLocalTime(moment))}`;
 }
 
@@ -33,7 +34,12 @@ export default function ComingReminders(): ReactNode {
     <Section title="Coming next">
       <Group>
         {coming.map(({ id, title, fireAt }) => (
-          <Row key={id} icon={ICONS[parseReminderId(id).kind]} title={title} detail={describeMoment(fireAt, today)} />
+          <Row
+            key={id}
+            icon={ICONS[parseReminderId(id).kind]}
+            title={title}
+            detail={describeMoment(fireAt, today)}
+          />
         ))}
       </Group>
     </Section>

@@ -16,7 +16,9 @@ import { getNextAnnouncement } from '@/rules/reminders/times';
 import { deleteAnniversary, saveAnniversary } from '@/storage/anniversaries/anniversaries';
 import { getYear } from '@/utils/dates';
 
-export function useAnniversaryEditor(opened: Anniversary | null): Editor<Anniversary> & { onDelete?: () => void } {
+export function useAnniversaryEditor(
+  opened: Anniversary | null
+): Editor<Anniversary> & { onDelete?: () => void } {
   const today = useToday();
   const write = useWrite();
   const confirm = useConfirm();
@@ -40,11 +42,16 @@ export function useAnniversaryEditor(opened: Anniversary | null): Editor<Anniver
     );
   }
 
-  return { ...editor, onDelete: opened ? () => void editor.finishWith(() => remove(opened)) : undefined };
+  return {
+    ...editor,
+    onDelete: opened ? () => void editor.finishWith(() => remove(opened)) : undefined
+  };
 }
 
 /** When the anniversary in the form would next be announced. Null while its date is not valid. */
-export function useNextAnnouncement(control: Control<Anniversary>): { date: string; time: string } | null {
+export function useNextAnnouncement(
+  control: Control<Anniversary>
+): { date: string; time: string } | null {
   const now = useAtomValue(nowAtom);
   const time = useSettings()?.reminderTime;
   const values = useWatch({ control });

@@ -1,10 +1,10 @@
 import { useAtom } from 'jotai';
 
-import { getPreference, setPreference } from '@/device/preferences';
-import { useAsk } from '@/hooks/useAsk';
 import { mayBeLateAtom, reminderAccessAtom } from '@/atoms/reminders';
+import { getPreference, setPreference } from '@/device/preferences';
 import { reminders } from '@/device/reminders';
 import { openSystemSettings } from '@/device/systemSettings';
+import { useAsk } from '@/hooks/useAsk';
 import { useNotices } from '@/hooks/useWrite';
 import type { Permission } from '@/lib/deviceTypes';
 import { useDatabase } from '@/providers/DatabaseProvider';
@@ -70,10 +70,15 @@ export function useReminderAccess(): ReminderAccess {
       if (!mayBeLate || getPreference('exactAlarmsAsked')) return;
       setPreference('exactAlarmsAsked', true);
       const isExact = (await askUser(EXACT_QUESTION)) && (await allowExactAlarms());
-      if (!isExact) notices.show('Reminders may be late. You can change this in Settings, under Notifications.');
+      if (!isExact)
+        notices.show(
+          'Reminders may be late. You can change this in Settings, under Notifications.'
+        );
     },
     async askIfNeeded() {
-      return !reminders || !(await hasReminders(db, new Date()).catch(() => true)) || askOrExplain();
+      return (
+        !reminders || !(await hasReminders(db, new Date()).catch(() => true)) || askOrExplain()
+      );
     },
     async openSettings() {
       await openSystemSettings('notifications');

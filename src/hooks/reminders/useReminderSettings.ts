@@ -1,4 +1,5 @@
 import { useAtomValue } from 'jotai';
+import { useState } from 'react';
 
 import { nowAtom } from '@/atoms/clock';
 import { armedRemindersAtom } from '@/atoms/reminders';
@@ -8,7 +9,6 @@ import type { Reminder } from '@/lib/deviceTypes';
 import type { Session } from '@/lib/records/journal';
 import type { Settings } from '@/lib/records/settings';
 import { getSettings, updateSettings } from '@/storage/settings';
-import { useState } from 'react';
 
 import { useReminderAccess } from './useReminderAccess';
 
@@ -20,8 +20,13 @@ export function useSettings(): Settings | undefined {
   return useRead(getSettings);
 }
 
-export function useTimeSetting(settings: Settings, name: TimeSetting): [string, (time: string) => void] {
-  const [time, setTime] = useInstantValue(settings[name], (db, value) => updateSettings(db, { [name]: value }));
+export function useTimeSetting(
+  settings: Settings,
+  name: TimeSetting
+): [string, (time: string) => void] {
+  const [time, setTime] = useInstantValue(settings[name], (db, value) =>
+    updateSettings(db, { [name]: value })
+  );
   // A browser's field is empty while it is half typed. The stored time holds until it is whole.
   const [isHalfTyped, setIsHalfTyped] = useState(false);
 
@@ -33,7 +38,10 @@ export function useTimeSetting(settings: Settings, name: TimeSetting): [string, 
   return [isHalfTyped ? '' : time, handleChange];
 }
 
-export function useJournalReminder(settings: Settings, session: Session): [boolean, (isOn: boolean) => void] {
+export function useJournalReminder(
+  settings: Settings,
+  session: Session
+): [boolean, (isOn: boolean) => void] {
   const { ask } = useReminderAccess();
   const name = `${session}Reminder` as const;
   return useInstantValue(settings[name], async (db, isOn) => {

@@ -21,9 +21,17 @@ export function parseReminderId(id: string): { kind: ReminderKind; parts: string
  * The soonest that the phone can hold. Anniversaries and reviews can always claim half of its
  * places, so that a busy fortnight never crowds out a birthday.
  */
-export function chooseReminders(planned: PlannedReminder[], now: Date, capacity: number): PlannedReminder[] {
-  const coming = planned.filter(({ fireAt }) => +fireAt > +now).sort((a, b) => +a.fireAt - +b.fireAt);
-  const chosen = new Set(coming.filter(({ id }) => /^(anniversary|review):/.test(id)).slice(0, capacity / 2));
+export function chooseReminders(
+  planned: PlannedReminder[],
+  now: Date,
+  capacity: number
+): PlannedReminder[] {
+  const coming = planned
+    .filter(({ fireAt }) => +fireAt > +now)
+    .sort((a, b) => +a.fireAt - +b.fireAt);
+  const chosen = new Set(
+    coming.filter(({ id }) => /^(anniversary|review):/.test(id)).slice(0, capacity / 2)
+  );
   for (const reminder of coming) if (chosen.size < capacity) chosen.add(reminder);
   return coming.filter((reminder) => chosen.has(reminder));
 }

@@ -2,8 +2,19 @@ import { MAX_LEAD_DAYS } from '@/lib/limits';
 import type { Anniversary } from '@/lib/records/anniversaries';
 import type { Session } from '@/lib/records/journal';
 import type { Settings } from '@/lib/records/settings';
-import { type DatedAnniversary, getAnniversariesIn, getLeadDate } from '@/rules/anniversaries/yearlyDates';
-import { addDays, getClampedDate, getDayOfMonth, getLocalDate, toLocalMoment, toMonthNumber } from '@/utils/dates';
+import {
+  type DatedAnniversary,
+  getAnniversariesIn,
+  getLeadDate
+} from '@/rules/anniversaries/yearlyDates';
+import {
+  addDays,
+  getClampedDate,
+  getDayOfMonth,
+  getLocalDate,
+  toLocalMoment,
+  toMonthNumber
+} from '@/utils/dates';
 
 export const MONTHS_AHEAD = 24;
 
@@ -15,14 +26,21 @@ export function listAnnouncements(
   today: string
 ): (DatedAnniversary & { announcedOn: string })[] {
   const last = getClampedDate(toMonthNumber(today) + MONTHS_AHEAD, getDayOfMonth(today));
-  return getAnniversariesIn(anniversaries, { from: today, to: addDays(last, MAX_LEAD_DAYS) }).flatMap((dated) =>
+  return getAnniversariesIn(anniversaries, {
+    from: today,
+    to: addDays(last, MAX_LEAD_DAYS)
+  }).flatMap((dated) =>
     [...new Set([getLeadDate(dated), dated.date])]
       .filter((date) => date >= today && date <= last)
       .map((announcedOn) => ({ ...dated, announcedOn }))
   );
 }
 
-export function getNextAnnouncement(anniversary: Anniversary, time: string, now: Date): string | undefined {
+export function getNextAnnouncement(
+  anniversary: Anniversary,
+  time: string,
+  now: Date
+): string | undefined {
   return listAnnouncements([anniversary], getLocalDate(now))
     .map(({ announcedOn }) => announcedOn)
     .find((date) => toLocalMoment(date, time) > now);

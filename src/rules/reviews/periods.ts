@@ -1,6 +1,12 @@
 import type { DateRange } from '@/lib/records/fields';
 import type { DayPattern } from '@/lib/records/planner';
-import { type Period, type Review, type ReviewStep, type StepKey, stepKeySchema } from '@/lib/records/reviews';
+import {
+  type Period,
+  type Review,
+  type ReviewStep,
+  type StepKey,
+  stepKeySchema
+} from '@/lib/records/reviews';
 import { getDayKind } from '@/rules/planner/taskFlags';
 import { addDays, getClampedDate, getYear, listDates, toMonthNumber } from '@/utils/dates';
 

@@ -39,7 +39,12 @@ async function storeNotificationIds(db: Db, ids: string[]): Promise<void> {
 }
 
 /** Stale ones are cancelled and the rest overwritten, so that a crash midway never leaves none. */
-async function replaceArmed(reminders: Reminders, wanted: PlannedReminder[], before: Armed | null, now: Date): Promise<Armed> {
+async function replaceArmed(
+  reminders: Reminders,
+  wanted: PlannedReminder[],
+  before: Armed | null,
+  now: Date
+): Promise<Armed> {
   const wantedIds = new Set(wanted.map(({ id }) => id));
   for (const id of await reminders.listIds()) if (!wantedIds.has(id)) await reminders.cancel(id);
 
@@ -74,7 +79,9 @@ export function createReminderKeeper(db: Database, reminders: Reminders): Remind
 
   return {
     noteWrite(written) {
-      const outdated = [...plans].filter(([, { tables }]) => [...written].some((name) => tables.has(name)));
+      const outdated = [...plans].filter(([, { tables }]) =>
+        [...written].some((name) => tables.has(name))
+      );
       for (const [source] of outdated) plans.delete(source);
       return plans.size < SOURCES.length;
     },

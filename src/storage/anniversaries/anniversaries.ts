@@ -1,9 +1,6 @@
 import { type Anniversary, anniversarySchema } from '@/lib/records/anniversaries';
 import type { DateRange } from '@/lib/records/fields';
-import {
-  type DatedAnniversary,
-  getAnniversariesIn
-} from '@/rules/anniversaries/yearlyDates';
+import { type DatedAnniversary, getAnniversariesIn } from '@/rules/anniversaries/yearlyDates';
 import type { Db } from '@/storage/schema';
 import { rowid, saveById } from '@/storage/sqlParts';
 import { toMonthNumber } from '@/utils/dates';

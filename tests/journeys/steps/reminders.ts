@@ -3,12 +3,21 @@ import { save } from './common';
 export async function addAnniversary(user, { name, month, day, year = '', leadDays }) {
   await user.tap('Add anniversary');
   await user.type('Name', name);
-  await user.tap(month, 'radio');
+  await user.tap(/^Month/);
+  await user.tap(new RegExp(`^${month}`), 'menuitem');
   for (const [field, value] of [
     ['Day', day],
     ['Year', year],
-    ['Lead days', leadDays]
+    ['Remind me', leadDays]
   ])
     await user.type(field, String(value));
   await save(user);
+}
+
+export async function armedIds(user, kind) {
+  const armed = await user.phone('reminders');
+  return armed
+    .map(({ id }) => id)
+    .filter((id) => id.startsWith(kind))
+    .sort();
 }
