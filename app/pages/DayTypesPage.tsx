@@ -3,58 +3,87 @@ import { View } from 'react-native';
 
 import TextButton from '@/components/buttons/TextButton';
 import Choices from '@/components/form/Choices';
+import Icon from '@/components/Icon';
 import Group from '@/components/layout/Group';
 import Page from '@/components/layout/Page';
 import Row from '@/components/layout/Row';
 import Section from '@/components/layout/Section';
 import AppText from '@/components/text/AppText';
-import { formatDate, formatWeekday, orderedWeekdays } from '@/device/formats';
-import { useInstantValue } from '@/hooks/useInstantValue';
-import { useRead } from '@/hooks/useRead';
+import Hint from '@/components/text/Hint';
+import { formatWeekday, orderedWeekdays } from '@/device/formats';
+import { describeDates, useComingDayPattern, useWeekdayKind } from '@/hooks/planner/useDayTypes';
 import { useToday } from '@/hooks/useToday';
 import { dayKindLabels, getKindChoices } from '@/lib/labels/planner';
-import { LAST_DATE } from '@/lib/limits';
-import { dayKindSchema, type DayType, type Weekday } from '@/lib/records/planner';
+import { dayKindSchema, type DayType } from '@/lib/records/planner';
 import { navigation } from '@/lib/routes';
-import { getDayPattern, setWeekdayKind } from '@/storage/planner/days';
+import { listDaySpans } from '@/rules/planner/daySpans';
 
-type WeekdayKindProps = DayType & { weekday: number };
+type WeekdayKindProps = { dayType: DayType; weekday: number };
 
 const KINDS = getKindChoices(dayKindSchema.options);
 
-function WeekdayKind({ weekday, weekdayDefaults }: WeekdayKindProps): ReactNode {
-  const key = String(weekday) as Weekday;
-  const [kind, setKind] = useInstantValue(weekdayDefaults[key], (db, chosen) =>
-    setWeekdayKind(db, key, chosen)
-  );
-  const name = formatWeekday(weekday, 'weekday');
+function Meanings(): ReactNode {
   return (
-    <View>
-      <AppText variant="strong">{name}</AppText>
-      <Choices label={name} choices={KINDS} value={kind} onChange={setKind} />
+    <View className="gap-2 rounded-lg bg-card px-4 py-3">
+      {Object.values(dayKindLabels).map(({ name, meaning, icon }) => (
+        <View key={name} className="flex-row items-center gap-3">
+          <Icon name={icon} size={20} tone="accent" />
+          <AppText variant="caption" tone="quiet" className="flex-1">
+            <AppText variant="strong">{name}:</AppText> {meaning}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function WeekdayKind({ dayType, weekday }: WeekdayKindProps): ReactNode {
+  const [kind, setKind] = useWeekdayKind(dayType, weekday);
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-2 pl-1">
+      <AppText variant="strong" className="min-w-10">
+        {formatWeekday(weekday, 'weekdayShort')}
+      </AppText>
+      <View className="max-w-full">
+        <Choices
+          label={formatWeekday(weekday, 'weekday')}
+          choices={KINDS}
+          value={kind}
+          onChange={setKind}
+        />
+      </View>
     </View>
   );
 }
 
 export default function DayTypesPage(): ReactNode {
   const today = useToday();
-  const pattern = useRead(getDayPattern, { from: today, to: LAST_DATE });
+  const pattern = useComingDayPattern();
   if (!pattern) return null;
+  const spans = listDaySpans(pattern);
   return (
-    <Page title="Day types" subtitle="A tagged task is flagged on a day that doesn’t suit it.">
-      <View className="gap-2">
-        {orderedWeekdays.map((weekday) => (
-          <WeekdayKind key={weekday} weekday={weekday} weekdayDefaults={pattern.weekdayDefaults} />
-        ))}
-      </View>
+    <Page
+      title="Day types"
+      subtitle="A tagged task is flagged on a day that doesn’t suit it. A hybrid day suits them all."
+    >
+      <Meanings />
+      <Section title="Your usual week">
+        <View>
+          {orderedWeekdays.map((weekday) => (
+            <WeekdayKind key={weekday} dayType={pattern} weekday={weekday} />
+          ))}
+        </View>
+      </Section>
       <Section title="Exceptions">
+        {!spans.length && <Hint>For a day or a week that differs, such as a holiday.</Hint>}
         <Group>
-          {pattern.overrides.map(({ date, type }) => (
+          {spans.map((span) => (
             <Row
-              key={date}
-              title={formatDate(date, 'long', today)}
-              detail={dayKindLabels[type].day}
-              onPress={() => navigation.navigate('DayType', { date })}
+              key={span.from}
+              icon={dayKindLabels[span.type].icon}
+              title={describeDates(span, today)}
+              detail={dayKindLabels[span.type].name}
+              onPress={() => navigation.navigate('DayOverride', span)}
             />
           ))}
         </Group>

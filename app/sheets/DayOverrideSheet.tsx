@@ -1,35 +1,40 @@
 import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 
-import ChoiceField from '@/components/form/ChoiceField';
 import DateField from '@/components/form/DateField';
+import DateTimeInput from '@/components/form/DateTimeInput';
+import FieldRow from '@/components/form/FieldRow';
 import Group from '@/components/layout/Group';
 import Sheet from '@/components/layout/Sheet';
-import { useEditor } from '@/hooks/useEditor';
-import { useToday } from '@/hooks/useToday';
-import { useWrite } from '@/hooks/useWrite';
-import { getKindChoices } from '@/lib/labels/planner';
-import { dayKindSchema, type DayOverride, dayOverrideSchema } from '@/lib/records/planner';
-import { setDayOverride } from '@/storage/planner/days';
+import DayKindChoices from '@/components/planner/DayKindChoices';
+import { useDaySpanEditor } from '@/hooks/planner/useDayTypes';
+import type { ScreenProps } from '@/lib/routes';
 
-export default function DayOverrideSheet(): ReactNode {
-  const write = useWrite();
-  const today = useToday();
-  const { form, failure, onSave } = useEditor<DayOverride>(
-    dayOverrideSchema,
-    { date: today, type: 'off' },
-    ({ date, type }) => write((db) => setDayOverride(db, date, type))
-  );
+export default function DayOverrideSheet({ route }: ScreenProps<'DayOverride'>): ReactNode {
+  const { form, failure, onSave, onDelete } = useDaySpanEditor(route.params);
+  const { control } = form;
+  const from = useController({ control, name: 'from', rules: { deps: 'to' } });
+  const type = useController({ control, name: 'type' });
+
+  function handleStart(date: string): void {
+    if (date > form.getValues('to')) form.setValue('to', date);
+    from.field.onChange(date);
+  }
+
   return (
-    <Sheet title="New exception" failure={failure} onSave={onSave}>
+    <Sheet
+      title={onDelete ? 'Edit exception' : 'New exception'}
+      failure={failure}
+      onSave={onSave}
+      onDelete={onDelete}
+    >
       <Group>
-        <DateField control={form.control} name="date" label="Date" />
+        <FieldRow label="Starts" error={from.fieldState.error?.message}>
+          <DateTimeInput mode="date" label="Starts" value={from.field.value} onChange={handleStart} />
+        </FieldRow>
+        <DateField control={control} name="to" label="Ends" />
       </Group>
-      <ChoiceField
-        control={form.control}
-        name="type"
-        label="Day type"
-        choices={getKindChoices(dayKindSchema.options)}
-      />
+      <DayKindChoices value={type.field.value} onChange={type.field.onChange} />
     </Sheet>
   );
 }

@@ -1,48 +1,46 @@
+import { StackActions } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import TextButton from '@/components/buttons/TextButton';
-import Choices from '@/components/form/Choices';
 import Sheet from '@/components/layout/Sheet';
+import DayKindChoices from '@/components/planner/DayKindChoices';
 import Hint from '@/components/text/Hint';
 import { formatDate } from '@/device/formats';
-import { useSnapshot } from '@/hooks/useRead';
+import { useDayPattern } from '@/hooks/planner/useDayKind';
+import { useDayKindChoice } from '@/hooks/planner/useDayTypes';
 import { useToday } from '@/hooks/useToday';
-import { useAction } from '@/hooks/useWrite';
-import { dayKindLabels, getKindChoices } from '@/lib/labels/planner';
-import { type DayKind, dayKindSchema } from '@/lib/records/planner';
+import { dayKindLabels } from '@/lib/labels/planner';
 import { navigation, type ScreenProps } from '@/lib/routes';
-import { getDayKind } from '@/rules/planner/taskFlags';
-import { getDayPattern, setDayOverride } from '@/storage/planner/days';
+import { getDayKind, getUsualKind } from '@/rules/planner/taskFlags';
 
 export default function DayTypeSheet({ route: { params } }: ScreenProps<'DayType'>): ReactNode {
   const { date } = params;
-  const act = useAction();
   const today = useToday();
-  const pattern = useSnapshot(getDayPattern, { from: date, to: date });
+  const pattern = useDayPattern(date);
+  const choose = useDayKindChoice(date);
   if (!pattern) return null;
 
-  const usualKind = getDayKind({ ...pattern, overrides: [] }, date);
+  const usualKind = getUsualKind(pattern, date);
+  const isOverridden = pattern.overrides.some((override) => override.date === date);
 
-  async function handleChoose(kind: DayKind | null): Promise<void> {
-    const isSaved = await act((db) => setDayOverride(db, date, kind));
-    if (isSaved && navigation.getCurrentRoute()?.name === 'DayType') navigation.goBack();
+  function handleSeveralDays(): void {
+    navigation.dispatch(StackActions.replace('DayOverride', { from: date, to: date }));
   }
 
   return (
     <Sheet title={formatDate(date, 'long', today)}>
-      <Choices
-        label="Day type"
-        choices={getKindChoices(dayKindSchema.options)}
-        value={getDayKind(pattern, date)}
-        onChange={handleChoose}
-      />
+      <DayKindChoices value={getDayKind(pattern, date)} onChange={choose} />
       <Hint>
         This changes only this date. {formatDate(date, 'weekday')} is usually a{' '}
         {dayKindLabels[usualKind].day.toLowerCase()}.
       </Hint>
-      {pattern.overrides.length > 0 && (
-        <TextButton icon="restore" label="Use the usual type" onPress={() => handleChoose(null)} />
-      )}
+      <View className="flex-row flex-wrap justify-between gap-x-2">
+        <TextButton icon="calendar-range" label="Several days" onPress={handleSeveralDays} />
+        {isOverridden && (
+          <TextButton icon="restore" label="Use the usual type" onPress={() => choose(usualKind)} />
+        )}
+      </View>
     </Sheet>
   );
 }

@@ -2,18 +2,16 @@ import type { ReactNode } from 'react';
 
 import Banner from '@/components/feedback/Banner';
 import ChoiceField from '@/components/form/ChoiceField';
-import DateField from '@/components/form/DateField';
 import TextField from '@/components/form/TextField';
-import Group from '@/components/layout/Group';
 import Sheet from '@/components/layout/Sheet';
 import RepeatFields from '@/components/planner/RepeatFields';
-import { useTaskEditor } from '@/hooks/planner/useTaskEditor';
-import { useSnapshot } from '@/hooks/useRead';
+import RepeatSummary from '@/components/planner/RepeatSummary';
+import TaskWhenFields from '@/components/planner/TaskWhenFields';
+import { useOpenedTask, useTaskEditor } from '@/hooks/planner/useTaskEditor';
 import { getKindChoices } from '@/lib/labels/planner';
 import { tagSchema } from '@/lib/records/planner';
 import type { ScreenProps, StackRoutes } from '@/lib/routes';
-import type { TaskInSeries } from '@/rules/planner/occurrences';
-import { getTaskInSeries } from '@/storage/planner/tasks';
+import type { TaskInSeries } from '@/rules/planner/taskForm';
 
 type TaskEditorProps = StackRoutes['Task'] & { opened: TaskInSeries | null };
 
@@ -43,20 +41,15 @@ function TaskEditor({ date, needsDate, opened }: TaskEditorProps): ReactNode {
         autoFocus={!opened}
         onSubmit={onSave}
       />
-      <Group>
-        <DateField control={control} name="date" label="Date" startsOpen={needsDate} />
-      </Group>
+      <TaskWhenFields control={control} needsDate={needsDate} />
       <ChoiceField control={control} name="tag" label="Tag" choices={TAGS} />
-      <RepeatFields form={form} opened={opened} />
+      <RepeatFields form={form} />
+      <RepeatSummary control={control} opened={opened} />
     </Sheet>
   );
 }
 
 export default function TaskSheet({ route: { params } }: ScreenProps<'Task'>): ReactNode {
-  const opened = useSnapshot(
-    async (db, date, id) => (id ? getTaskInSeries(db, date, id) : null),
-    params.date,
-    params.id
-  );
+  const opened = useOpenedTask(params.date, params.id);
   return opened !== undefined && <TaskEditor {...params} opened={opened} />;
 }

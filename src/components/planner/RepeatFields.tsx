@@ -1,21 +1,17 @@
 import type { ReactNode } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import ChoiceField from '@/components/form/ChoiceField';
 import DateField from '@/components/form/DateField';
 import NumberField from '@/components/form/NumberField';
 import SwitchRow from '@/components/form/SwitchRow';
 import Group from '@/components/layout/Group';
-import Hint from '@/components/text/Hint';
-import { formatDate } from '@/device/formats';
 import { useToday } from '@/hooks/useToday';
-import { isoDate } from '@/lib/records/fields';
-import { type TaskForm, taskFormSchema, type Unit } from '@/lib/records/planner';
-import { generateRhythm, type TaskInSeries } from '@/rules/planner/occurrences';
-import { describeRhythm, getFirstOccurrences } from '@/rules/planner/recurrence';
-import { addDays } from '@/utils/dates';
+import type { TaskForm, Unit } from '@/lib/records/planner';
+import { suggestEnd } from '@/rules/planner/taskForm';
 
-type RepeatFieldsProps = { form: UseFormReturn<TaskForm>; opened: TaskInSeries | null };
+import WeekdayField from './WeekdayField';
 
 const UNITS = [
   { value: null, label: 'Never' },
@@ -24,27 +20,24 @@ const UNITS = [
   { value: 'month', label: 'Months' }
 ] as const;
 
-const SUGGESTED_SPAN_DAYS = 91;
+const AS_AN_EDIT = { shouldDirty: true, shouldValidate: true };
 
-export default function RepeatFields({ form, opened }: RepeatFieldsProps): ReactNode {
-  const today = useToday();
-  const values = useWatch({ control: form.control }) as TaskForm;
-
+export default function RepeatFields({ form }: { form: UseFormReturn<TaskForm> }): ReactNode {
   const { control } = form;
-  const { unit, interval, date, endDate } = values;
-  // The preview needs only the rule to be right, not the title.
-  const rule = taskFormSchema.safeParse({ ...values, title: 'Preview' }).data;
-  const rhythm = rule && generateRhythm(opened, rule);
+  const today = useToday();
+  const [unit, interval, endDate] = useWatch({ control, name: ['unit', 'interval', 'endDate'] });
 
   function handleUnit(chosen: Unit | null): void {
-    if (chosen) return;
-    form.setValue('interval', 1);
-    form.setValue('endDate', null);
+    // The fields that appear would be under the keyboard.
+    if (chosen) return Keyboard.dismiss();
+    // A hidden field must not hold a fault that blocks the save.
+    form.setValue('interval', 1, AS_AN_EDIT);
+    form.setValue('weekdays', [], AS_AN_EDIT);
+    form.setValue('endDate', null, AS_AN_EDIT);
   }
 
   function handleEndSwitch(hasEnd: boolean): void {
-    const suggestion = addDays(isoDate.safeParse(date).data ?? today, SUGGESTED_SPAN_DAYS);
-    form.setValue('endDate', hasEnd ? suggestion : null, { shouldDirty: true });
+    form.setValue('endDate', hasEnd ? suggestEnd(form.getValues(), today) : null, AS_AN_EDIT);
   }
 
   return (
@@ -58,6 +51,7 @@ export default function RepeatFields({ form, opened }: RepeatFieldsProps): React
       />
       {unit && (
         <Group>
+          {unit === 'week' && <WeekdayField control={control} />}
           <NumberField
             control={control}
             name="interval"
@@ -67,16 +61,6 @@ export default function RepeatFields({ form, opened }: RepeatFieldsProps): React
           <SwitchRow title="Stop repeating" value={endDate !== null} onChange={handleEndSwitch} />
           {endDate !== null && <DateField control={control} name="endDate" label="Ends" />}
         </Group>
-      )}
-      {rhythm && (
-        <Hint>
-          {describeRhythm(rhythm, formatDate(rhythm.startDate, 'weekday'))}
-          {rhythm.endDate && `, until ${formatDate(rhythm.endDate, 'dayMonth', today)}`}.{'\n'}
-          Next:{' '}
-          {getFirstOccurrences(rhythm, 3)
-            .map((next) => formatDate(next, 'short', today))
-            .join(' · ')}
-        </Hint>
       )}
     </>
   );

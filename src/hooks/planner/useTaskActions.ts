@@ -1,50 +1,91 @@
-import { useSetAtom } from 'jotai';
-
-import { showNoticeAtom } from '@/atoms/overlays';
-import { formatDate } from '@/device/formats';
+import { useInstantValue } from '@/hooks/useInstantValue';
 import { useToday } from '@/hooks/useToday';
-import { useAction } from '@/hooks/useWrite';
+import { useAction, useWrite } from '@/hooks/useWrite';
 import type { Task } from '@/lib/records/planner';
 import { navigation } from '@/lib/routes';
-import { moveTasks, type Undo } from '@/storage/planner/taskEdits';
-import { findMoveDate, getUnfinishedTasks } from '@/storage/planner/tasks';
-import type { Db } from '@/storage/schema';
-import { countOf } from '@/utils/words';
+import { useReadCache } from '@/providers/DatabaseProvider';
+import { getNextDay } from '@/rules/planner/taskFlags';
+import { isSecondTap } from '@/rules/secondTap';
+import { deleteTask } from '@/storage/planner/taskEdits';
+import { type Move, moveTasks, moveUnfinishedTasks } from '@/storage/planner/taskMoves';
+import { reorderTask } from '@/storage/planner/taskOrder';
+import { createTask, findMoveDate, updateTask } from '@/storage/planner/tasks';
+import { useNotices } from '@/hooks/useWrite';
 
-type TaskActions = {
-  offerUndo: (message: string, undo: Undo) => void;
-  moveToMatchingDay: (task: Task) => void;
+import { describeDeletion, describeMove } from './taskNotices';
+import { useTaskScope } from './useTaskScope';
+
+export type TaskActions = {
+  /** Rejects on failure, so that the caller can keep what was typed. */
+  add: (title: string, date: string) => Promise<void>;
+  edit: (task: Task) => void;
+  /** Takes the day's untimed tasks in their new order, and answers once the day is read again. */
+  reorder: (task: Task, list: Task[]) => Promise<boolean>;
+  moveTo: (tasks: Task[], date: string) => void;
+  moveToTomorrow: (task: Task) => void;
   moveToToday: (task: Task) => void;
+  moveToMatchingDay: (task: Task) => void;
   moveAllToToday: () => void;
+  skip: (task: Task) => void;
+  remove: (task: Task) => void;
 };
 
-const NO_LIMIT = -1;
+/** The tick shows at once, and is taken back if it can't be saved. */
+export function useTaskDone(task: Task): [boolean, (done: boolean) => void] {
+  const [tapped, setTapped] = useInstantValue(task, (db, ticked) =>
+    updateTask(db, ticked, { done: ticked.done })
+  );
+  // A row may have been given another task since the tap.
+  const { done } = tapped.id === task.id ? tapped : task;
+  return [done, (isDone) => setTapped({ ...task, done: isDone })];
+}
 
 export function useTaskActions(): TaskActions {
   const act = useAction();
+  const write = useWrite();
   const today = useToday();
-  const showNotice = useSetAtom(showNoticeAtom);
+  const askScope = useTaskScope();
+  const { offerUndo } = useNotices();
+  const { catchUp } = useReadCache();
 
-  function offerUndo(message: string, undo: Undo): void {
-    showNotice({ message, action: { label: 'Undo', onPress: () => void act(undo) } });
+  function announce(move: Move): void {
+    if (move.moved.length || move.skipped.length) offerUndo(describeMove(move, today), move.undo);
   }
 
-  async function move(db: Db, tasks: Task[], date: string): Promise<void> {
-    const what = tasks.length === 1 ? 'Moved' : `Moved ${countOf(tasks.length, 'task')}`;
-    const where = date === today ? 'today' : formatDate(date, 'long', today);
-    offerUndo(`${what} to ${where}`, await moveTasks(db, tasks, date));
+  function moveTo(tasks: Task[], date: string): void {
+    void act((db) => moveTasks(db, tasks, date).then(announce));
+  }
+
+  async function remove(task: Task): Promise<void> {
+    const scope = !isSecondTap() && (await askScope(task, 'Delete'));
+    if (!scope) return;
+    await act(async (db) =>
+      offerUndo(describeDeletion(task, scope, today), await deleteTask(db, task, scope, today))
+    );
   }
 
   return {
-    offerUndo,
+    add: (title, date) => write((db) => createTask(db, { title, date })),
+    edit: ({ id, date }) => navigation.navigate('Task', { id, date }),
+    async reorder(task, list) {
+      const isSaved = await act((db) => reorderTask(db, task, list));
+      await catchUp();
+      return isSaved;
+    },
+    moveTo,
+    moveToTomorrow: (task) => moveTo([task], getNextDay(task, today)),
+    moveToToday: (task) => moveTo([task], today),
     moveToMatchingDay: (task) =>
       void act(async (db) => {
         const date = await findMoveDate(db, task, today);
-        if (date) return move(db, [task], date);
-        navigation.navigate('Task', { date: task.date, id: task.id, needsDate: true });
+        if (date) announce(await moveTasks(db, [task], date));
+        else navigation.navigate('Task', { id: task.id, date: task.date, needsDate: true });
       }),
-    moveToToday: (task) => void act((db) => move(db, [task], today)),
-    moveAllToToday: () =>
-      void act(async (db) => move(db, await getUnfinishedTasks(db, today, NO_LIMIT), today))
+    moveAllToToday: () => void act((db) => moveUnfinishedTasks(db, today).then(announce)),
+    skip: (task) =>
+      void act(async (db) =>
+        offerUndo(`Skipped: ${task.title}`, await deleteTask(db, task, 'this', today))
+      ),
+    remove: (task) => void remove(task)
   };
 }

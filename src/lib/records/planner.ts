@@ -2,14 +2,17 @@ import { z } from 'zod';
 
 import { MAX_HABITS, MAX_INTERVAL } from '@/lib/limits';
 
-import { added, id, instant, isoDate, shortText, wholeNumber } from './fields';
+import { added, clockTime, id, instant, isoDate, shortText, wholeNumber } from './fields';
 import { byId, type TableRules } from './tableRules';
 
 export const tagSchema = z.enum(['work', 'hybrid', 'home']);
 export const dayKindSchema = z.enum([...tagSchema.options, 'off']);
 const unitSchema = z.enum(['day', 'week', 'month']);
 
-const END_BEFORE_START = { path: ['endDate'], message: 'The end can’t be before the start.' };
+const weekdaysSchema = z.array(wholeNumber('A weekday', 0, 6));
+const detailSchema = z.enum(['title', 'tag', 'time']);
+
+export const END_BEFORE_START = { path: ['endDate'], message: 'The end can’t be before the start.' };
 
 export const habitSchema = z.object({
   id,
@@ -29,9 +32,16 @@ export const taskSchema = z.object({
   done: z.boolean(),
   seriesId: id.nullable(),
   reviewId: id.nullable(),
-  occurrenceDate: added(isoDate)
+  time: added(clockTime),
+  /** Lower comes first among the day's tasks without a time. */
+  order: z.number().default(0),
+  /** The date in its series that this row stands for, wherever it has been moved. */
+  occurrenceDate: added(isoDate),
+  /** What was changed for this occurrence alone, and so no longer follows the series. */
+  ownDetails: z.array(detailSchema).default([])
 });
 
+/** A series has one row until a "this and future" edit splits it. Each row is then a part. */
 export const taskSeriesSchema = z
   .object({
     id,
@@ -42,19 +52,28 @@ export const taskSeriesSchema = z
     interval: wholeNumber('The interval', 1, MAX_INTERVAL),
     endDate: isoDate.nullable(),
     exceptions: z.array(isoDate),
-    anchorDay: added(wholeNumber('The day', 1, 31))
+    time: taskSchema.shape.time,
+    order: taskSchema.shape.order,
+    weekdays: weekdaysSchema.default([]),
+    /** The first part's id, which is the id of the whole series. Null in the first part. */
+    partOf: added(id),
+    /** Where the rhythm is counted from, when that is not startDate. */
+    anchorDate: added(isoDate),
+    /** The day of the month, when the rhythm is counted from a month too short for it. */
+    anchorDay: added(wholeNumber('The day', 1, 31)),
+    /** No occurrence before this date is offered as unfinished. */
+    missedFrom: added(isoDate)
   })
   .refine(({ startDate, endDate }) => !endDate || endDate >= startDate, END_BEFORE_START);
 
 /** What the task editor fills in. A null unit means that the task does not repeat. */
-export const taskFormSchema = taskSchema
-  .pick({ title: true, date: true, tag: true })
-  .extend({
-    unit: unitSchema.nullable(),
-    interval: taskSeriesSchema.shape.interval,
-    endDate: taskSeriesSchema.shape.endDate
-  })
-  .refine(({ date, endDate }) => !endDate || endDate >= date, END_BEFORE_START);
+export const taskFormSchema = taskSchema.pick({ title: true, date: true, tag: true }).extend({
+  time: clockTime.nullable(),
+  unit: unitSchema.nullable(),
+  interval: taskSeriesSchema.shape.interval,
+  weekdays: weekdaysSchema,
+  endDate: taskSeriesSchema.shape.endDate
+});
 
 export const dayTypeSchema = z.object({
   weekdayDefaults: z.record(z.enum(['0', '1', '2', '3', '4', '5', '6']), dayKindSchema)
@@ -88,6 +107,7 @@ export const plannerTables = {
 export type Tag = z.infer<typeof tagSchema>;
 export type DayKind = z.infer<typeof dayKindSchema>;
 export type Unit = z.infer<typeof unitSchema>;
+export type TaskDetail = z.infer<typeof detailSchema>;
 export type Habit = z.infer<typeof habitSchema>;
 export type Task = z.infer<typeof taskSchema>;
 export type TaskSeries = z.infer<typeof taskSeriesSchema>;
@@ -95,5 +115,6 @@ export type TaskForm = z.infer<typeof taskFormSchema>;
 export type DayType = z.infer<typeof dayTypeSchema>;
 export type Weekday = keyof DayType['weekdayDefaults'];
 export type DayOverride = z.infer<typeof dayOverrideSchema>;
+export type DayLabel = z.infer<typeof dayLabelSchema>;
 export type DayPattern = DayType & { overrides: DayOverride[] };
 export type SeriesScope = 'this' | 'future';

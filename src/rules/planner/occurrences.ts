@@ -1,24 +1,37 @@
-import type { Task, TaskForm, TaskSeries } from '@/lib/records/planner';
+import type { DateRange } from '@/lib/records/fields';
+import type { Task, TaskSeries } from '@/lib/records/planner';
+import { compareText } from '@/utils/lists';
 
-import { getAnchorDay, type Rhythm } from './recurrence';
+import { getOccurrences } from './recurrence';
 
-/** A task with the series that it repeats in, if any. */
-export type TaskInSeries = { task: Task; series: TaskSeries | null };
+/** Rows of the two tables that a list of tasks is worked out from. */
+export type TaskRecords = { parts: TaskSeries[]; tasks: Task[] };
+
+export const ONE_OFF = { seriesId: null, occurrenceDate: null, ownDetails: [] };
+
+export function getSeriesId(part: TaskSeries): string {
+  return part.partOf ?? part.id;
+}
 
 /** The id is derived, so a row keeps its identity when ticking it stores it. */
-export function generateOccurrence(
-  series: Pick<TaskSeries, 'id' | 'title' | 'tag'>,
-  date: string
-): Task {
+export function getOccurrenceId(seriesId: string, slot: string): string {
+  return `${seriesId}/${slot}`;
+}
+
+export function generateOccurrence(part: TaskSeries, date: string): Task {
+  const seriesId = getSeriesId(part);
   return {
-    id: `${series.id}:${date}`,
-    title: series.title,
+    id: getOccurrenceId(seriesId, date),
+    title: part.title,
     date,
-    tag: series.tag,
+    tag: part.tag,
     done: false,
-    seriesId: series.id,
+    seriesId,
     reviewId: null,
-    occurrenceDate: date
+    time: part.time,
+    order: part.order,
+    occurrenceDate: date,
+    ownDetails: []
   };
 }
 
@@ -27,51 +40,26 @@ export function getSlot(task: Task): string {
   return task.occurrenceDate ?? task.date;
 }
 
-export function toTaskForm({ task, series }: TaskInSeries): TaskForm {
-  const { title, date, tag } = task;
-  const endDate = series?.endDate ?? null;
-  return {
-    title,
-    date,
-    tag,
-    unit: series?.unit ?? null,
-    interval: series?.interval ?? 1,
-    // An occurrence may have been moved past the end, which the form would refuse.
-    endDate: endDate && endDate < date ? date : endDate
-  };
-}
-
-export function isRuleChanged(opened: TaskInSeries, form: TaskForm): boolean {
-  const before = toTaskForm(opened);
+/** By date; within a day, timed tasks by their time and then the rest in the user's order. */
+export function compareTasks(a: Task, b: Task): number {
   return (
-    before.unit !== form.unit ||
-    before.interval !== form.interval ||
-    before.endDate !== form.endDate
+    compareText(a.date, b.date) ||
+    compareText(a.time ?? '24:00', b.time ?? '24:00') ||
+    a.order - b.order ||
+    // Storing an occurrence must not make it change places with its equals.
+    compareText(b.seriesId ?? '', a.seriesId ?? '') ||
+    compareText(getSlot(a), getSlot(b))
   );
 }
 
-export function isRhythmKept({ task, series }: TaskInSeries, form: TaskForm): boolean {
-  return form.date === task.date && form.unit === series?.unit && form.interval === series.interval;
-}
-
-/** The rhythm from the opened task onwards, once the form is saved. */
-export function generateRhythm(opened: TaskInSeries | null, form: TaskForm): Rhythm | null {
-  const { date, unit, interval, endDate } = form;
-  if (!unit) return null;
-  const fresh = { startDate: date, unit, interval, endDate, exceptions: [], anchorDay: null };
-  if (!opened?.series || date !== opened.task.date) return fresh;
-
-  const { task, series } = opened;
-  const slot = getSlot(task);
-  const anchorDay = unit === 'month' && series.unit === 'month' ? getAnchorDay(series) : null;
-  if (!isRhythmKept(opened, form)) return date === slot ? { ...fresh, anchorDay } : fresh;
-
-  const end = endDate === toTaskForm(opened).endDate ? series.endDate : endDate;
-  return {
-    ...fresh,
-    startDate: slot,
-    endDate: end && end < slot ? slot : end,
-    exceptions: series.exceptions.filter((skipped) => skipped > slot),
-    anchorDay
-  };
+/** Every task that the user sees in a range. A stored occurrence replaces the generated one. */
+export function listTasks({ parts, tasks }: TaskRecords, range: DateRange): Task[] {
+  const replaced = new Set(
+    tasks.flatMap((task) => (task.seriesId ? getOccurrenceId(task.seriesId, getSlot(task)) : []))
+  );
+  return parts
+    .flatMap((part) => getOccurrences(part, range).map((date) => generateOccurrence(part, date)))
+    .filter(({ id }) => !replaced.has(id))
+    .concat(tasks.filter(({ date }) => date >= range.from && date <= range.to))
+    .sort(compareTasks);
 }

@@ -1,5 +1,6 @@
 import { dayKindLabels } from '@/lib/labels/planner';
-import type { DayKind, DayPattern, Tag, Task, Weekday } from '@/lib/records/planner';
+import { LAST_DATE } from '@/lib/limits';
+import type { DayKind, DayPattern, DayType, Tag, Task, Weekday } from '@/lib/records/planner';
 import { addDays, getWeekday, listDates } from '@/utils/dates';
 
 export const MOVE_REACH_DAYS = 366;
@@ -10,9 +11,13 @@ const MATCHING_KINDS: Record<Tag, DayKind[]> = {
   hybrid: ['work', 'hybrid', 'home']
 };
 
+export function getUsualKind({ weekdayDefaults }: DayType, date: string): DayKind {
+  return weekdayDefaults[String(getWeekday(date)) as Weekday];
+}
+
 export function getDayKind(pattern: DayPattern, date: string): DayKind {
   const override = pattern.overrides.find((each) => each.date === date);
-  return override?.type ?? pattern.weekdayDefaults[String(getWeekday(date)) as Weekday];
+  return override?.type ?? getUsualKind(pattern, date);
 }
 
 /** Why the task does not suit its day, or null when it does. */
@@ -25,6 +30,11 @@ export function getEarliestMove(task: Task, today: string): string {
   return task.date < today ? today : addDays(task.date, 1);
 }
 
+/** The day after the task's own, and never before the real tomorrow. */
+export function getNextDay(task: Task, today: string): string {
+  return addDays(task.date < today ? today : task.date, 1);
+}
+
 export function findMatchingDay(task: Task, pattern: DayPattern, from: string): string | undefined {
-  return listDates(from, MOVE_REACH_DAYS).find((date) => !getFlag(task, getDayKind(pattern, date)));
+  return listDates(from, MOVE_REACH_DAYS).find((date) => date <= LAST_DATE && !getFlag(task, getDayKind(pattern, date)));
 }

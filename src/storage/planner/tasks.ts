@@ -1,90 +1,73 @@
-import { sql } from 'kysely';
+import { type Expression, type ExpressionBuilder, sql, type SqlBool } from 'kysely';
 
 import { generateId } from '@/device/ids';
+import type { DateRange } from '@/lib/records/fields';
 import { type Task, taskSchema, type TaskSeries } from '@/lib/records/planner';
-import { generateOccurrence, getSlot, type TaskInSeries } from '@/rules/planner/occurrences';
-import { getOccurrences } from '@/rules/planner/recurrence';
+import { listTasks } from '@/rules/planner/occurrences';
 import { findMatchingDay, getEarliestMove, MOVE_REACH_DAYS } from '@/rules/planner/taskFlags';
-import type { Db } from '@/storage/schema';
-import { fromIncoming, rowid } from '@/storage/sqlParts';
+import type { Db, Tables } from '@/storage/schema';
+import { fromIncoming } from '@/storage/sqlParts';
 import { addDays } from '@/utils/dates';
 
 import { getDayPattern } from './days';
+import { getOrderEnds } from './taskOrder';
 
-// Written as literals, because SQLite uses a partial index only for the same text.
-// Without `likely`, it would rather walk every one-off task by way of the series index.
-const UNFINISHED = sql<boolean>`done = 0 and likely(seriesId is null)`;
-const SERIES_END = sql<string>`ifnull(endDate, '9999')`;
+type TimedTask = Task & { time: string };
 
+// SQLite uses an index on an expression only for the same text.
+export const SERIES_END = sql<string>`ifnull(endDate, '9999')`;
+// The plus stops SQLite from walking the whole table to get this order.
+export const AS_MADE = sql`+rowid`;
+
+/** A row matters to the day that it is on, and to the day that it was moved from. */
+export function touches(
+  row: ExpressionBuilder<Tables, 'tasks'>,
+  { from, to }: DateRange
+): Expression<SqlBool> {
+  return row.or([row.between('date', from, to), row.between('occurrenceDate', from, to)]);
+}
+
+/** A new task goes to the end of its day. */
 export async function createTask(
   db: Db,
-  fields: Pick<Task, 'title' | 'date' | 'tag'>
+  fields: Pick<Task, 'title' | 'date'> & Partial<Pick<Task, 'tag' | 'time' | 'done'>>
 ): Promise<void> {
-  const task = { ...fields, id: generateId(), done: false, seriesId: null, reviewId: null };
-  await db.insertInto('tasks').values(taskSchema.parse(task)).execute();
+  const blank = { id: generateId(), tag: null, done: false, seriesId: null, reviewId: null };
+  const task = taskSchema.parse({ ...blank, ...fields, order: (await getOrderEnds(db)).last });
+  await db.insertInto('tasks').values(task).execute();
 }
 
-/** Repeating tasks first, in a fixed order, so that no row jumps when it is ticked. */
-export async function getTasksOnDay(db: Db, date: string): Promise<Task[]> {
-  const stored = await db
-    .selectFrom('tasks')
-    .selectAll()
-    .where((row) => row('date', '=', date).or('occurrenceDate', '=', date))
-    .orderBy(rowid)
-    .execute();
-  const running = await db
+/** The parts of series that run in a range, in the order of their dates. */
+export function getSeriesParts(db: Db, { from, to }: DateRange): Promise<TaskSeries[]> {
+  return db
     .selectFrom('taskSeries')
     .selectAll()
-    .where(SERIES_END, '>=', date)
-    .where('startDate', '<=', date)
-    // The plus stops SQLite from walking the whole table to get this order.
-    .orderBy(sql`+rowid`)
+    .where(SERIES_END, '>=', from)
+    .where('startDate', '<=', to)
+    .orderBy(SERIES_END)
     .execute();
-
-  const repeating = running.flatMap((series) => {
-    const standIn = stored.find((task) => task.seriesId === series.id && getSlot(task) === date);
-    if (standIn) return standIn;
-    const isDue = getOccurrences(series, { from: date, to: date }).length > 0;
-    return isDue ? generateOccurrence(series, date) : [];
-  });
-  return [...new Set([...repeating, ...stored])].filter((task) => task.date === date);
 }
 
-export function getSeries(db: Db, id: string): Promise<TaskSeries | undefined> {
-  return db.selectFrom('taskSeries').selectAll().where('id', '=', id).executeTakeFirst();
-}
-
-export async function getTaskInSeries(
-  db: Db,
-  date: string,
-  id: string
-): Promise<TaskInSeries | null> {
-  const task = (await getTasksOnDay(db, date)).find((each) => each.id === id);
-  if (!task) return null;
-  const series = task.seriesId ? await getSeries(db, task.seriesId) : undefined;
-  const isPastTheEnd = !!series?.endDate && getSlot(task) > series.endDate;
-  return { task, series: series && !isPastTheEnd ? series : null };
-}
-
-export async function countUnfinishedTasks(db: Db, before: string): Promise<number> {
-  const { count } = await db
-    .selectFrom('tasks')
-    .select(db.fn.countAll<number>().as('count'))
-    .where(UNFINISHED)
-    .where('date', '<', before)
-    .executeTakeFirstOrThrow();
-  return count;
-}
-
-export function getUnfinishedTasks(db: Db, before: string, limit: number): Promise<Task[]> {
+export function getStoredTasks(db: Db, range: DateRange): Promise<Task[]> {
   return db
     .selectFrom('tasks')
     .selectAll()
-    .where(UNFINISHED)
-    .where('date', '<', before)
-    .orderBy('date', 'desc')
-    .limit(limit)
+    .where((row) => touches(row, range))
+    .orderBy(AS_MADE)
     .execute();
+}
+
+export async function getTasksIn(db: Db, range: DateRange): Promise<Task[]> {
+  const parts = await getSeriesParts(db, range);
+  return listTasks({ parts, tasks: await getStoredTasks(db, range) }, range);
+}
+
+/** The tasks and occurrences that have a time and are not done, soonest first. */
+export async function getTimedTasks(db: Db, range: DateRange): Promise<TimedTask[]> {
+  const parts = (await getSeriesParts(db, range)).filter(({ time }) => time);
+  return listTasks({ parts, tasks: await getStoredTasks(db, range) }, range).filter(
+    (task): task is TimedTask => !!task.time && !task.done
+  );
 }
 
 export async function findMoveDate(db: Db, task: Task, today: string): Promise<string | undefined> {
@@ -100,4 +83,23 @@ export async function updateTask(db: Db, task: Task, changes: Partial<Task>): Pr
     .values(taskSchema.parse({ ...task, ...changes }))
     .onConflict((clash) => clash.column('id').doUpdateSet(fromIncoming(Object.keys(changes))))
     .execute();
+}
+
+export function getTasksOnDay(db: Db, date: string): Promise<Task[]> {
+  return getTasksIn(db, { from: date, to: date });
+}
+
+export function getUnfinishedTasks(db: Db, before: string, limit: number): Promise<Task[]> {
+  return db
+    .selectFrom('tasks')
+    .selectAll()
+    .where(sql<boolean>`done = 0 and likely(seriesId is null)`)
+    .where('date', '<', before)
+    .orderBy('date', 'desc')
+    .limit(limit)
+    .execute();
+}
+
+export async function countUnfinishedTasks(db: Db, before: string): Promise<number> {
+  return (await getUnfinishedTasks(db, before, -1)).length;
 }
