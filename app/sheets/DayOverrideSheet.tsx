@@ -30,7 +30,12 @@ export default function DayOverrideSheet({ route }: ScreenProps<'DayOverride'>):
     >
       <Group>
         <FieldRow label="Starts" error={from.fieldState.error?.message}>
-          <DateTimeInput mode="date" label="Starts" value={from.field.value} onChange={handleStart} />
+          <DateTimeInput
+            mode="date"
+            label="Starts"
+            value={from.field.value}
+            onChange={handleStart}
+          />
         </FieldRow>
         <DateField control={control} name="to" label="Ends" />
       </Group>

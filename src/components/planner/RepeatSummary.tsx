@@ -5,7 +5,11 @@ import Hint from '@/components/text/Hint';
 import { formatDate, formatWeekday, orderedWeekdays } from '@/device/formats';
 import { useToday } from '@/hooks/useToday';
 import type { TaskForm } from '@/lib/records/planner';
-import { generateFormSchema, previewRepeat, type RepeatPreview } from '@/rules/planner/repeatPreview';
+import {
+  generateFormSchema,
+  previewRepeat,
+  type RepeatPreview
+} from '@/rules/planner/repeatPreview';
 import type { TaskInSeries } from '@/rules/planner/taskForm';
 
 type RepeatSummaryProps = { control: Control<TaskForm>; opened: TaskInSeries | null };

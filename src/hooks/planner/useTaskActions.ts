@@ -1,6 +1,6 @@
 import { useInstantValue } from '@/hooks/useInstantValue';
 import { useToday } from '@/hooks/useToday';
-import { useAction, useWrite } from '@/hooks/useWrite';
+import { useAction, useNotices, useWrite } from '@/hooks/useWrite';
 import type { Task } from '@/lib/records/planner';
 import { navigation } from '@/lib/routes';
 import { useReadCache } from '@/providers/DatabaseProvider';
@@ -10,7 +10,6 @@ import { deleteTask } from '@/storage/planner/taskEdits';
 import { type Move, moveTasks, moveUnfinishedTasks } from '@/storage/planner/taskMoves';
 import { reorderTask } from '@/storage/planner/taskOrder';
 import { createTask, findMoveDate, updateTask } from '@/storage/planner/tasks';
-import { useNotices } from '@/hooks/useWrite';
 
 import { describeDeletion, describeMove } from './taskNotices';
 import { useTaskScope } from './useTaskScope';

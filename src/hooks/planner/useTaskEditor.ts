@@ -1,4 +1,5 @@
 import { dequal } from 'dequal';
+import { useState } from 'react';
 
 import { useReminderAccess } from '@/hooks/reminders/useReminderAccess';
 import { type Editor, useEditor } from '@/hooks/useEditor';
@@ -15,7 +16,6 @@ import {
 } from '@/rules/planner/taskForm';
 import { addTask, deleteTask, editTask } from '@/storage/planner/taskEdits';
 import { getTaskInSeries } from '@/storage/planner/taskSeries';
-import { useState } from 'react';
 
 import { describeDeletion, describeMove, describeSave, describeSeriesEdit } from './taskNotices';
 import { useTaskScope } from './useTaskScope';

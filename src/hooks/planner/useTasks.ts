@@ -7,7 +7,11 @@ import type { Task } from '@/lib/records/planner';
 import { listTasks } from '@/rules/planner/occurrences';
 import { getMissedRange, listMissed, listUnfinished } from '@/rules/planner/unfinished';
 import { getSeriesParts } from '@/storage/planner/tasks';
-import { getTaskWeek, getUnfinishedOneOffs, UNFINISHED_WITH_WEEK } from '@/storage/planner/taskWeek';
+import {
+  getTaskWeek,
+  getUnfinishedOneOffs,
+  UNFINISHED_WITH_WEEK
+} from '@/storage/planner/taskWeek';
 import type { Db } from '@/storage/schema';
 
 export type UnfinishedSummary = { count: number; titles: string[] };
@@ -47,7 +51,11 @@ function useUnfinished(date: string): Unfinished | null | undefined {
   if (date !== today) return null;
   if (!parts || !week) return undefined;
   const { tasks, unfinishedCount } = week;
-  return { missed: listMissed({ parts, tasks }, today), stored: tasks, oneOffCount: unfinishedCount };
+  return {
+    missed: listMissed({ parts, tasks }, today),
+    stored: tasks,
+    oneOffCount: unfinishedCount
+  };
 }
 
 /** What the folded "Unfinished earlier" says on the day that is shown. Only today has any. */
@@ -73,5 +81,7 @@ export function useUnfinishedTasks(isOpen: boolean, shownDate?: string): Task[] 
   const [keep] = useState(createTaskKeeper);
   if (!isOpen || unfinished === null) return NO_TASKS;
   // The first rows show at once, and the rest of a long list follows.
-  return unfinished && keep(listUnfinished(unfinished.missed, longList ?? unfinished.stored, today));
+  return (
+    unfinished && keep(listUnfinished(unfinished.missed, longList ?? unfinished.stored, today))
+  );
 }

@@ -12,7 +12,7 @@ const unitSchema = z.enum(['day', 'week', 'month']);
 const weekdaysSchema = z.array(wholeNumber('A weekday', 0, 6));
 const detailSchema = z.enum(['title', 'tag', 'time']);
 
-export const END_BEFORE_START = { path: ['endDate'], message: 'The end can’t be before the start.' };
+export const END_BEFORE_START = 'The end can’t be before the start.';
 
 export const habitSchema = z.object({
   id,
@@ -64,7 +64,10 @@ export const taskSeriesSchema = z
     /** No occurrence before this date is offered as unfinished. */
     missedFrom: added(isoDate)
   })
-  .refine(({ startDate, endDate }) => !endDate || endDate >= startDate, END_BEFORE_START);
+  .refine(({ startDate, endDate }) => !endDate || endDate >= startDate, {
+    path: ['endDate'],
+    message: END_BEFORE_START
+  });
 
 /** What the task editor fills in. A null unit means that the task does not repeat. */
 export const taskFormSchema = taskSchema.pick({ title: true, date: true, tag: true }).extend({

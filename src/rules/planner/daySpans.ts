@@ -17,7 +17,7 @@ const MAX_SPAN_DAYS = 366;
 /** Days in a row that have one type, whatever their weekdays usually are. */
 export const daySpanSchema = z
   .object({ from: isoDate, to: isoDate, type: dayKindSchema })
-  .refine(({ from, to }) => to >= from, { ...END_BEFORE_START, path: ['to'] })
+  .refine(({ from, to }) => to >= from, { path: ['to'], message: END_BEFORE_START })
   .refine(({ from, to }) => !(getDaysBetween(from, to) >= MAX_SPAN_DAYS), {
     path: ['to'],
     message: 'An exception covers up to a year. For longer, change the usual week.'

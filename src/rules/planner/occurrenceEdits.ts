@@ -32,7 +32,9 @@ export function editOccurrence(series: Series, task: Task, details: Details): Se
 
 /** An unedited occurrence is skipped instead, if the day already has one of its series. */
 export function moveOccurrence(series: Series, task: Task, date: string): Series {
-  const isTaken = listOccurrences(series, { from: date, to: date }).some(({ id }) => id !== task.id);
+  const isTaken = listOccurrences(series, { from: date, to: date }).some(
+    ({ id }) => id !== task.id
+  );
   return isTaken && isUnedited(task)
     ? skipOccurrence(series, task)
     : withTask(series, task, { date });

@@ -17,7 +17,9 @@ function toStepRule(rhythm: Rhythm): StepRule {
   return rhythm.anchorDate ? { ...rhythm, startDate: rhythm.anchorDate } : rhythm;
 }
 
-export function getAnchorDay(rhythm: Pick<Rhythm, 'startDate' | 'anchorDate' | 'anchorDay'>): number {
+export function getAnchorDay(
+  rhythm: Pick<Rhythm, 'startDate' | 'anchorDate' | 'anchorDay'>
+): number {
   return rhythm.anchorDay ?? getDayOfMonth(rhythm.anchorDate ?? rhythm.startDate);
 }
 

@@ -58,9 +58,10 @@ export function getFirstDate(form: TaskForm): string | undefined {
 export function generateFormSchema(opened: TaskInSeries | null): z.ZodType<TaskForm, TaskForm> {
   return taskFormSchema.superRefine((form, context) => {
     if (!form.date || !form.endDate || (opened && !isRuleChanged(toTaskForm(opened), form))) return;
-    const fault = { code: 'custom', ...END_BEFORE_START } as const;
-    if (form.endDate < form.date) context.addIssue(fault);
+    const refuse = (message: string): void =>
+      context.addIssue({ code: 'custom', path: ['endDate'], message });
+    if (form.endDate < form.date) refuse(END_BEFORE_START);
     else if (!context.issues.length && !getFirstDate(form))
-      context.addIssue({ ...fault, message: 'No chosen weekday comes by then. Choose a later end.' });
+      refuse('No chosen weekday comes by then. Choose a later end.');
   });
 }

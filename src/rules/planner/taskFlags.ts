@@ -36,5 +36,7 @@ export function getNextDay(task: Task, today: string): string {
 }
 
 export function findMatchingDay(task: Task, pattern: DayPattern, from: string): string | undefined {
-  return listDates(from, MOVE_REACH_DAYS).find((date) => date <= LAST_DATE && !getFlag(task, getDayKind(pattern, date)));
+  return listDates(from, MOVE_REACH_DAYS).find(
+    (date) => date <= LAST_DATE && !getFlag(task, getDayKind(pattern, date))
+  );
 }

@@ -2,12 +2,12 @@ import { dequal } from 'dequal';
 
 import { LAST_DATE } from '@/lib/limits';
 import { isoDate } from '@/lib/records/fields';
-import { getEarlier } from './recurrence';
 import type { SeriesScope, Task, TaskForm } from '@/lib/records/planner';
 import { getRealChanges } from '@/utils/changes';
-import { getLocalDate, getLocalTime } from '@/utils/dates';
+import { addDays, getLocalDate, getLocalTime } from '@/utils/dates';
 
 import type { Details } from './occurrenceEdits';
+import { getEarlier } from './recurrence';
 import { getPartsFrom, type Schedule, type Series } from './series';
 
 /** A task with the series that it repeats in, if any. */

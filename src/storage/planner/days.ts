@@ -1,10 +1,10 @@
 import type { DateRange } from '@/lib/records/fields';
 import {
   type DayKind,
-  dayLabelSchema,
-  dayOverrideSchema,
   type DayLabel,
+  dayLabelSchema,
   type DayOverride,
+  dayOverrideSchema,
   type DayPattern,
   type DayType,
   type Weekday
@@ -73,7 +73,10 @@ export async function setDaySpan(db: Db, span: DaySpan): Promise<void> {
 }
 
 /** Hands the dates back to their weekdays' types, and answers with the way to undo that. */
-export async function clearDaySpan(db: Db, range: DateRange): Promise<(db: Db) => Promise<unknown>> {
+export async function clearDaySpan(
+  db: Db,
+  range: DateRange
+): Promise<(db: Db) => Promise<unknown>> {
   const cleared = await replaceOverrides(db, range, []);
   return (later) => replaceOverrides(later, range, cleared);
 }

@@ -50,7 +50,12 @@ export async function editTask(
     return null;
   }
   if (shown.seriesId && scope === 'future') {
-    await changeSeries(db, shown, (series, task) => editFuture(series, task, form, today), form.date);
+    await changeSeries(
+      db,
+      shown,
+      (series, task) => editFuture(series, task, form, today),
+      form.date
+    );
     return null;
   }
   const details = getChangedDetails(shown, form);

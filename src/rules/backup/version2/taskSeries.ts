@@ -19,7 +19,8 @@ export type SeriesUpgrade = { order: number; partOf: string | null; missedFrom: 
  */
 function isContinuedBy(earlier: OldSeries, later: OldSeries): boolean {
   const day = later.startDate;
-  const wasDue = getSteps({ ...earlier, endDate: null }, { from: day, to: day }, 'clamp').length > 0;
+  const wasDue =
+    getSteps({ ...earlier, endDate: null }, { from: day, to: day }, 'clamp').length > 0;
   const isDaily = earlier.unit === 'day' && earlier.interval === 1;
   const hasSameRhythm = earlier.unit === later.unit && earlier.interval === later.interval;
   const isAlike = earlier.title === later.title || (hasSameRhythm && !isDaily);
