@@ -1,105 +1,77 @@
-import { dequal } from 'dequal';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useAtomValue } from 'jotai';
-import { memo, type ReactNode, useDeferredValue } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useLayoutEffect, useRef } from 'react';
+import { RefreshControl, View } from 'react-native';
 
 import { calendarAccessAtom } from '@/atoms/calendar';
-import AnniversaryLine from '@/components/anniversaries/AnniversaryLine';
+import { agendaStartAtom } from '@/atoms/calendarView';
+import TextButton from '@/components/buttons/TextButton';
 import EmptyState from '@/components/feedback/EmptyState';
+import LongList from '@/components/layout/LongList';
 import { formatDate } from '@/device/formats';
-import { type CalendarItems, useCalendarItems } from '@/hooks/calendar/useCalendarItems';
-import { usePreference } from '@/hooks/usePreference';
+import { useAgenda } from '@/hooks/calendar/useAgenda';
+import { useCalendarChoice } from '@/hooks/calendar/useCalendarChoice';
+import { useCalendarFilter } from '@/hooks/calendar/useCalendarFilter';
+import { useRefresh } from '@/hooks/calendar/useRefresh';
 import { useToday } from '@/hooks/useToday';
-import type { DateRange } from '@/lib/records/fields';
-import { navigation } from '@/lib/routes';
-import { getAgeLabel } from '@/rules/anniversaries/yearlyDates';
-import { getEventStatus, STATUS_NOTES } from '@/rules/calendar/status';
-import { getDaysBetween, listDates } from '@/utils/dates';
+import { addMonths } from '@/utils/dates';
 
-import DatedLine from './DatedLine';
-import DatedRow from './DatedRow';
-import { describeEventOn } from './eventWords';
+import AgendaRow from './AgendaRow';
 
-type AgendaDayProps = Omit<CalendarItems, 'range'> & { date: string };
+type AgendaEndProps = { lastMonth: string; isEmpty: boolean; onRunOn: () => void };
 
-// Compared by value, so that one changed event, or another first day, redraws no other day.
-const AgendaDay = memo(function AgendaDay({
-  date,
-  events,
-  anniversaries,
-  calendars
-}: AgendaDayProps): ReactNode {
+/** A list that is too short to scroll needs a button to run on. */
+function AgendaEnd({ lastMonth, isEmpty, onRunOn }: AgendaEndProps): ReactNode {
   const today = useToday();
-  const access = useAtomValue(calendarAccessAtom);
+  const { addEvent } = useCalendarChoice();
+  const whose = useCalendarFilter().chosen.length ? ' for those shown' : '';
+  const nameMonth = (by: number): string =>
+    formatDate(`${addMonths(lastMonth, by)}-01`, 'month', today);
   return (
-    events.length + anniversaries.length > 0 && (
-      <DatedRow date={date} today={today}>
-        {anniversaries.map((dated) => (
-          <AnniversaryLine key={dated.anniversary.id} {...dated} detail={getAgeLabel(dated)} />
-        ))}
-        {events.map((event) => {
-          const { kind } = getEventStatus(event.row, calendars, access);
-          return (
-            <DatedLine
-              key={event.row.id}
-              title={event.title}
-              detail={describeEventOn(event, date)}
-              spokenDate={formatDate(date, 'long', today)}
-              color={event.color}
-              note={access === 'unavailable' ? undefined : STATUS_NOTES[kind]}
-              isUrgent={kind === 'attention'}
-              onPress={() => navigation.navigate('Event', { id: event.row.id })}
-            />
-          );
-        })}
-      </DatedRow>
-    )
-  );
-}, dequal);
-
-function EmptyAgenda({ from }: DateRange): ReactNode {
-  const isFiltered = usePreference('hiddenCalendarFilters').length > 0;
-  const stretch = from.endsWith('-01')
-    ? 'this month'
-    : `from ${formatDate(from, 'dayMonth')} to the month’s end`;
-  return (
-    <EmptyState
-      message={`Nothing planned ${stretch}${isFiltered ? ' for those shown' : ''}.`}
-      action={{
-        label: 'Plan something',
-        onPress: () => navigation.navigate('Event', { id: 'new', date: from })
-      }}
-    />
+    <>
+      {isEmpty && (
+        <EmptyState
+          message={`Nothing planned${whose} up to the end of ${nameMonth(0)}.`}
+          action={{ label: 'Plan something', onPress: addEvent }}
+        />
+      )}
+      <View className="flex-row justify-center">
+        <TextButton label={`Go on to ${nameMonth(1)}`} onPress={onRunOn} />
+      </View>
+    </>
   );
 }
 
-const DAYS_AT_ONCE = 4;
+/** The children go above the first row, and scroll with it. */
+export default function Agenda({ children }: { children: ReactNode }): ReactNode {
+  const today = useToday();
+  const from = useAtomValue(agendaStartAtom);
+  const access = useAtomValue(calendarAccessAtom);
+  const { items, lastMonth, runOn } = useAgenda(from);
+  const { isRefreshing, refresh } = useRefresh();
+  const list = useRef<FlashListRef<(typeof items)[number]>>(null);
 
-export default function Agenda({ range }: { range: DateRange }): ReactNode {
-  const items = useCalendarItems(range);
-  // The days that fit on the screen are drawn at once, and the rest when there is time.
-  const drawnWhole = useDeferredValue(items);
-  if (!items) return null;
+  useLayoutEffect(() => {
+    if (list.current?.getAbsoluteLastScrollOffset())
+      list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [from]);
 
-  const {
-    range: { from, to },
-    events,
-    anniversaries,
-    calendars
-  } = items;
-  if (!events.length && !anniversaries.length) return <EmptyAgenda from={from} to={to} />;
-  const dates = listDates(from, getDaysBetween(from, to) + 1);
   return (
-    <View>
-      {(drawnWhole?.range.to === to ? dates : dates.slice(0, DAYS_AT_ONCE)).map((date) => (
-        <AgendaDay
-          key={date}
-          date={date}
-          events={events.filter((event) => event.from <= date && date <= event.to)}
-          anniversaries={anniversaries.filter((dated) => dated.date === date)}
-          calendars={calendars}
-        />
-      ))}
-    </View>
+    <LongList
+      ref={list}
+      data={items}
+      keyExtractor={({ key }) => key}
+      renderItem={({ item, index }) => (
+        <AgendaRow item={item} isFirst={index === 0} today={today} access={access} />
+      )}
+      ListHeaderComponent={<>{children}</>}
+      ListFooterComponent={
+        lastMonth ? (
+          <AgendaEnd lastMonth={lastMonth} isEmpty={!items.length} onRunOn={runOn} />
+        ) : null
+      }
+      refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
+      onEndReached={() => !!list.current?.getAbsoluteLastScrollOffset() && runOn()}
+    />
   );
 }

@@ -14,6 +14,7 @@ type LineProps = {
   timeTone?: Tone;
   repeats?: boolean;
   isUrgent?: boolean;
+  isQuiet?: boolean;
 };
 
 const styles = StyleSheet.create({
@@ -29,7 +30,8 @@ export default function Line({
   time,
   timeTone,
   repeats,
-  isUrgent
+  isUrgent,
+  isQuiet
 }: LineProps): ReactNode {
   // Large text needs the whole width, or words would break beside the time.
   const isStacked = useTextScale() > 1.2;
@@ -42,7 +44,7 @@ export default function Line({
     <>
       <View style={styles.mark}>{mark}</View>
       <View style={styles.words}>
-        <AppText numberOfLines={isStacked ? undefined : 2}>
+        <AppText tone={isQuiet ? 'quiet' : 'text'} numberOfLines={isStacked ? undefined : 2}>
           {title}
           {repeats && ' '}
           {repeats && <Icon name="repeat" size={14} tone="quiet" />}

@@ -1,66 +1,107 @@
-import { type ReactNode, useMemo } from 'react';
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { calendarDayAtom, calendarMonthAtom } from '@/atoms/calendarView';
 import Pager from '@/components/layout/Pager';
 import AppText from '@/components/text/AppText';
 import { formatWeekday, orderedWeekdays } from '@/device/formats';
+import { setPreference } from '@/device/preferences';
 import { region } from '@/device/region';
-import { useCalendarItems } from '@/hooks/calendar/useCalendarItems';
+import { useCalendarChoice } from '@/hooks/calendar/useCalendarChoice';
+import { useGridItems } from '@/hooks/calendar/useGridItems';
+import { usePreference } from '@/hooks/usePreference';
 import { useToday } from '@/hooks/useToday';
-import { anniversaryColor } from '@/lib/theme';
-import type { DatedAnniversary } from '@/rules/anniversaries/yearlyDates';
-import { getGridRange, type GridItem } from '@/rules/calendar/monthLayout';
-import { addMonths, getDaysBetween } from '@/utils/dates';
+import { getGridRange } from '@/rules/calendar/monthLayout';
+import { addDays, addMonths, getDaysBetween, getWeekStart } from '@/utils/dates';
 
-import MonthGrid, { useWeekSizes } from './MonthGrid';
+import Fold from './Fold';
+import FoldedWeek from './FoldedWeek';
+import { useGridSizes } from './gridSizes';
+import MonthGrid from './MonthGrid';
 
-type MonthPageProps = {
-  month: string;
-  chosenDate: string | null;
-  onChoose: (date: string) => void;
-};
-type MonthCardProps = MonthPageProps & {
-  /** Goes above the weeks, where it stays under the finger however many a month has. */
-  children: ReactNode;
-  onTurn: (by: number) => void;
-};
+type PageProps = { offset: number };
 
-function toGridItem({ anniversary, date }: DatedAnniversary): GridItem {
-  return { title: anniversary.name, from: date, to: date, color: anniversaryColor };
-}
-
-function MonthPage({ month, ...rest }: MonthPageProps): ReactNode {
+function MonthPage({ offset }: PageProps): ReactNode {
   const today = useToday();
-  const shown = useCalendarItems(getGridRange(month, region.firstWeekday));
-  const items = useMemo(
-    () => (shown ? [...shown.anniversaries.map(toGridItem), ...shown.events] : []),
-    [shown]
-  );
+  const day = useAtomValue(calendarDayAtom);
+  const { chooseDay } = useCalendarChoice();
+  const month = addMonths(useAtomValue(calendarMonthAtom), offset);
+  const items = useGridItems(month);
   return (
     <View role="radiogroup" aria-label="Month" className="min-[360px]:px-1">
-      {shown && <MonthGrid grid={shown.range} items={items} today={today} {...rest} />}
+      <MonthGrid
+        grid={getGridRange(month, region.firstWeekday)}
+        items={items}
+        today={today}
+        chosenDate={day}
+        onChoose={chooseDay}
+      />
     </View>
   );
 }
 
-export default function MonthCard({ month, children, onTurn, ...rest }: MonthCardProps): ReactNode {
-  const sizes = useWeekSizes();
-  const { from, to } = getGridRange(month, region.firstWeekday);
+function WeekPage({ offset }: PageProps): ReactNode {
+  const today = useToday();
+  const day = useAtomValue(calendarDayAtom);
+  const { chooseDay } = useCalendarChoice();
+  const { foldedWeek } = useGridSizes();
+  const date = addDays(day, offset * 7);
+  const items = useGridItems(date.slice(0, 7));
   return (
-    <View className="rounded-lg bg-card pb-1 max-[359px]:-mx-2.5">
-      {children}
-      <View aria-hidden className="flex-row pb-1 min-[360px]:px-1">
-        {orderedWeekdays.map((weekday) => (
-          <AppText key={weekday} variant="weekday" tone="quiet" className="flex-1 text-center">
-            {formatWeekday(weekday, 'weekdayShort').toUpperCase()}
-          </AppText>
-        ))}
-      </View>
-      <Pager
-        height={((getDaysBetween(from, to) + 1) / 7) * sizes.week}
-        onTurn={onTurn}
-        renderPage={(offset) => <MonthPage month={addMonths(month, offset)} {...rest} />}
+    <View role="radiogroup" aria-label="Week" className="min-[360px]:px-1">
+      <FoldedWeek
+        start={getWeekStart(date, region.firstWeekday)}
+        height={foldedWeek}
+        items={items}
+        today={today}
+        chosenDate={day}
+        onChoose={chooseDay}
       />
     </View>
+  );
+}
+
+function Weekdays(): ReactNode {
+  return (
+    <View aria-hidden className="flex-row pb-0.5 pt-2 min-[360px]:px-1">
+      {orderedWeekdays.map((weekday) => (
+        <AppText key={weekday} variant="weekday" tone="quiet" className="flex-1 text-center">
+          {formatWeekday(weekday, 'weekdayShort').toUpperCase()}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+const renderMonth = (offset: number): ReactNode => <MonthPage offset={offset} />;
+const renderWeek = (offset: number): ReactNode => <WeekPage offset={offset} />;
+
+export default function MonthCard({ isInList = false }: { isInList?: boolean }): ReactNode {
+  const day = useAtomValue(calendarDayAtom);
+  const isFolded = usePreference('calendarFolded');
+  const sizes = useGridSizes();
+  const { turn } = useCalendarChoice();
+
+  const { from, to } = getGridRange(day.slice(0, 7), region.firstWeekday);
+  const openHeight = ((getDaysBetween(from, to) + 1) / 7) * sizes.week;
+
+  return (
+    <Fold
+      isFolded={isFolded}
+      isInList={isInList}
+      openHeight={openHeight}
+      foldedHeight={sizes.foldedWeek}
+      weekTop={Math.floor(getDaysBetween(from, day) / 7) * sizes.week}
+      header={<Weekdays />}
+      renderDays={(showsWeek) => (
+        <Pager
+          height={showsWeek ? sizes.foldedWeek : openHeight}
+          renderPage={showsWeek ? renderWeek : renderMonth}
+          onTurn={turn}
+        />
+      )}
+      onFold={(folds) => setPreference('calendarFolded', folds)}
+    />
   );
 }

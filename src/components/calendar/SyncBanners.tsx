@@ -1,11 +1,12 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { calendarAccessAtom } from '@/atoms/calendar';
 import TextButton from '@/components/buttons/TextButton';
 import Banner from '@/components/feedback/Banner';
 import { getPreference } from '@/device/preferences';
-import type { CalendarOverview } from '@/hooks/calendar/useCalendarOverview';
+import { type CalendarOverview, useCalendarOverview } from '@/hooks/calendar/useCalendarOverview';
 import { useAction } from '@/hooks/useWrite';
 import { navigation } from '@/lib/routes';
 import { useSync } from '@/providers/SyncProvider';
@@ -20,12 +21,7 @@ function openCalendars(): void {
   navigation.navigate('Calendars');
 }
 
-export default function SyncBanners({
-  calendars,
-  heldCount,
-  stuck,
-  failure
-}: CalendarOverview): ReactNode {
+function Banners({ calendars, heldCount, stuck, failure }: CalendarOverview): ReactNode {
   const access = useAtomValue(calendarAccessAtom);
   const act = useAction();
   const sync = useSync();
@@ -88,4 +84,9 @@ export default function SyncBanners({
       )}
     </>
   );
+}
+
+export default function SyncBanners(): ReactNode {
+  const overview = useCalendarOverview();
+  return <View className="gap-2">{overview && <Banners {...overview} />}</View>;
 }

@@ -1,10 +1,12 @@
 import { formatDate, formatTime } from '@/device/formats';
+import type { Permission } from '@/lib/deviceTypes';
 import type { When } from '@/lib/records/calendar';
 import { type DayEvent, getEndTimeOn, getProgress, isChipOn } from '@/rules/calendar/eventDay';
 import { getProgressLabel, type ShownEvent } from '@/rules/calendar/shownEvents';
+import { getEventStatus, STATUS_NOTES } from '@/rules/calendar/status';
 import { toWhenColumns } from '@/rules/calendar/when';
 import { getDaysBetween } from '@/utils/dates';
-import { joinParts } from '@/utils/words';
+import { countOf, joinParts } from '@/utils/words';
 
 /** "Mia · 15:30 · day 1 of 2", as far as each part applies on that date. */
 export function describeEventOn(event: ShownEvent, date: string): string {
@@ -57,4 +59,21 @@ export function getEventWords(event: DayEvent, date: string, note?: string): Eve
     needsAttention ? 'Needs attention' : note
   );
   return { detail, time, name: joinParts(title, detail, time) };
+}
+
+/** What the agenda says under an event. In a plain browser every event is local, so it says nothing. */
+export function getStatusNote(event: DayEvent, access: Permission | null): string | undefined {
+  if (access === 'unavailable') return undefined;
+  return STATUS_NOTES[getEventStatus(event.row, event.calendars, access).kind];
+}
+
+/** What a screen reader says for a day of the grid. */
+export function describeDay(date: string, count: number, today: string): string {
+  return [
+    formatDate(date, 'long', today),
+    date === today && 'today',
+    count && countOf(count, 'event')
+  ]
+    .filter(Boolean)
+    .join(', ');
 }

@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 
 import { zoneAtom } from '@/atoms/clock';
 import { region } from '@/device/region';
-import { useRead, useReadAhead } from '@/hooks/useRead';
+import { useRead, useReadAhead, useReads } from '@/hooks/useRead';
 import type { DayEvent } from '@/rules/calendar/eventDay';
 import { getGridRange } from '@/rules/calendar/monthLayout';
 import { needsAttention } from '@/rules/calendar/status';
@@ -39,4 +39,14 @@ export function useMonthEvents(month: string): DayEvent[] | undefined {
     ...sides.map((by): [string, string] => [addMonths(month, by), zone])
   );
   return events;
+}
+
+/** Months in a row, as far as they have been read. The one after them is read next. */
+export function useMonthsEvents(first: string, count: number): DayEvent[][] {
+  const zone = useAtomValue(zoneAtom);
+  const getArgs = (by: number): [string, string] => [addMonths(first, by), zone];
+  const months = useReads(getMonthEvents, ...Array.from({ length: count }, (_, by) => getArgs(by)));
+  const gap = months.indexOf(undefined);
+  useReadAhead(getMonthEvents, ...(gap < 0 ? [getArgs(count)] : []));
+  return months.slice(0, gap < 0 ? count : gap).filter((events) => !!events);
 }

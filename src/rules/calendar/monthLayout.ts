@@ -8,9 +8,10 @@ import {
   toDayNumber
 } from '@/utils/dates';
 
-export type GridItem = DateRange & { title: string; color: string | null };
+/** An item with no colour is nobody’s. */
+export type GridItem = DateRange & { title: string; colors: string[]; repeats: boolean };
 
-type Bar = { item: GridItem; column: number; length: number; lane: number };
+export type Bar = { item: GridItem; column: number; length: number; lane: number };
 
 export type WeekLayout = {
   days: { date: string; count: number; hiddenCount: number }[];
@@ -18,6 +19,7 @@ export type WeekLayout = {
 };
 
 export const LANES = 3;
+const MOST_DOTS = 4;
 
 /** The whole weeks that hold a month. */
 export function getGridRange(month: string, firstWeekday: number): DateRange {
@@ -25,12 +27,26 @@ export function getGridRange(month: string, firstWeekday: number): DateRange {
   return { from: getWeekStart(from, firstWeekday), to: addDays(getWeekStart(to, firstWeekday), 6) };
 }
 
+/** One-off events come first, then people’s repeating ones, and a daily stand-up last. */
+function getRank({ repeats, colors }: GridItem): number {
+  if (!repeats) return 0;
+  return colors.length ? 1 : 2;
+}
+
+/** Within a rank long bars go first, so that short ones fill the gaps. */
+function comparePieces(a: Omit<Bar, 'lane'>, b: Omit<Bar, 'lane'>): number {
+  return (
+    getRank(a.item) - getRank(b.item) ||
+    b.length - a.length ||
+    Math.sign(b.item.colors.length) - Math.sign(a.item.colors.length)
+  );
+}
+
 function layOutWeek(weekStart: string, pieces: Omit<Bar, 'lane'>[]): WeekLayout {
   const days = listDates(weekStart, 7).map((date) => ({ date, count: 0, hiddenCount: 0 }));
   const takenColumns = Array<number>(LANES).fill(0);
   const bars: Bar[] = [];
-  // Long bars go first, so that short ones fill the gaps and a bar is never broken.
-  for (const piece of pieces.sort((a, b) => b.length - a.length)) {
+  for (const piece of pieces.sort(comparePieces)) {
     const columns = (2 ** piece.length - 1) << piece.column;
     const lane = takenColumns.findIndex((taken) => !(taken & columns));
     if (lane >= 0) {
@@ -72,4 +88,15 @@ export function layOutMonth(grid: DateRange, items: GridItem[]): WeekLayout[] {
     }
   }
   return weeks.map((pieces, index) => layOutWeek(addDays(grid.from, index * 7), pieces));
+}
+
+/** A folded day has a dot for each colour on it, and null for what is nobody's. */
+export function summariseDay(
+  items: GridItem[],
+  date: string
+): { count: number; dots: (string | null)[] } {
+  const due = items.filter(({ from, to }) => from <= date && date <= to);
+  const plain = due.some(({ colors }) => !colors.length) ? [null] : [];
+  const dots = [...new Set(due.flatMap(({ colors }) => colors)), ...plain];
+  return { count: due.length, dots: dots.slice(0, MOST_DOTS) };
 }
