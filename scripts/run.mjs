@@ -1,6 +1,7 @@
 // Every npm script comes through here, so that each one works on a fresh clone.
 import path from 'node:path';
 
+import { ensureReleaseKey } from './releaseKey.mjs';
 import { ensureNode, ensurePackages, root, run } from './setup.mjs';
 
 const [name, ...extra] = process.argv.slice(2);
@@ -14,10 +15,25 @@ function serve(query) {
   run('node', ['scripts/serve.mjs', query]);
 }
 
+function getSigning() {
+  try {
+    const key = ensureReleaseKey(process.env);
+    console.log(`Signing with ${key.ANDROID_KEYSTORE}. Keep a copy of it and of its password.`);
+    return key;
+  } catch (error) {
+    console.error(error.message);
+    process.exit(1);
+  }
+}
+
 /** Native folders are made afresh, so that a release never keeps a development permission. */
 function buildForPhone(platform, releaseFlags) {
   const isDevelopment = extra.includes('--dev');
-  const env = { ...process.env, APP_VARIANT: isDevelopment ? 'development' : 'release' };
+  const env = {
+    ...process.env,
+    ...(platform === 'android' && !isDevelopment && getSigning()),
+    APP_VARIANT: isDevelopment ? 'development' : 'release'
+  };
   const flags = isDevelopment ? [] : [...releaseFlags, '--no-bundler'];
   run('expo', ['prebuild', '--clean', '--platform', platform], { env });
   run('expo', [`run:${platform}`, ...flags, ...extra.filter((flag) => flag !== '--dev')], { env });
@@ -48,7 +64,7 @@ const tasks = {
   },
   'check:phones'() {
     run('expo', ['export', '-p', 'ios', '-p', 'android', '--output-dir', 'dist/phones']);
-    run('node', ['scripts/checkPhones.mjs']);
+    run('node', ['--disable-warning=MODULE_TYPELESS_PACKAGE_JSON', 'scripts/checkPhones.mjs']);
   },
   bench() {
     ensurePackages(path.join(root, 'bench'));

@@ -14,6 +14,9 @@ createServer((request, response) => handler(request, response, site))
     console.error(`Cannot serve on port ${port}: ${error.message}. Set PORT to use another.`);
     process.exit(1);
   })
-  .listen(port, '127.0.0.1', () =>
-    console.log(`\nThe app is at http://localhost:${port}${process.argv[2] ?? '/'}\n`)
-  );
+  .listen(port, '127.0.0.1', () => {
+    const start = process.argv[2] ?? '/';
+    console.log(`\nThe app is at http://localhost:${port}${start}\n`);
+    if (start === '/')
+      console.log(`A demo with a made-up family is at http://localhost:${port}/?phone=demo\n`);
+  });

@@ -1,0 +1,17 @@
+import icons from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf';
+import plain from '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf';
+import medium from '@expo-google-fonts/nunito/600SemiBold/Nunito_600SemiBold.ttf';
+import heavy from '@expo-google-fonts/nunito/800ExtraBold/Nunito_800ExtraBold.ttf';
+import { FontDisplay, loadAsync } from 'expo-font';
+
+import { fonts } from '@/lib/theme';
+
+/** Nothing waits for this. Until the files arrive, words show in the browser's font and icons are blank. */
+export function loadFonts(): void {
+  loadAsync({
+    [fonts.heavy]: { uri: heavy, display: FontDisplay.SWAP },
+    [fonts.medium]: { uri: medium, display: FontDisplay.SWAP },
+    [fonts.plain]: { uri: plain, display: FontDisplay.SWAP },
+    MaterialDesignIcons: { uri: icons, display: FontDisplay.BLOCK }
+  }).catch(() => undefined);
+}
