@@ -16,7 +16,7 @@ const floors = [
 ];
 
 const deviceLibraries =
-  'expo-(calendar|notifications|file-system|sharing|document-picker|keep-awake|localization|crypto)|react-native-mmkv';
+  'expo-(calendar|notifications|file-system|sharing|document-picker|keep-awake|localization|crypto|splash-screen|font)|react-native-mmkv';
 
 module.exports = {
   forbidden: [

@@ -20,7 +20,7 @@ module.exports = defineConfig([
     }
   },
   {
-    files: ['*.js', 'scripts/**', 'tests/**', 'bench/**'],
+    files: ['*.js', 'scripts/**', 'plugins/**', 'tests/**', 'bench/**'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } }
   },
   {

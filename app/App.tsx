@@ -1,9 +1,4 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import inter400 from '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf';
-import nunito600 from '@expo-google-fonts/nunito/600SemiBold/Nunito_600SemiBold.ttf';
-import nunito800 from '@expo-google-fonts/nunito/800ExtraBold/Nunito_800ExtraBold.ttf';
 import { NavigationContainer } from '@react-navigation/native';
-import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -14,9 +9,10 @@ import DatabaseRecovery from '@/components/backup/DatabaseRecovery';
 import CrashGuard from '@/components/feedback/CrashGuard';
 import Overlays from '@/components/feedback/Overlays';
 import SimulatedPhoneMark from '@/components/feedback/SimulatedPhoneMark';
+import { hideSplash } from '@/device/splash';
+import { useFirstAnswers } from '@/hooks/useFirstAnswers';
 import { useScreenChange } from '@/hooks/useScreenChange';
 import { navigation } from '@/lib/routes';
-import { fonts } from '@/lib/theme';
 import ClockProvider from '@/providers/ClockProvider';
 import DatabaseProvider from '@/providers/DatabaseProvider';
 import DemoSeeder from '@/providers/DemoSeeder';
@@ -30,18 +26,15 @@ import { linking } from './navigation/linking';
 import RootStack from './navigation/RootStack';
 import { isSheet } from './navigation/screens';
 
-const FONT_FILES = {
-  [fonts.heavy]: nunito800,
-  [fonts.medium]: nunito600,
-  [fonts.plain]: inter400,
-  ...MaterialCommunityIcons.font
-};
-
 function Screens(): ReactNode {
   const look = useLook();
   const handleScreenChange = useScreenChange(isSheet);
   const [isReady, setIsReady] = useState(false);
+  const isDrawn = useFirstAnswers(isReady);
 
+  useEffect(() => {
+    if (isDrawn) hideSplash();
+  }, [isDrawn]);
   useEffect(() => (isReady ? followReminderTaps() : undefined), [isReady]);
 
   function handleReady(): void {
@@ -51,7 +44,7 @@ function Screens(): ReactNode {
 
   return (
     <Overlays>
-      <Upkeep hasScreens={isReady} />
+      <Upkeep hasScreens={isDrawn} />
       <DemoSeeder />
       <SimulatedPhoneMark />
       <NavigationContainer
@@ -69,8 +62,6 @@ function Screens(): ReactNode {
 }
 
 export default function App(): ReactNode {
-  const [hasFonts, fontError] = useFonts(FONT_FILES);
-  const canDraw = hasFonts || !!fontError;
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -78,12 +69,12 @@ export default function App(): ReactNode {
           <ClockProvider>
             <ThemeProvider>
               <StatusBar style="auto" />
-              <DatabaseProvider
-                renderFailure={(failure) => canDraw && <DatabaseRecovery {...failure} />}
-              >
+              <DatabaseProvider renderFailure={(failure) => <DatabaseRecovery {...failure} />}>
                 <DraftKeeper />
                 <SyncProvider>
-                  <CrashGuard>{canDraw && <Screens />}</CrashGuard>
+                  <CrashGuard>
+                    <Screens />
+                  </CrashGuard>
                 </SyncProvider>
               </DatabaseProvider>
             </ThemeProvider>

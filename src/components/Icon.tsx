@@ -3,13 +3,11 @@ import type { ReactNode } from 'react';
 import { Text } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
-import type { Tone } from '@/lib/theme';
+import { fonts, type Tone } from '@/lib/theme';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
 type IconProps = { name: IconName; size?: number; tone?: Tone; color?: string };
-
-const FONT_FAMILY = MaterialCommunityIcons.getFontFamily();
 
 /** One text of a fixed size, so that nothing moves as the font arrives. */
 export default function Icon({ name, size = 22, tone = 'text', color }: IconProps): ReactNode {
@@ -20,7 +18,7 @@ export default function Icon({ name, size = 22, tone = 'text', color }: IconProp
       allowFontScaling={false}
       selectable={false}
       style={{
-        fontFamily: FONT_FAMILY,
+        fontFamily: fonts.icons,
         fontSize: size,
         lineHeight: size,
         width: size,

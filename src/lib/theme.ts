@@ -49,7 +49,13 @@ export const personColors = [
 export const anniversaryColor = palettes.light.danger;
 export const nobodyColor = palettes.light.quiet;
 
-export const fonts = { heavy: 'Nunito-800', medium: 'Nunito-600', plain: 'Inter-400' };
+/** PostScript names, the only ones by which iOS knows an embedded font. */
+export const fonts = {
+  heavy: 'Nunito-ExtraBold',
+  medium: 'Nunito-SemiBold',
+  plain: 'Inter-Regular',
+  icons: 'MaterialDesignIcons'
+};
 
 /** `maxScale` caps how far the system's text size grows text that has little room. */
 export const textVariants = {

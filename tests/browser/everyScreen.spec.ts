@@ -4,44 +4,8 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 import { test } from '../support/browserUser';
-import { makeUpBackup, makeUpText } from '../support/madeUpYears';
 import { ALWAYS, CROWDED_ONLY } from './screens';
-
-const LONG = 'Wolfeschlegelsteinhausen-Bergerdorff Jr';
-
-async function crowd(user) {
-  await user.launch('/settings/backup');
-  const backup = makeUpBackup({
-    today: '2027-04-06',
-    days: 12,
-    anniversaryCount: 60,
-    makeText: (random, length) =>
-      makeUpText(random, length < 13 ? 39 : length < 31 ? 40 + (length % 8 ? 0 : 70) : length)
-  });
-  backup.tables.people[0].name = LONG;
-  backup.tables.habits[0].name = LONG;
-  await user.phone('setPermission', 'granted');
-  const family = await user.phone('addCalendar', { title: 'Family' });
-  await user.phone('addCalendar', { title: `${LONG} and family`, readOnly: true });
-  await user.phone('addEvent', family, {
-    title: `Lesson with ${LONG}`,
-    allDay: true,
-    start: '2027-04-06',
-    end: '2027-04-06',
-    seriesId: 'lessons'
-  });
-  await user.phone('addEvent', family, {
-    title: `Festival of ${LONG}`,
-    allDay: false,
-    start: '2027-04-03T10:00:00Z',
-    end: '2027-04-13T10:00:00Z'
-  });
-  await user.importBackup(JSON.stringify(backup));
-  await user.sees('Replace all data');
-  await inspect(user.page, 'preview');
-  await user.tap('Replace all data');
-  await user.sees('Backup restored');
-}
+import { crowd } from './screens/crowd';
 
 /** Runs in the page. */
 function findLayoutFaults() {
@@ -78,6 +42,7 @@ function findLayoutFaults() {
 
 async function inspect(page, name) {
   await page.waitForTimeout(400);
+  await page.evaluate(() => document.fonts.ready);
   if (process.env.SHOTS)
     await page.screenshot({
       path: `${process.env.SHOTS}/${test.info().titlePath.slice(1).join(' ')}/${name}.png`
@@ -112,7 +77,7 @@ for (const [width, colorScheme, textSize, content] of [
       const session = await page.context().newCDPSession(page);
       await session.send('Page.setFontSizes', { fontSizes: { standard: (16 * textSize) / 100 } });
       await user.setClock('2027-04-06T09:00');
-      if (content === 'crowded') await crowd(user);
+      if (content === 'crowded') await crowd(user, () => inspect(page, 'preview'));
       for (const [name, steps] of Object.entries({
         ...ALWAYS,
         ...(content === 'crowded' && CROWDED_ONLY)

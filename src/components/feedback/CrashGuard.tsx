@@ -2,6 +2,7 @@ import { Component, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import TextButton from '@/components/buttons/TextButton';
+import { hideSplash } from '@/device/splash';
 import { getErrorMessage } from '@/lib/errors';
 import { navigation } from '@/lib/routes';
 
@@ -16,6 +17,10 @@ export default class CrashGuard extends Component<CrashGuardProps, CrashGuardSta
 
   static getDerivedStateFromError(error: unknown): CrashGuardState {
     return { cause: getErrorMessage(error) };
+  }
+
+  componentDidCatch(): void {
+    hideSplash();
   }
 
   handleRetry = (): void => this.setState({ cause: null });
