@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import type { IncomingFile, OutgoingFile } from '@/lib/deviceTypes';
+import type { IncomingFile, OutgoingFile } from '@/lib/backupFileTypes';
 
 let lastDownload = '';
 
@@ -11,7 +11,7 @@ export function createOutgoingFile(name: string): OutgoingFile {
       blob = new Blob([blob, text], { type: 'application/json' });
     },
     getSize: () => blob.size,
-    readBytes: async () => new Uint8Array(await blob.arrayBuffer()),
+    readBytes: async (length) => new Uint8Array(await blob.slice(0, length).arrayBuffer()),
     async offer() {
       URL.revokeObjectURL(lastDownload);
       lastDownload = URL.createObjectURL(blob);
@@ -26,7 +26,7 @@ export async function pickFile(): Promise<IncomingFile | null> {
   if (!file) return null;
   return {
     getSize: () => file.size,
-    readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+    readBytes: async (length) => new Uint8Array(await file.slice(0, length).arrayBuffer()),
     release: () => URL.revokeObjectURL(uri)
   };
 }

@@ -1,7 +1,8 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { Kysely, sql } from 'kysely';
 
-import { Refusal } from '@/lib/errors';
+import { isDamage, Refusal } from '@/lib/errors';
+import type { Backup } from '@/lib/records/backup';
 import { createSignal, type Signal } from '@/utils/signal';
 
 import { createDialect } from './dialect';
@@ -13,26 +14,54 @@ export type Write = <Result>(work: (db: Db) => Promise<Result>) => Promise<Resul
 /** The data that this work started from has since been replaced by an import. */
 export class Superseded extends Error {}
 
+/** SQLite does not notice damage inside a long text, which then fails to parse as JSON. */
+export function showsDamage(error: unknown): boolean {
+  return isDamage(error) || error instanceof SyntaxError;
+}
+
 /** The open database. Queries take a `Db`, which may also be a transaction on it. */
 export class Database extends Kysely<Tables> {
   /** Names the tables that each committed write touched. */
   readonly written: Signal<Set<string>>;
   /** An import has replaced everything. */
   readonly replaced = createSignal();
+  /** A statement has run into damage in the file. An import that did hands on its backup. */
+  readonly damaged: Signal<Backup | null>;
   /** The user's changes that show already, and are still on their way to disk. */
   readonly userWrites = new Set<Promise<unknown>>();
   importCount = 0;
 
   constructor(sqlite: SQLiteDatabase) {
     const written = createSignal<Set<string>>();
-    super({ dialect: createDialect(sqlite, written.emit) });
+    const damaged = createSignal<Backup | null>();
+    super({
+      dialect: createDialect(sqlite, written.emit),
+      log(event) {
+        if (event.level === 'error' && showsDamage(event.error)) damaged.emit(null);
+      }
+    });
     this.written = written;
+    this.damaged = damaged;
   }
 }
 
-export function supersedeEarlierWork(db: Database): void {
-  db.importCount += 1;
-  db.replaced.emit();
+/** An import's transaction. Earlier work is shut out once it commits, before the queue moves on. */
+export function supersedeEarlierWork(
+  db: Database,
+  replace: (db: Db) => Promise<void>
+): Promise<void> {
+  return db.connection().execute(async (connection) => {
+    await connection.transaction().execute(replace);
+    db.importCount += 1;
+    db.replaced.emit();
+  });
+}
+
+/** Reads every page, so it is too slow for a launch. */
+export async function checkPages(db: Db): Promise<void> {
+  const { rows } = await sql<{ quick_check: string }>`pragma quick_check(1)`.execute(db);
+  const finding = rows[0]?.quick_check;
+  if (finding !== 'ok') throw new Error(`The database is malformed: ${finding}`);
 }
 
 /** Runs transactions for one piece of work, and none once an import has come after its start. */

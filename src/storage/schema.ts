@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely';
+import type { Generated, Kysely } from 'kysely';
 import { z } from 'zod';
 
 import { type Records, tableList } from '@/lib/records/tables';
@@ -13,7 +13,10 @@ type DerivedColumns<Name> = Name extends keyof typeof tablesInBackup
   : unknown;
 
 type RecordTables = { [Name in keyof Records]: Records[Name] & DerivedColumns<Name> };
-type LocalTables = CalendarTables & { safetyCopy: { part: string; json: string } };
+type LocalTables = CalendarTables & {
+  safetyCopies: { id: Generated<number>; madeAt: string; countsJson: string };
+  safetyCopyParts: { copyId: number; json: string };
+};
 
 export type Tables = Omit<RecordTables, keyof LocalTables> & LocalTables;
 

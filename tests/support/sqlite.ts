@@ -1,5 +1,5 @@
 // Stands in for expo-sqlite's native half with Node's SQLite. Its JavaScript half is the real one.
-import { copyFileSync, mkdtempSync } from 'node:fs';
+import { mkdtempSync, readFileSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -22,11 +22,12 @@ export const disk = {
     if (!files.has(name)) files.set(name, new DatabaseSync(':memory:'));
     return files.get(name);
   },
-  /** Starts from a copy of a database file. */
-  load(file: string) {
+  /** Starts from a copy of a database file, which may be damaged first. Answers with its path. */
+  load(file: string, damage = (bytes: Buffer) => bytes) {
     const copy = path.join(mkdtempSync(path.join(tmpdir(), 'journal-')), 'journal.db');
-    copyFileSync(file, copy);
+    writeFileSync(copy, damage(readFileSync(file)));
     files.set('journal.db', new DatabaseSync(copy));
+    return copy;
   },
   rows: (sql: string) =>
     disk
@@ -94,6 +95,10 @@ class NativeStatement {
     const rows = this.prepared.all(...params);
     this.rest = rows.slice(1);
     return { lastInsertRowId: 0, changes: 0, firstRowValues: rows[0] ?? [] };
+  }
+  async stepAsync() {
+    disk.trips += 1;
+    return this.rest.shift() ?? null;
   }
   async getAllAsync() {
     disk.trips += 1;

@@ -1,20 +1,38 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import TextButton from '@/components/buttons/TextButton';
-import { useLastBackup } from '@/hooks/backup/useLastBackup';
+import RoundButton from '@/components/buttons/RoundButton';
+import Tap from '@/components/buttons/Tap';
+import Icon from '@/components/Icon';
+import AppText from '@/components/text/AppText';
+import { useBackupOffer } from '@/hooks/backup/useLastBackup';
 import { navigation } from '@/lib/routes';
 
-function BackupNudge(): ReactNode {
+const OFFER = 'Back up your journal';
+
+export default function BackupNudge(): ReactNode {
+  const { isDue, onDismiss } = useBackupOffer();
+
+  if (!isDue) return null;
   return (
-    useLastBackup()?.isOverdue && (
-      <TextButton
-        icon="shield-outline"
-        tone="quiet"
-        label="No backup for 30 days or more. Make one?"
+    <View className="-my-1.5 -mr-2 flex-row items-center">
+      <Tap
+        aria-label={OFFER}
+        className="flex-1 flex-row items-center gap-2"
         onPress={() => navigation.navigate('Backup')}
+      >
+        <Icon name="shield-alert-outline" size={20} tone="warning" />
+        <AppText variant="caption" tone="warning" className="shrink">
+          {OFFER}
+        </AppText>
+        <Icon name="chevron-right" size={16} tone="warning" />
+      </Tap>
+      <RoundButton
+        icon="close"
+        look="bare"
+        label="Offer a backup again in 30 days"
+        onPress={onDismiss}
       />
-    )
+    </View>
   );
 }
-
-export default memo(BackupNudge);

@@ -1,46 +1,37 @@
 import type { ReactNode } from 'react';
 
 import TextButton from '@/components/buttons/TextButton';
-import Group from '@/components/layout/Group';
-import Row from '@/components/layout/Row';
 import Section from '@/components/layout/Section';
-import AppText from '@/components/text/AppText';
 import Hint from '@/components/text/Hint';
 import { formatMoment } from '@/device/formats';
-import type { Backup, TableName } from '@/lib/records/tables';
+import type { Backup, Comparison } from '@/lib/records/backup';
+import { listImportWarnings } from '@/rules/backup/warnings';
 
-type BackupPreviewProps = { backup: Backup; onReplace: () => void; onCancel: () => void };
+import CountsTable from './CountsTable';
+import Warnings from './Warnings';
 
-const COUNTED: [TableName, string][] = [
-  ['journalEntries', 'Journal entries'],
-  ['freeWrites', 'Free writes'],
-  ['habits', 'Habits'],
-  ['tasks', 'Tasks'],
-  ['events', 'Events'],
-  ['anniversaries', 'Anniversaries'],
-  ['reviews', 'Reviews']
-];
+type BackupPreviewProps = {
+  backup: Backup;
+  /** Absent when the app's own data can't be read. */
+  comparison?: Comparison;
+  onReplace: () => void;
+  onCancel: () => void;
+};
 
 export default function BackupPreview({
   backup,
+  comparison,
   onReplace,
   onCancel
 }: BackupPreviewProps): ReactNode {
+  const noun = backup.source === 'file' ? 'Backup' : 'Safety copy';
   return (
-    <Section title={`Backup of ${formatMoment(backup.exportedAt)}`}>
-      <Group>
-        {COUNTED.map(([table, title]) => (
-          <Row
-            key={table}
-            title={title}
-            trailing={<AppText variant="strong">{backup.tables[table].count}</AppText>}
-          />
-        ))}
-      </Group>
-      <Hint>
-        This takes the place of everything in the app. What is here now becomes the safety copy,
-        which one tap brings back.
-      </Hint>
+    <Section title={`${noun} of ${formatMoment(backup.exportedAt)}`}>
+      {comparison && <Warnings messages={listImportWarnings(comparison)} />}
+      <CountsTable backup={backup} here={comparison?.counts} />
+      {comparison?.isEmpty === false && (
+        <Hint>This replaces everything in the app. What is here now is kept as a safety copy.</Hint>
+      )}
       <TextButton look="filled" label="Replace all data" onPress={onReplace} />
       <TextButton look="card" label="Cancel" onPress={onCancel} />
     </Section>

@@ -1,37 +1,39 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useSetAtom } from 'jotai';
 
-import { setPreference } from '@/device/preferences';
-import { getErrorMessage } from '@/lib/errors';
-import type { Backup } from '@/lib/records/tables';
+import { noticeAtom } from '@/atoms/overlays';
+import { useReminderAccess } from '@/hooks/reminders/useReminderAccess';
+import { useWrite } from '@/hooks/useWrite';
+import type { Backup, Comparison } from '@/lib/records/backup';
 import { navigation } from '@/lib/routes';
 import { useDatabase, useDrafts } from '@/providers/DatabaseProvider';
 import { useSync } from '@/providers/SyncProvider';
 import type { OnProgress } from '@/rules/backup/parseBackup';
-import {
-  chooseBackup,
-  exportBackup,
-  restoreBackup,
-  restoreSafetyCopy
-} from '@/services/backup/backup';
+import type { ExportOutcome } from '@/rules/backup/warnings';
+import { exportBackup } from '@/services/backup/exportBackup';
+import { chooseBackup, readSafetyCopy } from '@/services/backup/readBackup';
+import { compareWithApp, restoreBackup } from '@/services/backup/restoreBackup';
+import { updateSettings } from '@/storage/settings';
 
-type BackupPhase =
-  | { kind: 'idle' }
-  | { kind: 'working'; label: string; fraction: number }
-  | { kind: 'preview'; backup: Backup }
-  | { kind: 'done' | 'failed'; message: string };
+import { type Progress, useLongWork } from './useLongWork';
+
+type BackupResult =
+  | { kind: 'exported'; outcome: ExportOutcome }
+  | { kind: 'preview'; backup: Backup; comparison: Comparison }
+  | { kind: 'done'; message: string };
 
 type BackupActions = {
-  phase: BackupPhase;
+  progress: Progress | null;
+  result: BackupResult | null;
+  failure: string | null;
   onExport: () => void;
-  onChoose: () => void;
+  /** The user says that the exported file was saved. Nothing else counts as a backup. */
+  onSaved: () => void;
+  onChooseFile: () => void;
+  onChooseCopy: (id: number) => void;
   onReplace: (backup: Backup) => void;
   onCancel: () => void;
-  onRestoreSafetyCopy: () => void;
 };
-
-const IDLE = { kind: 'idle' } as const;
-const DRAW_EVERY_MS = 150;
 
 /** An editor left open underneath would still hold the old text. */
 function closeOtherScreens(): void {
@@ -45,73 +47,51 @@ export function useBackup(): BackupActions {
   const db = useDatabase();
   const drafts = useDrafts();
   const sync = useSync();
-  const [phase, setPhase] = useState<BackupPhase>(IDLE);
-  const isWorking = useRef(false);
+  const write = useWrite();
+  const setNotice = useSetAtom(noticeAtom);
+  const { askIfNeeded } = useReminderAccess();
+  const { run, setResult, ...state } = useLongWork<BackupResult>(null);
 
-  usePreventRemove(phase.kind === 'working', () => undefined);
+  usePreventRemove(!!state.progress, () => undefined);
 
-  async function run(
-    label: string,
-    onFailure: string,
-    work: (onProgress: OnProgress) => Promise<BackupPhase>
-  ): Promise<void> {
-    if (isWorking.current) return;
-    isWorking.current = true;
-    setPhase({ kind: 'working', label, fraction: 0 });
-    let drawnAt = Date.now();
-    async function handleProgress(fraction: number): Promise<void> {
-      if (Date.now() - drawnAt < DRAW_EVERY_MS) return;
-      setPhase({ kind: 'working', label, fraction });
-      await new Promise((resolve) => setTimeout(resolve));
-      drawnAt = Date.now();
-    }
-    setPhase(
-      await work(handleProgress).catch((error: unknown) => ({
-        kind: 'failed' as const,
-        message: `${onFailure} ${getErrorMessage(error)}`
-      }))
-    );
-    isWorking.current = false;
+  async function exportFile(onProgress: OnProgress): Promise<BackupResult> {
+    return { kind: 'exported', outcome: await exportBackup(db, drafts, new Date(), onProgress) };
   }
 
-  function replace(
-    message: string,
-    exportedAt: string | null,
-    work: (onProgress: OnProgress) => Promise<void>
-  ): void {
-    void run('Replacing your data…', 'Nothing was changed.', async (onProgress) => {
-      await work(onProgress);
-      setPreference('restoredBackupAt', exportedAt);
-      closeOtherScreens();
-      void sync.run();
-      return { kind: 'done', message };
-    });
+  async function noteSaved(): Promise<BackupResult> {
+    const backupLastAt = new Date().toISOString();
+    await write((transaction) => updateSettings(transaction, { backupLastAt }));
+    return { kind: 'done', message: 'Noted. Keep the file somewhere other than this phone.' };
+  }
+
+  async function preview(backup: Backup | null): Promise<BackupResult | null> {
+    return (
+      backup && { kind: 'preview', backup, comparison: await compareWithApp(db, drafts, backup) }
+    );
+  }
+
+  async function replace(backup: Backup, onProgress: OnProgress): Promise<BackupResult> {
+    await restoreBackup(db, drafts, backup, new Date(), onProgress);
+    // An Undo that is still on offer belongs to the data that was replaced.
+    setNotice(null);
+    closeOtherScreens();
+    void sync.run();
+    void askIfNeeded();
+    return { kind: 'done', message: 'Backup restored' };
   }
 
   return {
-    phase,
-    onExport: () =>
-      void run('Preparing your backup…', 'The export didn’t finish.', async (onProgress) => {
-        await exportBackup(db, drafts, new Date(), onProgress);
-        const gap = drafts.hasAny() ? ' It lacks the writing that couldn’t be saved.' : '';
-        return {
-          kind: 'done',
-          message: `Your backup was made. Keep the file somewhere other than this phone.${gap}`
-        };
-      }),
-    onChoose: () =>
-      void run('Checking the file…', 'Nothing was changed.', async (onProgress) => {
-        const backup = await chooseBackup(onProgress);
-        return backup ? { kind: 'preview', backup } : IDLE;
-      }),
-    onReplace: (backup) =>
-      replace('Backup restored', backup.exportedAt, (onProgress) =>
-        restoreBackup(db, drafts, backup, new Date(), onProgress)
+    ...state,
+    onExport: () => run('Preparing your backup…', exportFile, 'The export didn’t finish.'),
+    onSaved: () =>
+      run('Noting the date…', noteSaved, 'The app couldn’t note the date of your backup.'),
+    onChooseFile: () =>
+      run('Checking the file…', (onProgress) => chooseBackup(new Date(), onProgress).then(preview)),
+    onChooseCopy: (id) =>
+      run('Opening the copy…', (onProgress) =>
+        readSafetyCopy(db, id, new Date(), onProgress).then(preview)
       ),
-    onCancel: () => setPhase(IDLE),
-    onRestoreSafetyCopy: () =>
-      replace('Safety copy restored', null, (onProgress) =>
-        restoreSafetyCopy(db, drafts, new Date(), onProgress)
-      )
+    onReplace: (backup) => run('Replacing your data…', (onProgress) => replace(backup, onProgress)),
+    onCancel: () => setResult(null)
   };
 }

@@ -25,9 +25,3 @@ export type Records = { [Name in TableName]: z.infer<(typeof recordTables)[Name]
 export const tableList = Object.entries(recordTables) as [TableName, TableRules][];
 
 export const BACKUP_VERSION = 2;
-
-/** A backup that has passed every check. Its rows are handed over in batches. */
-export type Backup = {
-  exportedAt: string;
-  tables: { [Name in TableName]: { count: number; batches: (() => Records[Name][])[] } };
-};

@@ -1,7 +1,22 @@
-import { Refusal } from '@/lib/errors';
+import type { z } from 'zod';
+
 import type { TableRules } from '@/lib/records/tableRules';
 
+import { BadFile } from './badFile';
+
 export type Row = Record<string, unknown>;
+
+const INVALID = 'The value is not one that the app can use.';
+
+/** The first faulty field of a row, and what is wrong with it. */
+function findFault(schema: z.ZodObject, row: unknown): [field: string, fault: string] {
+  const issue = schema.safeParse(row, { reportInput: true, error: () => INVALID }).error?.issues[0];
+  const field = issue?.path.join('.') ?? '';
+  if (issue?.code === 'custom') return [field, issue.message];
+  if (issue?.code === 'too_big' && issue.origin === 'string')
+    return [field, 'The text is too long.'];
+  return [field, issue?.input === undefined ? 'The value is missing.' : INVALID];
+}
 
 /** Checks one table's rows in turn. `ids` gathers each table's ids, for the tables that follow. */
 export function createRowChecker(
@@ -14,12 +29,12 @@ export function createRowChecker(
   ids.set(name, keys.find(({ fields }) => fields.join() === 'id')?.seen ?? new Set());
 
   function refuse(index: number, field: string, fault: string): never {
-    throw new Refusal(`In “${name}”, row ${index + 1}${field && `, field “${field}”`}: ${fault}`);
+    throw new BadFile(`In “${name}”, row ${index + 1}${field && `, field “${field}”`}: ${fault}`);
   }
 
   return (row, index) => {
     const { data, error } = schema.safeParse(row);
-    if (error) refuse(index, error.issues[0]?.path.join('.') ?? '', error.issues[0]?.message ?? '');
+    if (error) refuse(index, ...findFault(schema, row));
     for (const { fields, seen } of keys) {
       const values = fields.map((field) => data[field]);
       if (values.includes(null)) continue;

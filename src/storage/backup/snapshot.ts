@@ -1,17 +1,22 @@
-import { type Kysely, sql } from 'kysely';
-
+import type { Settings } from '@/lib/records/settings';
 import { BACKUP_VERSION, tableList } from '@/lib/records/tables';
 import type { Db } from '@/storage/schema';
-import { type AnyTables, rowid } from '@/storage/sqlParts';
+import { rowid } from '@/storage/sqlParts';
 
-import { getBackupRules } from './tablesInBackup';
+import { selectKeptRows } from './contents';
+
+/** What a backup holds that the database does not: the time, and the settings that are kept as flags. */
+export type SnapshotExtras = { now: Date; settings: Partial<Settings> };
 
 const ROWS_PER_PART = 200;
 
-/** Hands over a backup's text piece by piece, so that it is never all in memory. Run it in a transaction. */
+/**
+ * Hands over a backup's text part by part, so that it is never all in memory. Run it in a
+ * transaction or on a held connection, so that nothing is written in between.
+ */
 export async function writeSnapshot(
   db: Db,
-  now: Date,
+  { now, settings }: SnapshotExtras,
   append: (text: string) => Promise<unknown>
 ): Promise<void> {
   let waiting = `{"schemaVersion":${BACKUP_VERSION},"exportedAt":"${now.toISOString()}","tables":{`;
@@ -19,18 +24,18 @@ export async function writeSnapshot(
     waiting += `${index ? ',' : ''}\n"${name}":[`;
     let separator = '';
     for (let after: number | undefined = 0; after !== undefined;) {
-      const rows: Record<string, unknown>[] = await (db as unknown as Kysely<AnyTables>)
-        .selectFrom(name as string)
+      // SQLite reserves the name _rowid_, so no record has a field of that name.
+      const rows: Record<string, unknown>[] = await selectKeptRows(db, name)
         .select([...Object.keys(schema.shape), rowid.as('_rowid_')])
         .where(rowid, '>', after)
-        .where(getBackupRules(name).keptRows ?? sql<boolean>`true`)
         .orderBy(rowid)
         .limit(ROWS_PER_PART)
         .execute();
       after = rows[ROWS_PER_PART - 1]?._rowid_ as number | undefined;
       if (!rows.length) break;
       for (const row of rows) row._rowid_ = undefined;
-      await append(waiting + separator + JSON.stringify(rows).slice(1, -1));
+      const records = name === 'settings' ? [{ ...rows[0], ...settings }] : rows;
+      await append(waiting + separator + JSON.stringify(records).slice(1, -1));
       [waiting, separator] = ['', ',\n'];
     }
     waiting += ']';

@@ -1,5 +1,5 @@
-import { Refusal } from '@/lib/errors';
 import { tableList, type TableName } from '@/lib/records/tables';
+import { BadFile } from '@/rules/backup/badFile';
 import type { Row } from '@/rules/backup/rowChecker';
 
 import { calendarUpgrades } from './calendar';
@@ -54,9 +54,9 @@ export function upgradeToVersion2(old: UncheckedTables, dates: UpgradeDates): Un
       try {
         if (rows.every(isRow)) return upgrade(rows, { ...dates, rowsBefore, readTable });
       } catch (error) {
-        if (error instanceof Refusal) throw error;
+        if (error instanceof BadFile) throw error;
       }
-      throw new Refusal(
+      throw new BadFile(
         `In “${name}”, one of rows ${rowsBefore + 1} to ${rowsBefore + rows.length} is damaged.`
       );
     });

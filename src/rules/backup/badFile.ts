@@ -1,0 +1,11 @@
+import { Refusal } from '@/lib/errors';
+
+/** A file that cannot be imported. */
+export class BadFile extends Refusal {
+  readonly fault: string;
+
+  constructor(fault: string) {
+    super(`${fault} Choose another backup file.`);
+    this.fault = fault;
+  }
+}
