@@ -3,6 +3,7 @@ import { fireEvent } from '@testing-library/react-native';
 import { backup } from '../journeys/backup';
 import { PROMPT, restoreFile, writeEvening } from '../journeys/steps/backup';
 import { addEvent, connectFamily } from '../journeys/steps/calendar';
+import { addQuickTask } from '../journeys/steps/planner';
 import { files } from '../support/files';
 import { makeUpBackup } from '../support/madeUpYears';
 import { phone } from '../support/phone';
@@ -34,8 +35,9 @@ test('an editor that was open before an import is closed, and its text is in the
 test.each(['during', 'after'])(
   'an Undo from before an import writes nothing %s it',
   async (when) => {
-    await user.launch('/settings/prompts');
-    await user.tap(/^What can wait until tomorrow/);
+    await user.launch();
+    await addQuickTask(user, 'Post the letter');
+    await user.tap('Edit Post the letter');
     await user.tap('Delete');
     await user.followLink('/settings/backup');
     const withoutIt = await user.exportBackup();

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import TextButton from '@/components/buttons/TextButton';
 import Overlays from '@/components/feedback/Overlays';
 import Recovery from '@/components/feedback/Recovery';
 import Heading from '@/components/layout/Heading';
 import Screen from '@/components/layout/Screen';
+import { hideSplash } from '@/device/splash';
 import { useReminderAccess } from '@/hooks/reminders/useReminderAccess';
 import type { DatabaseFailure } from '@/providers/DatabaseProvider';
 
@@ -26,6 +27,8 @@ function Restored({ onContinue }: Pick<DatabaseFailure, 'onContinue'>): ReactNod
 
 /** Stands in for the whole app while its database can't be used. */
 export default function DatabaseRecovery({ stage, ...rest }: DatabaseFailure): ReactNode {
+  useEffect(() => hideSplash(), []);
+
   if (stage.kind === 'unopened')
     return (
       <Recovery title="Your journal didn’t open" cause={stage.cause} onRetry={rest.onContinue} />
