@@ -1,8 +1,7 @@
 import { atom } from 'jotai';
 
+import { NIGHT_ENDS_AT } from '@/lib/limits';
 import { getLocalDate, getLocalTime } from '@/utils/dates';
-
-const NIGHT_ENDS_AT = '04:00';
 
 export const nowAtom = atom(new Date());
 

@@ -10,7 +10,7 @@ type FieldRowProps = { label: string; icon?: IconName; error?: string; children:
 export default function FieldRow({ label, icon, error, children }: FieldRowProps): ReactNode {
   return (
     <View className="py-1 pl-3 pr-2">
-      <View className="min-h-11 flex-row flex-wrap items-center justify-end gap-1.5 pl-1">
+      <View className="min-h-11 flex-row flex-wrap content-center items-center justify-end gap-1.5 pl-1">
         <View className="shrink grow flex-row items-center gap-3">
           {icon && <Icon name={icon} size={20} tone="quiet" />}
           <AppText variant="control" className="shrink">

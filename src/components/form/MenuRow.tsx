@@ -53,7 +53,7 @@ export default function MenuRow<Value>({
       <Tap
         aria-label={`${label}, ${shown}`}
         aria-expanded={isOpen}
-        className="min-h-12 flex-row flex-wrap items-center gap-x-3 px-4 py-2"
+        className="min-h-12 flex-row flex-wrap content-center items-center gap-x-3 px-4 py-2"
         onPress={handleOpen}
       >
         {icon && <Icon name={icon} size={20} tone="quiet" />}
