@@ -18,7 +18,7 @@ const FONT_FILES = {
 
 // iOS takes a font's name from its file. Android is given the same name, as a family with one face.
 const embeddedFonts = Object.entries(FONT_FILES).map(([face, file]) => ({
-  fontFamily: fonts[face] ?? 'MaterialDesignIcons',
+  fontFamily: fonts[face],
   path: `./node_modules/${file}`,
   fontDefinitions: [{ weight: 400 }]
 }));

@@ -12,6 +12,6 @@ export function loadFonts(): void {
     [fonts.heavy]: { uri: heavy, display: FontDisplay.SWAP },
     [fonts.medium]: { uri: medium, display: FontDisplay.SWAP },
     [fonts.plain]: { uri: plain, display: FontDisplay.SWAP },
-    MaterialDesignIcons: { uri: icons, display: FontDisplay.BLOCK }
+    [fonts.icons]: { uri: icons, display: FontDisplay.BLOCK }
   }).catch(() => undefined);
 }

@@ -1,19 +1,18 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useSetAtom } from 'jotai';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 
-import { showNoticeAtom } from '@/atoms/overlays';
 import Tap from '@/components/buttons/Tap';
 import AppText from '@/components/text/AppText';
 import { formatDate, formatTime } from '@/device/formats';
 import { region } from '@/device/region';
 import { useToday } from '@/hooks/useToday';
+import { useNotices } from '@/hooks/useWrite';
 
 import { type DateTimeInputProps, fromPickerDate, toPickerDate } from './pickerValue';
 
 export default function DateTimeInput(props: DateTimeInputProps): ReactNode {
   const today = useToday();
-  const showNotice = useSetAtom(showNoticeAtom);
+  const { show } = useNotices();
 
   const { label, mode, value, startsOpen, onChange } = props;
   const text = mode === 'date' ? formatDate(value, 'short', today) : formatTime(value);
@@ -24,7 +23,7 @@ export default function DateTimeInput(props: DateTimeInputProps): ReactNode {
       value: toPickerDate(props),
       is24Hour: region.uses24HourClock,
       onValueChange: (_event, picked) => onChange(fromPickerDate(mode, picked)),
-      onError: (error) => showNotice({ message: `The picker didn’t open (${error.message}).` })
+      onError: () => show('The picker didn’t open. Try again.')
     });
   }
 

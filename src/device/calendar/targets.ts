@@ -38,13 +38,19 @@ export function createTargets(reader: CalendarReader, platform: PhonePlatform): 
     const stepDays = event.repeat ? UNIT_DAYS[event.repeat.unit] * event.repeat.interval : 0;
     const years = Math.max(QUIET_YEARS, Math.ceil((QUIET_STEPS * stepDays) / YEAR_DAYS));
     if (years > MOST_QUIET_YEARS) return null;
+    const date = getSpan(event.when).from;
+    const isEarlier = (start?: string | Date): boolean =>
+      !!start && new Date(start) < new Date(occurrence.startDate);
     for (let year = 0; year < years; year++) {
-      const to = addDays(getSpan(event.when).from, -year * YEAR_DAYS);
+      const to = addDays(date, -year * YEAR_DAYS);
       const [earliest] = await reader.listById(event, { from: addDays(to, -YEAR_DAYS), to });
-      if (earliest && new Date(earliest.startDate) < new Date(occurrence.startDate))
-        return traceFirst(earliest);
+      if (earliest && isEarlier(earliest.startDate)) return traceFirst(earliest);
     }
-    return occurrence;
+    // The true first may have been moved to a later date.
+    const around = await reader.listById(event, { from: date, to: addDays(date, YEAR_DAYS) });
+    return (
+      around.find((each) => each.isDetached && isEarlier(each.originalStartDate)) ?? occurrence
+    );
   }
 
   async function findOccurrence(ref: EventRef): Promise<NativeEvent | null> {
