@@ -1,6 +1,6 @@
 // All names and text are made up.
 import { check, save } from './steps/common';
-import { addAnniversary, armedIds } from './steps/reminders';
+import { addAnniversary, armedIds, EVENING, MORNING } from './steps/reminders';
 
 async function firstReminder(user) {
   return (await user.phone('reminders'))
@@ -79,7 +79,7 @@ export const reminders = {
   async 'journal reminders are offered after the first entry, and skip what is written'(user) {
     await user.launch('/journal/2027-03-10/morning');
     await user.counts('button', 'Remind me', 0);
-    await user.type('Notes', 'A first line');
+    await user.type(MORNING, 'A first line');
     await user.tap('Remind me');
     await user.eventually(async () => check((await armedIds(user, 'journal')).length, 19));
     check(JSON.stringify(await user.phone('reminders')).includes('A first line'), false);
@@ -91,7 +91,7 @@ export const reminders = {
     await user.eventually(async () => check((await armedIds(user, 'journal')).length, 10));
 
     await user.phone('tapReminder', 'journal:2027-03-10:evening');
-    await user.type('Notes', 'A good day');
+    await user.type(EVENING, 'A good day');
     await user.sees('Saved');
     await user.counts('button', 'Remind me', 0);
     await user.eventually(async () =>

@@ -8,7 +8,7 @@ type ListHeadingProps = { title: string; children?: ReactNode };
 /** A section's heading as a row of a long list, with room for a button beside it. */
 export default function ListHeading({ title, children }: ListHeadingProps): ReactNode {
   return (
-    <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-2">
+    <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-2">
       <AppText variant="heading" role="heading" aria-level={2} className="shrink">
         {title}
       </AppText>

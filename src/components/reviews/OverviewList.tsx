@@ -90,6 +90,7 @@ export default function OverviewList({ overview }: { overview: ReviewsOverview }
     toHeading('Last four weeks'),
     { kind: 'progress', content: <ProgressCard progress={progress} /> },
     ...listGoalItems(overview),
+    { kind: 'remind', content: <RemindButton /> },
     ...(past.length ? [toHeading('Past reviews'), ...past.map(toReviewItem)] : [])
   ];
   return (
@@ -98,7 +99,6 @@ export default function OverviewList({ overview }: { overview: ReviewsOverview }
       keyExtractor={({ kind, id = '' }) => kind + id}
       getItemType={({ kind }) => kind}
       renderItem={renderItem}
-      ListHeaderComponent={RemindButton}
       onEndReached={readOlder}
     />
   );

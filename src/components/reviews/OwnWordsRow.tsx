@@ -13,7 +13,7 @@ type OwnWordsRowProps = { row: WordRow; onToggle: (groupKey: string) => void };
 
 /** A group's heading and its texts are separate rows of a list, drawn to look like one card. */
 export default function OwnWordsRow({ row, onToggle }: OwnWordsRowProps): ReactNode {
-  const isStacked = useTextScale() > 1.2;
+  const isStacked = useTextScale() > 1.1;
 
   if (row.kind === 'group') {
     const { key, title, count } = row.group;
@@ -44,10 +44,10 @@ export default function OwnWordsRow({ row, onToggle }: OwnWordsRowProps): ReactN
         className={`border-t border-divider py-2.5 ${isStacked ? '' : 'flex-row gap-2'}`}
         onPress={() => navigation.navigate('PastDay', { date })}
       >
-        <AppText variant="small" tone="quiet" className={isStacked ? '' : 'w-14 pt-1'}>
+        <AppText variant="small" tone="quiet" className={isStacked ? '' : 'w-12 shrink-0 pt-1'}>
           {formatDate(date, 'dayMonthShort')}
         </AppText>
-        <AppText className="shrink" numberOfLines={isWhole ? undefined : 2}>
+        <AppText className={isStacked ? '' : 'flex-1'} numberOfLines={isWhole ? undefined : 2}>
           {text}
         </AppText>
       </Tap>

@@ -24,9 +24,7 @@ function Figure({ name, count, days }: FigureProps): ReactNode {
           {total}
         </AppText>
       </AppText>
-      <AppText variant="small" tone="accent">
-        {name}
-      </AppText>
+      <AppText variant="small">{name}</AppText>
     </View>
   );
 }

@@ -19,6 +19,7 @@ export default function ReviewCard({ review }: { review: ReviewOutline }): React
   return (
     <Group>
       <Row
+        isLabel
         icon={next ? openIcon : 'check-circle'}
         title={getReviewTitle(review, today)}
         detail={next ? joinParts(progress, state) : 'Done'}

@@ -5,7 +5,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import LongText from '@/components/form/LongText';
 import Frame from '@/components/layout/Frame';
 import LongList from '@/components/layout/LongList';
-import { ROOM_AT_END } from '@/components/layout/Screen';
+import { ROOM_BELOW_CARET } from '@/components/layout/Screen';
 import Section from '@/components/layout/Section';
 import WritingHeader from '@/components/layout/WritingHeader';
 import AppText from '@/components/text/AppText';
@@ -27,7 +27,7 @@ type WritingStepProps = { flow: ReviewFlow; step: WritingStepKey };
 type OwnWordsListProps = { review: ReviewPeriod; hasLabels: boolean; children: ReactNode };
 
 function Scroller(props: ScrollViewProps): ReactNode {
-  return <KeyboardAwareScrollView bottomOffset={ROOM_AT_END} {...props} />;
+  return <KeyboardAwareScrollView bottomOffset={ROOM_BELOW_CARET} {...props} />;
 }
 
 /** Its children, and under them what the user wrote in the period. */

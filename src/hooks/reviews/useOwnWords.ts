@@ -19,7 +19,7 @@ export function useOwnWords(review: ReviewPeriod, hasLabels: boolean): OwnWords 
   const [isPainted, setIsPainted] = useState(false);
   const [unfoldedKeys, setUnfoldedKeys] = useState<string[]>([]);
   const range = getReviewedRange(review);
-  // Sorting a year's answers would hold up the reads that the top of the page waits for.
+  // The question and its field are drawn first, since a year's answers take a while to sort.
   const groups = useRead(getGroupsIn, isPainted ? range : null) ?? [];
   const unfolded = useSteadyRead(getWholeGroups, range, unfoldedKeys) ?? [];
 

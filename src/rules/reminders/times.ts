@@ -1,4 +1,4 @@
-import { MAX_LEAD_DAYS } from '@/lib/limits';
+import { MAX_LEAD_DAYS, NIGHT_ENDS_AT } from '@/lib/limits';
 import type { Anniversary } from '@/lib/records/anniversaries';
 import type { Session } from '@/lib/records/journal';
 import type { Settings } from '@/lib/records/settings';
@@ -17,8 +17,6 @@ import {
 } from '@/utils/dates';
 
 export const MONTHS_AHEAD = 24;
-
-const NIGHT_ENDS_AT = '04:00';
 
 /** Each anniversary is announced on its lead day and again on the day itself, for two years. */
 export function listAnnouncements(

@@ -11,7 +11,7 @@ export function listReviewedHabits(review: Review, habits: Habit[]): ReviewedHab
   const isFinished = isStepDone(review, 'habits');
   // By age, so that a row stays where it is when its habit is archived.
   const byAge = [...habits].sort(
-    (a, b) => compareText(a.createdAt, b.createdAt) || compareText(a.name, b.name)
+    (a, b) => compareText(a.createdAt, b.createdAt) || a.order - b.order
   );
   return byAge.flatMap(({ id, name, archived }) => {
     const made = review.habitChoices.find(({ habitId }) => habitId === id);

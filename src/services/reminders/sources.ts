@@ -1,6 +1,7 @@
-import { formatDate } from '@/device/formats';
+import { formatDate, formatTime } from '@/device/formats';
 import { sessionLabels } from '@/lib/labels/journal';
 import { stepLabels } from '@/lib/labels/reviews';
+import type { DateRange } from '@/lib/records/fields';
 import { sessionSchema } from '@/lib/records/journal';
 import type { ReviewStep } from '@/lib/records/reviews';
 import { getAgeLabel, getAnniversaryTitle, getLeadDate } from '@/rules/anniversaries/yearlyDates';
@@ -18,6 +19,7 @@ import {
 import { getAnniversaries } from '@/storage/anniversaries/anniversaries';
 import { getWrittenSlots } from '@/storage/journal/entries';
 import { getDayPattern } from '@/storage/planner/days';
+import { getTimedTasks } from '@/storage/planner/tasks';
 import { getReviewsAround } from '@/storage/reviews/reviews';
 import type { Db } from '@/storage/schema';
 import { getSettings } from '@/storage/settings';
@@ -39,6 +41,28 @@ const JOURNAL_BODIES = {
   morning: 'Take a minute to set up your day.',
   evening: 'Take a minute to look back on your day.'
 };
+
+/** In days from today. A daily series fills the phone's places long before the last of these. */
+const STRETCHES = [
+  [0, 14],
+  [15, 60],
+  [61, 180],
+  [181, 365],
+  [366, 730]
+] as const;
+
+async function readAhead<Row extends { date: string }>(
+  today: string,
+  enough: number,
+  read: (range: DateRange) => Promise<Row[]>
+): Promise<Row[]> {
+  let rows: Row[] = [];
+  for (const [from, to] of STRETCHES) {
+    rows = rows.concat(await read({ from: addDays(today, from), to: addDays(today, to) }));
+    if (rows.filter(({ date }) => date > today).length >= enough) break;
+  }
+  return rows;
+}
 
 const planAnniversaries: Source = async (db, today) => {
   const { reminderTime } = await getSettings(db);
@@ -109,7 +133,16 @@ const planJournal: Source = async (db, today) => {
   );
 };
 
-const SET_BY_USER = [planAnniversaries, planJournal];
+const planTasks: Source = async (db, today, enough) => {
+  const tasks = await readAhead(today, enough, (range) => getTimedTasks(db, range));
+  return tasks.map(({ id, title, date, time }) => ({
+    id: toReminderId('task', date, id),
+    fireAt: toLocalMoment(date, time),
+    describe: () => ({ title, body: joinParts('Today', formatTime(time)) })
+  }));
+};
+
+const SET_BY_USER = [planAnniversaries, planJournal, planTasks];
 
 export const SOURCES = [...SET_BY_USER, planReviews];
 

@@ -4,6 +4,7 @@ export const reviews = {
   always: {
     reviews: ['/reviews'],
     goal: [first('Add goal')],
+    pastGoals: ['/past-goals'],
     anniversaries: ['/anniversaries'],
     anniversary: [first('Add anniversary')],
     notifications: ['/settings/notifications'],

@@ -1,5 +1,8 @@
 import { save } from './common';
 
+export const MORNING = 'How are you arriving this morning?';
+export const EVENING = 'What went well today?';
+
 export async function addAnniversary(user, { name, month, day, year = '', leadDays }) {
   await user.tap('Add anniversary');
   await user.type('Name', name);
