@@ -71,7 +71,9 @@ export function getGoalsToReview(db: Db, reviewId: string, today: string): Promi
     .innerJoin('reviews as origin', 'origin.id', 'reviewId')
     .selectAll('goals')
     .where((row) =>
-      row('reviewId', '=', reviewId).or('goals.status', '=', 'active').or(row.between('closedOn', start, today))
+      row('reviewId', '=', reviewId)
+        .or('goals.status', '=', 'active')
+        .or(row.between('closedOn', start, today))
     )
     .where((row) => row('origin.date', '<=', start).or('origin.date', '>', today))
     .orderBy(sql`goals.rowid`)
