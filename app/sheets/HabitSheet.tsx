@@ -1,73 +1,70 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import TextButton from '@/components/buttons/TextButton';
+import Banner from '@/components/feedback/Banner';
 import TextField from '@/components/form/TextField';
 import Sheet from '@/components/layout/Sheet';
+import HabitRows from '@/components/planner/HabitRows';
+import GoalWarning from '@/components/reviews/GoalWarning';
 import Hint from '@/components/text/Hint';
-import { useEditor } from '@/hooks/useEditor';
-import { useSnapshot } from '@/hooks/useRead';
-import { useWrite } from '@/hooks/useWrite';
-import { type Habit, habitSchema } from '@/lib/records/planner';
+import { useHabitEditor } from '@/hooks/planner/useHabitEditor';
+import { useHabits } from '@/hooks/planner/useHabits';
+import type { Habit } from '@/lib/records/planner';
 import type { ScreenProps } from '@/lib/routes';
-import { archiveHabit, createHabit, getAllHabits, renameHabit } from '@/storage/planner/habits';
-import { replaceHabit } from '@/storage/reviews/habitChoices';
+import { hasFreeSlot } from '@/rules/planner/habits';
 
-const FORM = habitSchema.pick({ name: true });
+type HabitEditorProps = { habits: Habit[]; id?: string; replaceIn?: string };
 
-/** With a review's id, the habit is not edited but replaced by a new one. */
-type HabitEditorProps = { opened?: Habit; replaceIn?: string };
+function HabitEditor({ habits, id, replaceIn }: HabitEditorProps): ReactNode {
+  const opened = habits.find((habit) => habit.id === id);
+  const { form, failure, onSave, onArchive, onMakeRoom } = useHabitEditor(opened, replaceIn);
+  // Saving a fifth habit must not raise the warning while the sheet closes.
+  const [hadFreeSlot, setHadFreeSlot] = useState(hasFreeSlot(habits));
+  if (!hadFreeSlot && hasFreeSlot(habits)) setHadFreeSlot(true);
 
-function HabitEditor({ opened, replaceIn }: HabitEditorProps): ReactNode {
-  const write = useWrite();
-  const habit = replaceIn ? undefined : opened;
-  const { form, failure, onSave, finishWith } = useEditor(
-    FORM,
-    { name: habit?.name ?? '' },
-    ({ name }) =>
-      write<unknown>((db) => {
-        if (!opened) return createHabit(db, name, new Date());
-        return replaceIn
-          ? replaceHabit(db, replaceIn, opened.id, name, new Date())
-          : renameHabit(db, opened.id, name);
-      })
-  );
+  const edited = replaceIn ? undefined : opened;
+  const isFull = !opened && !hadFreeSlot;
+
   return (
     <Sheet
-      title={habit ? 'Edit habit' : opened ? `Replace ${opened.name}` : 'New habit'}
+      title={edited ? 'Edit habit' : opened ? `Replace ${opened.name}` : 'New habit'}
       failure={failure}
       onSave={onSave}
     >
+      {isFull && (
+        <>
+          <Banner
+            icon="information-outline"
+            message="Five habits is the most at a time. Archive one to make room; it keeps its ticks."
+          />
+          <HabitRows
+            habits={habits.filter(({ archived }) => !archived)}
+            action="Archive"
+            onPress={onMakeRoom}
+          />
+        </>
+      )}
+      {opened && !edited && <GoalWarning habitId={opened.id} />}
       <TextField
         control={form.control}
         name="name"
         label="Name"
-        autoFocus={!habit}
+        autoFocus={!edited && !isFull}
         onSubmit={onSave}
       />
       <Hint>
-        {habit
+        {edited
           ? 'Renaming or archiving keeps every past tick.'
           : 'Small is best: “Walk”, “Read a page”.'}
       </Hint>
-      {habit && (
-        <TextButton
-          icon="archive-outline"
-          label="Archive"
-          onPress={() => finishWith(() => write((db) => archiveHabit(db, habit.id)))}
-        />
+      {edited && (
+        <TextButton icon="archive-outline" label="Archive" onPress={() => onArchive(edited)} />
       )}
     </Sheet>
   );
 }
 
 export default function HabitSheet({ route }: ScreenProps<'Habit'>): ReactNode {
-  const habits = useSnapshot(getAllHabits);
-  return (
-    habits && (
-      <HabitEditor
-        opened={habits.find(({ id }) => id === route.params?.id)}
-        replaceIn={route.params?.replaceIn}
-      />
-    )
-  );
+  const habits = useHabits();
+  return habits && <HabitEditor habits={habits} {...route.params} />;
 }

@@ -38,7 +38,7 @@ export const planner = {
     await user.type('Title', 'Descale the kettle');
     await user.tap('Weeks', 'radio');
     await user.type('Every', '6');
-    await user.sees(/Every 6 weeks on Monday\.\s+Next: Mon,? 1 Mar · Mon,? 12 Apr · Mon,? 24 May/);
+    await user.sees(/Every 6 weeks on Monday\.\s+Next: Mon,? 12 Apr · Mon,? 24 May · Mon,? 5 Jul/);
     await save(user);
     await seesTasksOn(user, '2027-04-12', 'Descale', 1);
     await seesTasksOn(user, '2027-04-13', 'Descale', 0);

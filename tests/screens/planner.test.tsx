@@ -24,7 +24,7 @@ test('a failed write keeps a typed task, and takes back a tick', async () => {
   await user.tap('Edit Buy stamps');
   await user.type('Title', 'Buy envelopes');
   await user.tap('Save');
-  await user.sees('disk is full');
+  await user.sees('storage is full');
   await user.seesValue('Title', 'Buy envelopes');
 });
 
@@ -35,8 +35,8 @@ test('a habit ticked at 20:25 in New York lands on that local date', async () =>
   await addHabit(user, 'Walk');
   await user.tap('Walk', 'checkbox');
   expect(disk.rows('select date from habitChecks')).toEqual([{ date: '2027-03-10' }]);
-  await user.followLink('/settings/habits');
-  await user.sees('1 day in a row');
+  await user.launch('/day/2027-03-10');
+  await user.seesChecked('Walk');
 });
 
 test('in Auckland, a daily task ticked before the clock change is due the day after', async () => {

@@ -1,29 +1,121 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
+import AnniversaryChip from '@/components/anniversaries/AnniversaryChip';
 import Chip from '@/components/buttons/Chip';
+import EventChip from '@/components/calendar/EventChip';
+import Eased from '@/components/layout/Eased';
+import { useTextScale } from '@/device/textScale';
+import type { Day } from '@/hooks/planner/useDay';
+import { useSlots } from '@/hooks/useSlots';
 import { dayKindLabels } from '@/lib/labels/planner';
-import type { DayKind } from '@/lib/records/planner';
 import { navigation } from '@/lib/routes';
+import { textVariants } from '@/lib/theme';
+import { chipHasIcon, getChipLabel, getEventKey, isChipOn } from '@/rules/calendar/eventDay';
+import { CHIP_GAP, countFittingChips } from '@/rules/planner/chipLines';
+import { estimateTextWidth } from '@/utils/textWidth';
 
-type DayChipsProps = { date: string; kind: DayKind; label: string };
+type DayChipsProps = Pick<Day, 'date' | 'kind' | 'label' | 'events' | 'anniversaries'>;
 
-export default function DayChips({ date, kind, label }: DayChipsProps): ReactNode {
+type SizedChip = { kind: string; key: string; width: number; chip: ReactNode };
+
+type EasedChipsProps = { chips: SizedChip[]; date: string; isUnfolded: boolean };
+
+const PAGE_MARGINS = 32;
+const CHIP_PADDING = 22;
+const CHIP_ICON = 20;
+const LONGEST_LABEL = 160;
+
+function EasedChips({ chips, date, isUnfolded }: EasedChipsProps): ReactNode {
+  const lineWidth = useWindowDimensions().width - PAGE_MARGINS;
+  return useSlots(chips, date).map(({ key, item, phase }) => (
+    <Eased key={key} phase={phase} maxWidth={isUnfolded ? lineWidth : item.width}>
+      {item.chip}
+    </Eased>
+  ));
+}
+
+/** The day's type, label, all-day events and anniversaries: two lines, and the rest on request. */
+export default function DayChips({
+  date,
+  kind,
+  label,
+  events,
+  anniversaries
+}: DayChipsProps): ReactNode {
+  const lineWidth = useWindowDimensions().width - PAGE_MARGINS;
+  const scale = Math.min(useTextScale(), textVariants.caption.maxScale);
+  const [unfoldedOn, setUnfoldedOn] = useState<string | null>(null);
+
+  function measure(text: string, hasIcon: boolean): number {
+    const textWidth = estimateTextWidth(text, textVariants.caption.size);
+    const frame = CHIP_PADDING + (hasIcon ? CHIP_ICON : 0);
+    return Math.min(lineWidth, Math.min(textWidth, LONGEST_LABEL) * scale + frame);
+  }
+
   const { day, icon } = dayKindLabels[kind];
+  const chips: SizedChip[] = [
+    {
+      kind: 'type',
+      key: 'type',
+      width: measure(day, true),
+      chip: (
+        <Chip
+          icon={icon}
+          label={day}
+          aria-label={`Day type: ${day}`}
+          onPress={() => navigation.navigate('DayType', { date })}
+        />
+      )
+    },
+    {
+      kind: 'label',
+      key: 'label',
+      width: measure(label || 'Label', true),
+      chip: (
+        <Chip
+          icon={label ? 'tag-outline' : 'tag-plus-outline'}
+          label={label || 'Label'}
+          aria-label={label ? `Day label: ${label}` : 'Add day label'}
+          isQuiet={!label}
+          onPress={() => navigation.navigate('DayLabel', { date })}
+        />
+      )
+    },
+    ...events
+      .filter((event) => isChipOn(event, date))
+      .map((event) => ({
+        kind: 'event',
+        key: getEventKey(event),
+        width: measure(getChipLabel(event, date), chipHasIcon(event)),
+        chip: <EventChip event={event} date={date} />
+      })),
+    ...anniversaries.map((announced) => ({
+      kind: 'anniversary',
+      key: announced.id,
+      width: measure(announced.label, true),
+      chip: <AnniversaryChip announced={announced} />
+    }))
+  ];
+  const isUnfolded = unfoldedOn === date;
+  const count = isUnfolded
+    ? chips.length
+    : countFittingChips(
+        chips.map(({ width }) => width),
+        lineWidth,
+        measure('+99', false)
+      );
+
   return (
-    <>
-      <Chip
-        icon={icon}
-        label={day}
-        aria-label={`Day type: ${day}`}
-        onPress={() => navigation.navigate('DayType', { date })}
-      />
-      <Chip
-        icon={label ? 'tag-outline' : 'tag-plus-outline'}
-        label={label || 'Add day label'}
-        aria-label={label ? `Day label: ${label}` : 'Add day label'}
-        isQuiet={!label}
-        onPress={() => navigation.navigate('DayLabel', { date })}
-      />
-    </>
+    <View className="flex-row flex-wrap" style={{ columnGap: CHIP_GAP }}>
+      <EasedChips chips={chips.slice(0, count)} date={date} isUnfolded={isUnfolded} />
+      {count < chips.length && (
+        <Chip
+          label={`+${chips.length - count}`}
+          aria-label={`+${chips.length - count} more`}
+          onPress={() => setUnfoldedOn(date)}
+        />
+      )}
+    </View>
   );
 }

@@ -1,75 +1,88 @@
 import { useAtomValue } from 'jotai';
-import { memo, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { calendarAccessAtom } from '@/atoms/calendar';
-import AnniversaryChips from '@/components/anniversaries/AnniversaryChips';
 import BackupNudge from '@/components/backup/BackupNudge';
-import RoundButton from '@/components/buttons/RoundButton';
 import AccessBanner from '@/components/calendar/AccessBanner';
-import { EventChips, EventRows } from '@/components/calendar/DayEvents';
+import EmptyState from '@/components/feedback/EmptyState';
+import CatchUp from '@/components/journal/CatchUp';
 import EntryCards from '@/components/journal/EntryCards';
-import FreeWriteRows from '@/components/journal/FreeWriteRows';
 import PausedFreeWrite from '@/components/journal/PausedFreeWrite';
-import Heading from '@/components/layout/Heading';
-import DayChips from '@/components/planner/DayChips';
-import HabitCircles from '@/components/planner/HabitCircles';
-import QuickTask from '@/components/planner/QuickTask';
-import TaskRow from '@/components/planner/TaskRow';
-import UnfinishedTasks from '@/components/planner/UnfinishedTasks';
-import ReviewStepRows from '@/components/reviews/ReviewStepRows';
-import { formatDate } from '@/device/formats';
 import type { Day } from '@/hooks/planner/useDay';
-import { navigation } from '@/lib/routes';
-import { getRelativeLabel, joinParts } from '@/utils/words';
+import { useDayOrder } from '@/hooks/planner/useDayOrder';
+import { useUnfinishedTasks } from '@/hooks/planner/useTasks';
+import { useToday } from '@/hooks/useToday';
+import { listUnfinishedGroup, listWriting, mergeDay } from '@/rules/planner/dayList';
 
-type DayPlanProps = { day: Day; today: string };
+import DayChips from './DayChips';
+import DayHeading from './DayHeading';
+import DayList from './DayList';
+import HabitCircles from './HabitCircles';
 
-function DayPlan({ day, today }: DayPlanProps): ReactNode {
-  const isDenied = useAtomValue(calendarAccessAtom) === 'denied';
+type DayPlanProps = { day: Day; canTurn: boolean };
 
-  const { date } = day;
-  return (
-    <>
-      <Heading
-        title={formatDate(date, 'weekday')}
-        subtitle={joinParts(formatDate(date, 'dayMonth', today), getRelativeLabel(date, today))}
-      >
-        <RoundButton
-          icon="timer-edit-outline"
-          label="Free write"
-          onPress={() => navigation.navigate('FreeWrite')}
-        />
-        <RoundButton
-          icon="plus"
-          look="filled"
-          label="Add task"
-          onPress={() => navigation.navigate('Task', { date })}
-        />
-      </Heading>
-      <HabitCircles habits={day.habits} />
-      <View className="flex-row flex-wrap gap-x-1.5">
-        <DayChips date={date} kind={day.kind} label={day.label} />
-        <EventChips date={date} events={day.events} />
-        <AnniversaryChips date={date} announced={day.anniversaries} />
-      </View>
-      {date === today && <PausedFreeWrite />}
-      <EntryCards date={date} previews={day.previews} />
-      <View>
-        <EventRows date={date} events={day.events} />
-        <ReviewStepRows date={date} today={today} reviews={day.reviews} areLate={false} />
-        <FreeWriteRows sessions={day.freeWrites} />
-        {day.tasks.map((task) => (
-          <TaskRow key={task.id} task={task} dayKind={day.kind} />
-        ))}
-        <QuickTask date={date} />
-        <ReviewStepRows date={date} today={today} reviews={day.reviews} areLate />
-        {date === today && <UnfinishedTasks today={today} />}
-      </View>
-      {isDenied && day.events.length > 0 && <AccessBanner />}
-      {date === today && <BackupNudge />}
-    </>
-  );
+function getEmptyMessage({ date, previews }: Day, today: string): string {
+  if (date < today) return 'Nothing was planned.';
+  return date === today && !previews.some(({ isWritten }) => isWritten)
+    ? 'A clear day. Begin with a few words in your journal, or add a task.'
+    : 'Nothing planned yet.';
 }
 
-export default memo(DayPlan);
+export default function DayPlan({ day, canTurn }: DayPlanProps): ReactNode {
+  const today = useToday();
+  const isDenied = useAtomValue(calendarAccessAtom) === 'denied';
+  const [tasks, shiftTask] = useDayOrder(day.tasks);
+  const [unfoldedOn, setUnfoldedOn] = useState<string | null>(null);
+  const { date } = day;
+  const isUnfinishedOpen = unfoldedOn === date;
+  const earlier = useUnfinishedTasks(isUnfinishedOpen, date);
+
+  const rows = [
+    ...listUnfinishedGroup(day.unfinished, isUnfinishedOpen ? (earlier ?? []) : null),
+    ...mergeDay(day.events, tasks, date),
+    ...listWriting(day.reviews, day.freeWrites)
+  ];
+
+  return (
+    <DayList
+      date={date}
+      dayKind={day.kind}
+      rows={rows}
+      isUnfinishedOpen={isUnfinishedOpen}
+      above={
+        <View className="gap-1 px-4 pb-1">
+          <DayHeading date={date} canTurn={canTurn} />
+          <View className="pt-1">
+            <HabitCircles habits={day.habits} />
+          </View>
+          <DayChips
+            date={date}
+            kind={day.kind}
+            label={day.label}
+            events={day.events}
+            anniversaries={day.anniversaries}
+          />
+          <EntryCards date={date} previews={day.previews} />
+          {date === today && (
+            <>
+              <PausedFreeWrite />
+              <BackupNudge />
+              <CatchUp />
+            </>
+          )}
+        </View>
+      }
+      below={
+        <View className="pt-4">
+          {isDenied && day.events.length > 0 && <AccessBanner />}
+          {!rows.length && !day.events.length && (
+            <EmptyState message={getEmptyMessage(day, today)} />
+          )}
+        </View>
+      }
+      onToggleUnfinished={() => setUnfoldedOn((shown) => (shown === today ? null : today))}
+      onShift={shiftTask}
+    />
+  );
+}

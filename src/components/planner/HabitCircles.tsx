@@ -1,71 +1,106 @@
-import { dequal } from 'dequal';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import Tap from '@/components/buttons/Tap';
 import Icon from '@/components/Icon';
 import AppText from '@/components/text/AppText';
 import { useTextScale } from '@/device/textScale';
-import { useInstantValue } from '@/hooks/useInstantValue';
+import { useHabitDone } from '@/hooks/planner/useHabits';
 import { MAX_HABITS } from '@/lib/limits';
 import { navigation } from '@/lib/routes';
-import { type HabitOnDay, setHabitDone } from '@/storage/planner/habits';
+import { textVariants } from '@/lib/theme';
+import { type HabitOnDay, hasFreeSlot } from '@/rules/planner/habits';
+import { estimateTextWidth } from '@/utils/textWidth';
 
-type HabitCircleProps = { habit: HabitOnDay; width: string };
+import TickMark from './TickMark';
 
-const CIRCLE = 'h-11 w-11 items-center justify-center rounded-full border-2';
+type HabitCirclesProps = { habits: HabitOnDay[]; canAdd?: boolean };
 
-const HabitCircle = memo(function HabitCircle({ habit, width }: HabitCircleProps): ReactNode {
-  const [isDone, setIsDone] = useInstantValue(habit.done, (db, done) =>
-    setHabitDone(db, habit, done)
-  );
+const CIRCLE = 44;
+const NARROWEST = 52;
+const ROW_MARGINS = 16;
+const NAME_MARGINS = 4;
+
+/** A fifth of the row, or more where the name's longest word would otherwise break. */
+function useColumn(name: string): ViewStyle {
+  const rowWidth = useWindowDimensions().width - ROW_MARGINS;
+  const scale = Math.min(useTextScale(), textVariants.small.maxScale);
+  const wordWidths = name
+    .split(/\s+/)
+    .map((word) => estimateTextWidth(word, textVariants.small.size * scale) + NAME_MARGINS);
+  const least = Math.min(rowWidth, Math.max(NARROWEST * scale, ...wordWidths));
+  return {
+    flexBasis: least,
+    flexGrow: 1,
+    maxWidth: Math.max(least, (rowWidth / MAX_HABITS) * scale)
+  };
+}
+
+const HabitCircle = memo(function HabitCircle(habit: HabitOnDay): ReactNode {
+  const { id, name, date, archived } = habit;
+  const column = useColumn(name);
+  const [isDone, setIsDone] = useHabitDone(habit);
   return (
     <Tap
       role="checkbox"
       aria-checked={isDone}
-      aria-label={habit.name}
-      className={`items-center gap-1 px-0.5 ${width}`}
+      aria-label={archived ? `${name}, archived` : name}
+      className="items-center gap-0.5 px-0.5"
+      style={column}
       onPress={() => setIsDone(!isDone)}
     >
-      <View className={`${CIRCLE} ${isDone ? 'border-accent bg-accent' : 'border-quiet'}`}>
-        {isDone && <Icon name="check" tone="onAccent" />}
-      </View>
-      <AppText variant="small" numberOfLines={2} className="max-w-full text-center">
-        {habit.name}
+      <TickMark subject={id + date} isDone={isDone} size={CIRCLE} />
+      <AppText
+        variant="small"
+        tone={archived ? 'quiet' : 'text'}
+        numberOfLines={2}
+        className="max-w-full text-center"
+      >
+        {name}
       </AppText>
     </Tap>
   );
-}, dequal);
+});
 
-export default function HabitCircles({ habits }: { habits: HabitOnDay[] }): ReactNode {
-  const width = useTextScale() > 1.2 ? 'w-1/3' : 'w-1/5';
-  const isEmpty = habits.length === 0;
+function AddHabit({ isFirst }: { isFirst: boolean }): ReactNode {
+  const column = useColumn('Add habit');
   return (
-    <View className="-mx-2 mt-1 flex-row flex-wrap gap-y-2">
-      {habits.map((habit) => (
-        <HabitCircle key={`${habit.id}:${habit.date}`} habit={habit} width={width} />
-      ))}
-      {habits.length < MAX_HABITS && (
-        <Tap
-          aria-label="Add habit"
-          className={`items-center gap-1 ${width}`}
-          onPress={() => navigation.navigate('Habit')}
-        >
-          <View
-            className={`${CIRCLE} border-dashed ${isEmpty ? 'border-accent' : 'border-divider'}`}
-          >
-            <Icon name="plus" tone={isEmpty ? 'accent' : 'quiet'} />
-          </View>
-          <AppText variant="small" tone={isEmpty ? 'accent' : 'quiet'}>
-            Add habit
+    <Tap
+      aria-label="Add habit"
+      className={isFirst ? 'flex-1 flex-row items-center gap-3 px-2 py-1' : 'items-center gap-0.5'}
+      style={isFirst ? undefined : column}
+      onPress={() => navigation.navigate('Habit')}
+    >
+      <View
+        className={`h-11 w-11 items-center justify-center rounded-full border-2 border-dashed ${isFirst ? 'border-accent' : 'border-divider'}`}
+      >
+        <Icon name="plus" tone={isFirst ? 'accent' : 'quiet'} />
+      </View>
+      {isFirst ? (
+        <View className="flex-1">
+          <AppText variant="control" tone="accent">
+            Add your first habit
           </AppText>
-        </Tap>
-      )}
-      {isEmpty && (
-        <AppText variant="control" tone="quiet" className="flex-1 px-2">
-          Add your first habit: one small thing to do each day.
+          <AppText variant="small" tone="quiet">
+            One small thing to do each day
+          </AppText>
+        </View>
+      ) : (
+        <AppText variant="small" tone="quiet" className="text-center">
+          Add habit
         </AppText>
       )}
+    </Tap>
+  );
+}
+
+export default function HabitCircles({ habits, canAdd = true }: HabitCirclesProps): ReactNode {
+  return (
+    <View className="-mx-2 flex-row flex-wrap gap-y-2">
+      {habits.map((habit) => (
+        <HabitCircle key={habit.id} {...habit} />
+      ))}
+      {canAdd && hasFreeSlot(habits) && <AddHabit isFirst={!habits.length} />}
     </View>
   );
 }

@@ -2,12 +2,15 @@ import type { ReactNode } from 'react';
 import { type PressableProps, View } from 'react-native';
 
 import Tap from '@/components/buttons/Tap';
+import { useTextScale } from '@/device/textScale';
 
 type ListRowProps = Omit<PressableProps, 'children'> & {
   mark: ReactNode;
+  /** At the right, or under the title where large text needs the width. */
+  time?: ReactNode;
   /** Inside the tapped area. */
   trailing?: ReactNode;
-  /** Controls of their own, beside it. */
+  /** Controls of their own, beside the tapped area. */
   actions?: ReactNode;
   children: ReactNode;
 };
@@ -15,19 +18,30 @@ type ListRowProps = Omit<PressableProps, 'children'> & {
 /** A hairline row of the day's list. */
 export default function ListRow({
   mark,
+  time,
   trailing,
   actions,
   children,
   ...rest
 }: ListRowProps): ReactNode {
+  const isLarge = useTextScale() > 1.2;
+  // Times stay in one column, whether or not their rows end in a button.
+  const inset = time && !actions && !isLarge ? 'pr-9' : '';
   return (
     <View className="flex-row flex-wrap items-center justify-end border-b border-divider">
-      <Tap className="min-h-12 grow basis-1/2 flex-row items-center gap-3 py-2" {...rest}>
+      <Tap
+        className={`min-h-12 grow flex-row items-center gap-3 py-1 ${isLarge ? 'basis-4/5' : 'basis-1/2'} ${inset}`}
+        {...rest}
+      >
         <View className="w-6 items-center">{mark}</View>
-        <View className="flex-1">{children}</View>
+        <View className="flex-1">
+          {children}
+          {isLarge && time}
+        </View>
+        {!isLarge && time}
         {trailing}
       </Tap>
-      {!!actions && <View className="-mr-2 flex-row items-center pl-2">{actions}</View>}
+      {!!actions && <View className="-mr-2 flex-row items-center">{actions}</View>}
     </View>
   );
 }

@@ -1,59 +1,58 @@
-import { memo, type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import TextButton from '@/components/buttons/TextButton';
 import Input from '@/components/form/Input';
 import Icon from '@/components/Icon';
 import ErrorText from '@/components/text/ErrorText';
-import { useWrite } from '@/hooks/useWrite';
-import { getSaveMessage, isRefusal } from '@/lib/errors';
-import { isBlank } from '@/rules/journal/entryText';
-import { createTask } from '@/storage/planner/tasks';
+import { useQuickTask } from '@/hooks/planner/useQuickTask';
 
-function QuickTask({ date }: { date: string }): ReactNode {
-  const write = useWrite();
-  const [title, setTitle] = useState('');
-  const [error, setError] = useState<unknown>(null);
+type QuickTaskProps = {
+  date: string;
+  label?: string;
+  placeholder?: string;
+  /** Stands at the end of the row while it is empty. */
+  aside?: ReactNode;
+  onTypingChange?: (isTyping: boolean) => void;
+};
 
-  // The row empties at once, so that the next task can be typed while this one is saved.
-  async function handleAdd(): Promise<void> {
-    setTitle('');
-    setError(null);
-    try {
-      await write((db) => createTask(db, { title, date, tag: null }));
-    } catch (cause) {
-      setTitle((typedSince) => `${title} ${typedSince}`.trim());
-      setError(cause);
-    }
-  }
+/** The last row of a list of tasks: type a title, and Return starts the next. */
+export default function QuickTask({
+  date,
+  label = 'New task',
+  placeholder = 'Add a task',
+  aside,
+  onTypingChange
+}: QuickTaskProps): ReactNode {
+  const { text, fault, failure, onType, onAdd } = useQuickTask(date);
 
   function handleBlur(): void {
-    if (!error && !isBlank(title)) void handleAdd();
-    else if (isBlank(title)) setError(null);
+    onTypingChange?.(false);
+    if (!failure) onAdd();
   }
 
   return (
     <View>
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row items-center gap-3 border-b border-divider">
         <Icon name="plus" size={24} tone="quiet" />
         <Input
-          label="New task"
-          placeholder="Add a task"
-          value={title}
+          label={label}
+          placeholder={placeholder}
+          value={text}
           returnKeyType="next"
           submitBehavior="submit"
           // The browser build knows only the older name for staying in the field.
           blurOnSubmit={false}
           className="min-h-12 flex-1 px-0"
-          onChangeText={setTitle}
-          onSubmitEditing={handleAdd}
+          onChangeText={onType}
+          onSubmitEditing={onAdd}
+          onFocus={() => onTypingChange?.(true)}
           onBlur={handleBlur}
         />
+        {!text && aside}
       </View>
-      {!!error && <ErrorText message={getSaveMessage(error)} />}
-      {!!error && !isRefusal(error) && <TextButton label="Retry" onPress={handleAdd} />}
+      <ErrorText message={fault ?? failure} />
+      {!!failure && <TextButton label="Retry" onPress={onAdd} />}
     </View>
   );
 }
-
-export default memo(QuickTask);

@@ -1,99 +1,109 @@
-import { dequal } from 'dequal';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import type { PressableProps } from 'react-native';
 
 import Chip from '@/components/buttons/Chip';
 import RoundButton from '@/components/buttons/RoundButton';
 import Icon from '@/components/Icon';
 import AppText from '@/components/text/AppText';
-import { formatDate } from '@/device/formats';
-import { useTaskActions } from '@/hooks/planner/useTaskActions';
-import { useInstantValue } from '@/hooks/useInstantValue';
+import { formatTime } from '@/device/formats';
+import { useTaskActions, useTaskDone } from '@/hooks/planner/useTaskActions';
 import { usePalette } from '@/hooks/usePalette';
-import { useToday } from '@/hooks/useToday';
+import { dayKindLabels } from '@/lib/labels/planner';
 import type { DayKind, Task } from '@/lib/records/planner';
-import { navigation } from '@/lib/routes';
 import { getFlag } from '@/rules/planner/taskFlags';
-import { updateTask } from '@/storage/planner/tasks';
+import { joinParts } from '@/utils/words';
 
 import ListRow from './ListRow';
+import TickMark from './TickMark';
 
-/** Without the day's kind, the task is one that was left unfinished on an earlier day. */
-type TaskRowProps = { task: Task; dayKind?: DayKind };
+type TaskRowProps = Omit<PressableProps, 'children'> & {
+  task: Task;
+  /** With it, a task that doesn't suit the day is flagged. */
+  dayKind?: DayKind;
+  detail?: string;
+  /** Takes the place of the button that opens the editor. */
+  action?: ReactNode;
+  onTick?: (isDone: boolean) => void;
+};
 
-function TaskRow({ task, dayKind }: TaskRowProps): ReactNode {
+export default function TaskRow({
+  task,
+  dayKind,
+  detail,
+  action,
+  onTick,
+  ...rest
+}: TaskRowProps): ReactNode {
   const palette = usePalette();
-  const today = useToday();
-  const { moveToMatchingDay, moveToToday } = useTaskActions();
-  const [isDone, setIsDone] = useInstantValue(task.done, (db, done) =>
-    updateTask(db, task, { done })
-  );
+  const { edit, moveToMatchingDay } = useTaskActions();
+  const [isDone, setIsDone] = useTaskDone(task);
 
+  const tone = isDone ? 'quiet' : 'text';
   const flag = dayKind && getFlag({ tag: task.tag, done: isDone }, dayKind);
-  const earlierDate = !dayKind && formatDate(task.date, 'short', today);
-  const name = [task.title, task.seriesId && 'repeats', flag, earlierDate]
-    .filter(Boolean)
-    .join(', ');
+  const tag = task.tag && dayKindLabels[task.tag].name;
+  const time = task.time && formatTime(task.time);
+  const caption = joinParts(detail, flag ? `⚠\ufe0e ${flag}` : tag);
+  const name = [task.title, time, task.seriesId && 'repeats', flag || tag, detail];
 
-  const actions = (
-    <>
-      {!!flag && (
-        <Chip
-          label="Move"
-          accessibilityHint={`Moves ${task.title} to the next day that suits it`}
-          color={palette.accent}
-          onPress={() => moveToMatchingDay(task)}
-        />
-      )}
-      {!dayKind && (
-        <Chip
-          label="Today"
-          aria-label={`Move to today: ${task.title}`}
-          color={palette.accent}
-          onPress={() => moveToToday(task)}
-        />
-      )}
-      <RoundButton
-        icon="dots-horizontal"
-        look="bare"
-        label={`Edit ${task.title}`}
-        onPress={() => navigation.navigate('Task', { date: task.date, id: task.id })}
-      />
-    </>
+  const title = (
+    <AppText tone={tone} className={isDone ? 'line-through' : undefined}>
+      {task.title}
+    </AppText>
   );
+
+  function handleTick(): void {
+    setIsDone(!isDone);
+    onTick?.(!isDone);
+  }
 
   return (
     <ListRow
       role="checkbox"
       aria-checked={isDone}
-      aria-label={name}
-      mark={
-        <Icon
-          name={isDone ? 'radiobox-marked' : 'radiobox-blank'}
-          size={24}
-          tone={isDone ? 'accent' : 'quiet'}
-        />
+      aria-label={name.filter(Boolean).join(', ')}
+      mark={<TickMark subject={task.id} isDone={isDone} size={22} />}
+      time={
+        time && (
+          <AppText variant="strong" tone={isDone ? 'quiet' : 'accent'}>
+            {time}
+          </AppText>
+        )
       }
-      actions={actions}
-      onPress={() => setIsDone(!isDone)}
-    >
-      <AppText tone={isDone ? 'quiet' : 'text'}>
-        <AppText tone={isDone ? 'quiet' : 'text'} className={isDone ? 'line-through' : ''}>
-          {task.title}
-        </AppText>
-        {!!task.seriesId && (
+      actions={
+        action ?? (
           <>
-            {' '}
-            <Icon name="repeat" size={14} tone="quiet" />
+            {!!flag && (
+              <Chip
+                label="Move"
+                accessibilityHint={`Moves ${task.title} to the next day that suits it`}
+                color={palette.accent}
+                onPress={() => moveToMatchingDay(task)}
+              />
+            )}
+            <RoundButton
+              icon="dots-horizontal"
+              look="bare"
+              label={`Edit ${task.title}`}
+              onPress={() => edit(task)}
+            />
           </>
-        )}
-      </AppText>
-      {!!(flag || earlierDate) && (
+        )
+      }
+      onPress={handleTick}
+      {...rest}
+    >
+      {task.seriesId ? (
+        <AppText>
+          {title} <Icon name="repeat" size={14} tone="quiet" />
+        </AppText>
+      ) : (
+        title
+      )}
+      {!!caption && (
         <AppText variant="small" tone={flag ? 'warning' : 'quiet'}>
-          {flag ? `⚠\ufe0e ${flag}` : earlierDate}
+          {caption}
         </AppText>
       )}
     </ListRow>
   );
 }
-
-export default memo(TaskRow, dequal);

@@ -1,58 +1,99 @@
-import { memo, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import TextButton from '@/components/buttons/TextButton';
+import Chip from '@/components/buttons/Chip';
+import RoundButton from '@/components/buttons/RoundButton';
 import Icon from '@/components/Icon';
 import AppText from '@/components/text/AppText';
+import { formatDate } from '@/device/formats';
 import { useTaskActions } from '@/hooks/planner/useTaskActions';
-import { useRead } from '@/hooks/useRead';
-import { countUnfinishedTasks, getUnfinishedTasks } from '@/storage/planner/tasks';
+import { usePalette } from '@/hooks/usePalette';
+import { useToday } from '@/hooks/useToday';
+import type { Task } from '@/lib/records/planner';
+import type { UnfinishedSummary } from '@/rules/planner/dayList';
 
 import ListRow from './ListRow';
 import TaskRow from './TaskRow';
 
-type UnfinishedListProps = { today: string; count: number };
+type UnfinishedHeadingProps = UnfinishedSummary & { isOpen: boolean; onToggle: () => void };
+type EarlierTaskRowProps = { task: Task; isLeaving: boolean };
 
-const PAGE_SIZE = 20;
-
-function UnfinishedList({ today, count }: UnfinishedListProps): ReactNode {
-  const { moveAllToToday } = useTaskActions();
-  const [limit, setLimit] = useState(PAGE_SIZE);
-  const tasks = useRead(getUnfinishedTasks, today, limit);
+export function UnfinishedHeading({
+  count,
+  titles,
+  isOpen,
+  onToggle
+}: UnfinishedHeadingProps): ReactNode {
+  const label = `Unfinished earlier · ${count}`;
   return (
-    <>
-      {tasks?.map((task) => (
-        <TaskRow key={task.id} task={task} />
-      ))}
-      <View className="flex-row flex-wrap justify-between">
-        <TextButton label="Move all to today" onPress={moveAllToToday} />
-        {count > limit && (
-          <TextButton label="Show more" onPress={() => setLimit(limit + PAGE_SIZE)} />
-        )}
-      </View>
-    </>
-  );
-}
-
-function UnfinishedTasks({ today }: { today: string }): ReactNode {
-  const count = useRead(countUnfinishedTasks, today);
-  const [isOpen, setIsOpen] = useState(false);
-  if (!count) return null;
-  return (
-    <View>
-      <ListRow
-        aria-label={`Unfinished earlier · ${count}`}
-        aria-expanded={isOpen}
-        mark={<Icon name={isOpen ? 'chevron-down' : 'chevron-right'} tone="quiet" />}
-        onPress={() => setIsOpen(!isOpen)}
-      >
-        <AppText variant="control" tone="quiet">
-          Unfinished earlier · {count}
+    <ListRow
+      aria-label={label}
+      aria-expanded={isOpen}
+      accessibilityHint={titles.join(', ')}
+      mark={<Icon name="history" tone="warning" />}
+      trailing={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="quiet" />}
+      onPress={onToggle}
+    >
+      <AppText variant="control" tone="warning">
+        {label}
+      </AppText>
+      {!isOpen && (
+        <AppText variant="small" tone="quiet" numberOfLines={1}>
+          {titles.join(', ')}
         </AppText>
-      </ListRow>
-      {isOpen && <UnfinishedList today={today} count={count} />}
-    </View>
+      )}
+    </ListRow>
   );
 }
 
-export default memo(UnfinishedTasks);
+export function MoveAllRow(): ReactNode {
+  const { moveAllToToday } = useTaskActions();
+  return (
+    <ListRow
+      aria-label="Move all to today"
+      mark={<Icon name="arrow-collapse-down" size={18} tone="accent" />}
+      onPress={() => moveAllToToday()}
+    >
+      <AppText variant="control" tone="accent">
+        Move all to today
+      </AppText>
+    </ListRow>
+  );
+}
+
+export function EarlierTaskRow({ task, isLeaving }: EarlierTaskRowProps): ReactNode {
+  const palette = usePalette();
+  const today = useToday();
+  const { edit, moveToToday, skip } = useTaskActions();
+  // A tick takes the task out of this list, so the row must remember it while it leaves.
+  const [wasTicked, setWasTicked] = useState(false);
+
+  return (
+    <TaskRow
+      task={isLeaving && wasTicked ? { ...task, done: true } : task}
+      detail={formatDate(task.date, 'short', today)}
+      action={
+        <>
+          <View className="flex-row gap-1.5 pl-2">
+            {!!task.seriesId && (
+              <Chip label="Skip" aria-label={`Skip ${task.title}`} onPress={() => skip(task)} />
+            )}
+            <Chip
+              label="Today"
+              aria-label={`Move to today: ${task.title}`}
+              color={palette.accent}
+              onPress={() => moveToToday(task)}
+            />
+          </View>
+          <RoundButton
+            icon="dots-horizontal"
+            look="bare"
+            label={`Edit ${task.title}`}
+            onPress={() => edit(task)}
+          />
+        </>
+      }
+      onTick={setWasTicked}
+    />
+  );
+}

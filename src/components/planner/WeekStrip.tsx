@@ -1,24 +1,29 @@
-import type { ReactNode } from 'react';
+import { useAtomValue, useSetAtom } from 'jotai';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import RoundButton from '@/components/buttons/RoundButton';
+import { chosenDayAtom, turnWeeksAtom } from '@/atoms/chosenDay';
 import Tap from '@/components/buttons/Tap';
-import TextButton from '@/components/buttons/TextButton';
 import Pager from '@/components/layout/Pager';
 import AppText from '@/components/text/AppText';
 import { formatDate } from '@/device/formats';
 import { region } from '@/device/region';
 import { useTextScale } from '@/device/textScale';
-import { useRead } from '@/hooks/useRead';
+import { useEntryCounts } from '@/hooks/journal/useDayJournal';
 import { useToday } from '@/hooks/useToday';
-import { navigation, openDay } from '@/lib/routes';
-import { getWrittenSlots } from '@/storage/journal/entries';
 import { addDays, getDayOfMonth, getWeekStart, listDates } from '@/utils/dates';
 import { countOf } from '@/utils/words';
 
 type WeekDayProps = { date: string; today: string; isChosen: boolean; entryCount: number };
 
-function WeekDay({ date, today, isChosen, entryCount }: WeekDayProps): ReactNode {
+const WeekDay = memo(function WeekDay({
+  date,
+  today,
+  isChosen,
+  entryCount
+}: WeekDayProps): ReactNode {
+  const choose = useSetAtom(chosenDayAtom);
+
   const restingTone = date === today ? 'accent' : date < today ? 'quiet' : 'text';
   const tone = isChosen ? 'onAccent' : restingTone;
   const name = [
@@ -31,8 +36,8 @@ function WeekDay({ date, today, isChosen, entryCount }: WeekDayProps): ReactNode
       role="radio"
       aria-checked={isChosen}
       aria-label={name.filter(Boolean).join(', ')}
-      className={`flex-1 items-center justify-center rounded-md ${isChosen ? 'bg-accent' : ''}`}
-      onPress={() => openDay(date, today)}
+      className={`flex-1 items-center justify-center rounded-[12px] ${isChosen ? 'bg-accent' : ''}`}
+      onPress={() => choose(date)}
     >
       <AppText variant="weekday" tone={tone}>
         {formatDate(date, 'weekdayShort').toUpperCase()}
@@ -44,60 +49,48 @@ function WeekDay({ date, today, isChosen, entryCount }: WeekDayProps): ReactNode
         {Array.from({ length: entryCount }, (_, dot) => (
           <View
             key={dot}
-            className={`h-1.5 w-1.5 rounded-full ${isChosen ? 'bg-onAccent' : 'bg-quiet'}`}
+            className={`h-[5px] w-[5px] rounded-full ${isChosen ? 'bg-onAccent' : 'bg-quiet'}`}
           />
         ))}
       </View>
     </Tap>
   );
+});
+
+/** Reads the chosen day itself, so that a change of day doesn't redraw the pager around it. */
+function Week({ offset }: { offset: number }): ReactNode {
+  const today = useToday();
+  const chosen = useAtomValue(chosenDayAtom);
+  const weekStart = addDays(getWeekStart(chosen, region.firstWeekday), offset * 7);
+  const entryCounts = useEntryCounts(weekStart);
+  return (
+    <View
+      role="radiogroup"
+      aria-label="Week"
+      className="flex-1 flex-row justify-center py-1 min-[360px]:px-1"
+    >
+      {listDates(weekStart, 7).map((date, column) => (
+        <WeekDay
+          key={column}
+          date={date}
+          today={today}
+          isChosen={date === chosen}
+          entryCount={entryCounts[date] ?? 0}
+        />
+      ))}
+    </View>
+  );
 }
 
-export default function WeekStrip({ date }: { date: string }): ReactNode {
-  const today = useToday();
+export default function WeekStrip(): ReactNode {
   const textScale = useTextScale();
-  const weekStart = getWeekStart(date, region.firstWeekday);
-  const slots = useRead(getWrittenSlots, {
-    from: addDays(weekStart, -7),
-    to: addDays(weekStart, 13)
-  });
-
+  const turnWeeks = useSetAtom(turnWeeksAtom);
   return (
-    <View className="rounded-lg bg-card pb-2 max-[359px]:-mx-2.5">
-      <View className="flex-row items-center pl-3.5">
-        <AppText variant="caption" className="flex-1" numberOfLines={1} maxScale={1.3}>
-          {formatDate(date, 'monthYear')}
-        </AppText>
-        {date !== today && (
-          <TextButton label="Today" name="Back to today" onPress={() => openDay(today, today)} />
-        )}
-        <RoundButton
-          icon="calendar-blank-outline"
-          look="bare"
-          tone="accent"
-          label="Jump to a day"
-          onPress={() => navigation.navigate('GoToDate', { date })}
-        />
-      </View>
+    <View className="rounded-lg bg-card max-[359px]:-mx-2.5">
       <Pager
-        height={18 + 34 * Math.min(textScale, 1.5)}
-        onTurn={(by) => openDay(addDays(date, by * 7), today)}
-        renderPage={(offset) => (
-          <View
-            role="radiogroup"
-            aria-label="Week"
-            className="flex-1 flex-row justify-center min-[360px]:px-1.5"
-          >
-            {listDates(addDays(weekStart, offset * 7), 7).map((day) => (
-              <WeekDay
-                key={day}
-                date={day}
-                today={today}
-                isChosen={day === date}
-                entryCount={slots?.filter((slot) => slot.date === day).length ?? 0}
-              />
-            ))}
-          </View>
-        )}
+        height={22 + 34 * Math.min(textScale, 1.5)}
+        renderPage={(offset) => <Week offset={offset} />}
+        onTurn={turnWeeks}
       />
     </View>
   );

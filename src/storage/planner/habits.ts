@@ -1,35 +1,39 @@
-import { sql } from 'kysely';
-
 import { generateId } from '@/device/ids';
 import { Refusal } from '@/lib/errors';
-import { MAX_HABITS } from '@/lib/limits';
+import type { DateRange } from '@/lib/records/fields';
 import { type Habit, habitSchema } from '@/lib/records/planner';
-import { saveOrder, shiftRow } from '@/storage/ordering';
+import { findNamesake, type HabitOnDay, type HabitTick, hasFreeSlot } from '@/rules/planner/habits';
+import { saveOrder } from '@/storage/ordering';
 import type { Db } from '@/storage/schema';
 
-export type HabitOnDay = Pick<Habit, 'id' | 'name' | 'archived'> & { date: string; done: boolean };
-export type HabitRecord = Habit & { doneDates: string[] };
-
-/** Closes any gaps in the order and answers with the next free place. */
-async function claimSlot(db: Db): Promise<number> {
-  const ids = (await getActiveHabits(db)).map(({ id }) => id);
-  if (ids.length >= MAX_HABITS) {
-    throw new Refusal('You already have five habits. To add another, archive one first.');
-  }
-  await saveOrder(db, 'habits', ids);
-  return ids.length;
+function refuseNamesake(others: Habit[], name: string): void {
+  const namesake = findNamesake(others, name);
+  if (namesake)
+    throw new Refusal(`You already have a habit called “${namesake.name}”. Rename one of them.`);
 }
 
-export async function createHabit(db: Db, name: string, now: Date): Promise<string> {
-  const habit = habitSchema.parse({
-    id: generateId(),
-    name,
-    order: await claimSlot(db),
-    archived: false,
-    createdAt: now.toISOString()
-  });
-  await db.insertInto('habits').values(habit).execute();
-  return habit.id;
+/** Closes any gaps in the order and answers with the next free place. */
+async function claimSlot(db: Db, name: string): Promise<number> {
+  const active = await getActiveHabits(db);
+  if (!hasFreeSlot(active))
+    throw new Refusal('You already have five habits. To add another, archive one first.');
+  refuseNamesake(active, name);
+  await reorderHabits(
+    db,
+    active.map(({ id }) => id)
+  );
+  return active.length;
+}
+
+export async function createHabit(db: Db, typedName: string, now: Date): Promise<string> {
+  const name = habitSchema.shape.name.parse(typedName);
+  const order = await claimSlot(db, name);
+  const id = generateId();
+  await db
+    .insertInto('habits')
+    .values({ id, name, order, archived: false, createdAt: now.toISOString() })
+    .execute();
+  return id;
 }
 
 export function getActiveHabits(db: Db): Promise<Habit[]> {
@@ -43,6 +47,10 @@ export function getActiveHabits(db: Db): Promise<Habit[]> {
 
 export function getAllHabits(db: Db): Promise<Habit[]> {
   return db.selectFrom('habits').selectAll().orderBy('archived').orderBy('order').execute();
+}
+
+function getHabit(db: Db, id: string): Promise<Habit> {
+  return db.selectFrom('habits').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 }
 
 export async function getHabitsOnDay(
@@ -60,34 +68,14 @@ export async function getHabitsOnDay(
   return rows.map((row) => ({ ...row, date, done: row.done ?? false }));
 }
 
-/** From the start of the last run that began by `from`, so that no run is cut short. */
-async function getDoneDates(db: Db, habitId: string, from: string): Promise<string[]> {
-  const ticks = db
-    .selectFrom('habitChecks as tick')
-    .select('date')
-    .where('habitId', '=', habitId)
-    .where('done', '=', true);
-  const runStart = await ticks
-    .where('date', '<=', from)
-    .where(
-      sql<boolean>`not exists (select 1 from habitChecks
-        where habitId = tick.habitId and date = date(tick.date, '-1 day') and done)`
-    )
-    .orderBy('date', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  const rows = await ticks.where('date', '>=', runStart?.date ?? from).execute();
-  return rows.map(({ date }) => date);
-}
-
-/** Every habit; the active ones come with their ticks since `from`, and the runs that lead there. */
-export async function getHabitRecords(db: Db, from: string): Promise<HabitRecord[]> {
-  return Promise.all(
-    (await getAllHabits(db)).map(async (habit) => ({
-      ...habit,
-      doneDates: habit.archived ? [] : await getDoneDates(db, habit.id, from)
-    }))
-  );
+export function getHabitTicks(db: Db, { from, to }: DateRange): Promise<HabitTick[]> {
+  return db
+    .selectFrom('habitChecks')
+    .select(['habitId', 'date'])
+    .where('date', '>=', from)
+    .where('date', '<=', to)
+    .where('done', '=', true)
+    .execute();
 }
 
 export async function setHabitDone(
@@ -98,20 +86,33 @@ export async function setHabitDone(
   await db.insertInto('habitChecks').orReplace().values({ habitId: id, date, done }).execute();
 }
 
-export async function renameHabit(db: Db, id: string, newName: string): Promise<void> {
-  const name = habitSchema.shape.name.parse(newName);
+export async function renameHabit(db: Db, id: string, typedName: string): Promise<void> {
+  const name = habitSchema.shape.name.parse(typedName);
+  const habit = await getHabit(db, id);
+  // Older data may hold two habits of one name, and saving one unchanged is no fault.
+  if (name === habit.name) return;
+  if (!habit.archived)
+    refuseNamesake(
+      (await getActiveHabits(db)).filter((other) => other.id !== id),
+      name
+    );
   await db.updateTable('habits').set({ name }).where('id', '=', id).execute();
 }
 
-export async function shiftHabit(db: Db, id: string, by: -1 | 1): Promise<void> {
-  await shiftRow(db, 'habits', await getActiveHabits(db), id, by);
+export function reorderHabits(db: Db, ids: string[]): Promise<void> {
+  return saveOrder(db, 'habits', ids);
 }
 
 export async function archiveHabit(db: Db, id: string): Promise<void> {
   await db.updateTable('habits').set({ archived: true }).where('id', '=', id).execute();
 }
 
+/** The habit returns to the place that it had. */
 export async function unarchiveHabit(db: Db, id: string): Promise<void> {
-  const order = await claimSlot(db);
-  await db.updateTable('habits').set({ archived: false, order }).where('id', '=', id).execute();
+  const { archived, name, order } = await getHabit(db, id);
+  if (!archived) return;
+  await claimSlot(db, name);
+  const ids = (await getActiveHabits(db)).map((habit) => habit.id);
+  await db.updateTable('habits').set({ archived: false }).where('id', '=', id).execute();
+  await reorderHabits(db, [...ids.slice(0, order), id, ...ids.slice(order)]);
 }

@@ -1,0 +1,30 @@
+import { useLayoutEffect, useRef } from 'react';
+import { reorderItems } from 'react-native-reorderable-list';
+
+import { useDroppedOrder } from '@/hooks/useDroppedOrder';
+import type { Task } from '@/lib/records/planner';
+
+import { useTaskActions } from './useTaskActions';
+
+type Shift = (task: Task, by: number) => void;
+
+/** A day's tasks as the user has just left them, and the way to move one among those with no time. */
+export function useDayOrder(stored: Task[]): [Task[], Shift] {
+  const { reorder } = useTaskActions();
+  const [tasks, hold] = useDroppedOrder(stored);
+  // Every row is handed the same function whatever the list holds, so that only moved rows redraw.
+  const shift = useRef<Shift>(undefined);
+
+  useLayoutEffect(() => {
+    shift.current = (task, by) => {
+      const untimed = tasks.filter(({ time }) => !time);
+      const from = untimed.findIndex(({ id }) => id === task.id);
+      const to = Math.max(0, Math.min(untimed.length - 1, from + by));
+      if (from < 0 || to === from) return;
+      const dropped = reorderItems(untimed, from, to);
+      hold(dropped, reorder(task, dropped));
+    };
+  });
+
+  return [tasks, (task, by) => shift.current?.(task, by)];
+}
