@@ -3,16 +3,21 @@ import { View } from 'react-native';
 
 import TextButton from '@/components/buttons/TextButton';
 import BadAddress from '@/components/feedback/BadAddress';
+import BackfilledBadge from '@/components/journal/BackfilledBadge';
+import DayRecap from '@/components/journal/DayRecap';
 import DictationTip from '@/components/journal/DictationTip';
 import EntryFields from '@/components/journal/EntryFields';
+import EntryPlans from '@/components/journal/EntryPlans';
 import KeyboardBar from '@/components/journal/KeyboardBar';
 import Heading from '@/components/layout/Heading';
 import Screen from '@/components/layout/Screen';
 import WritingHeader from '@/components/layout/WritingHeader';
+import JournalReminderOffer from '@/components/reminders/JournalReminderOffer';
 import AppText from '@/components/text/AppText';
 import { formatDate } from '@/device/formats';
 import { useEntryOutline } from '@/hooks/journal/useDayJournal';
 import { type EntryOpening, useEntryEditor, useEntryOpening } from '@/hooks/journal/useEntryEditor';
+import { useIsPainted } from '@/hooks/useIsPainted';
 import { useToday } from '@/hooks/useToday';
 import { sessionLabels } from '@/lib/labels/journal';
 import { type EntrySlot, sessionSchema } from '@/lib/records/journal';
@@ -31,12 +36,7 @@ function EntryHeading({ slot }: { slot: EntrySlot }): ReactNode {
         <AppText variant="caption" tone="quiet">
           {formatDate(slot.date, 'long', today)}
         </AppText>
-        {/* No taller than the date, so that the prompts stay still when it appears. */}
-        {isBackfilled && (
-          <View className="rounded-full bg-card px-2">
-            <AppText variant="caption">Backfilled</AppText>
-          </View>
-        )}
+        {isBackfilled && <BackfilledBadge />}
       </View>
     </View>
   );
@@ -44,6 +44,8 @@ function EntryHeading({ slot }: { slot: EntrySlot }): ReactNode {
 
 function Entry({ slot, opening }: EntryProps): ReactNode {
   const editor = useEntryEditor(slot, opening.text);
+  // The prompts are drawn first, and everything under them a frame later.
+  const isPainted = useIsPainted();
   return (
     <>
       <Screen
@@ -56,10 +58,19 @@ function Entry({ slot, opening }: EntryProps): ReactNode {
         }
       >
         <EntryHeading slot={slot} />
-        <DictationTip />
+        {slot.session === 'evening' && (
+          <DayRecap date={slot.date} morningAnswers={opening.morningAnswers} />
+        )}
         <EntryFields editor={editor} opening={opening.text} />
+        {isPainted && (
+          <>
+            <DictationTip />
+            <JournalReminderOffer />
+            <EntryPlans slot={slot} />
+          </>
+        )}
       </Screen>
-      <KeyboardBar />
+      {isPainted && <KeyboardBar />}
     </>
   );
 }

@@ -2,113 +2,117 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import Chip from '@/components/buttons/Chip';
-import TextButton from '@/components/buttons/TextButton';
-import { describeEventOn } from '@/components/calendar/eventWords';
+import RoundButton from '@/components/buttons/RoundButton';
 import BadAddress from '@/components/feedback/BadAddress';
-import EmptyState from '@/components/feedback/EmptyState';
-import Passage from '@/components/history/Passage';
-import Group from '@/components/layout/Group';
+import DayWritings from '@/components/history/DayWritings';
+import Marked from '@/components/history/Marked';
+import PastPlans from '@/components/history/PastPlans';
+import Icon from '@/components/Icon';
 import Page from '@/components/layout/Page';
-import Row from '@/components/layout/Row';
-import Section from '@/components/layout/Section';
+import AppText from '@/components/text/AppText';
 import { formatDate } from '@/device/formats';
-import { useDay } from '@/hooks/planner/useDay';
-import { useInk } from '@/hooks/useInk';
-import { useRead } from '@/hooks/useRead';
+import { useNeighbourDays, useWritings } from '@/hooks/history/useHistory';
+import { useDayPlans } from '@/hooks/journal/useDayPlans';
+import { usePalette } from '@/hooks/usePalette';
 import { useToday } from '@/hooks/useToday';
-import { sessionLabels } from '@/lib/labels/journal';
 import { dayKindLabels } from '@/lib/labels/planner';
-import { openDay, type ScreenProps } from '@/lib/routes';
+import { navigation, type ScreenProps } from '@/lib/routes';
+import type { HistoryFilter } from '@/lib/routes/journal';
 import { getDateFault } from '@/rules/addresses';
-import { describeFreeWrite } from '@/rules/journal/freeWriteClock';
-import { getEntries } from '@/storage/journal/entries';
-import { getFreeWrites } from '@/storage/journal/freeWrites';
-import { getHabitsOnDay } from '@/storage/planner/habits';
+import { findMatches, markText } from '@/rules/history/marks';
+import { parseQuery } from '@/rules/history/query';
 import { getRelativeLabel, joinParts } from '@/utils/words';
 
-function PastDay({ date }: { date: string }): ReactNode {
-  const ink = useInk();
-  const today = useToday();
-  const day = useDay(date);
-  const entries = useRead(getEntries, [date]);
-  const freeWrites = useRead(getFreeWrites, [date]);
-  const archived = useRead(getHabitsOnDay, date, true);
+type PastDayProps = { date: string; filter: HistoryFilter };
 
-  const ticked = [...(day?.habits ?? []), ...(archived ?? [])].filter(({ done }) => done);
+/** In an address, a parameter that is repeated or has no value is not a string. */
+function toFilter(params: object): HistoryFilter {
+  return Object.fromEntries(
+    Object.entries(params).filter(([, value]) => typeof value === 'string')
+  );
+}
+
+/** Previous and next go through the days that History lists, so a search can be read through. */
+function Controls({ date, filter }: PastDayProps): ReactNode {
+  const { previous, next } = useNeighbourDays(date, filter);
+
+  function handleTurn(to = date): void {
+    navigation.navigate('PastDay', { date: to, ...filter });
+  }
+
+  return (
+    <View className="flex-row gap-2">
+      <View className="flex-row rounded-full bg-card">
+        <RoundButton
+          icon="arrow-left"
+          look="bare"
+          tone="accent"
+          label="Previous day"
+          disabled={!previous}
+          onPress={() => handleTurn(previous)}
+        />
+        <RoundButton
+          icon="arrow-right"
+          look="bare"
+          tone="accent"
+          label="Next day"
+          disabled={!next}
+          onPress={() => handleTurn(next)}
+        />
+      </View>
+      <RoundButton
+        icon="pencil-outline"
+        look="filled"
+        label="Edit"
+        onPress={() => navigation.navigate('PlannerDay', { date })}
+      />
+    </View>
+  );
+}
+
+function PastDay({ date, filter }: PastDayProps): ReactNode {
+  const { accent } = usePalette();
+  const today = useToday();
+  const writings = useWritings(date);
+  const plans = useDayPlans(date);
+
+  const terms = parseQuery(filter.q);
+  const labelTerms = [...terms, ...parseQuery(filter.label)];
 
   return (
     <Page
       title={formatDate(date, 'weekday')}
       subtitle={joinParts(formatDate(date, 'dayMonth', today), getRelativeLabel(date, today))}
-      corner={
-        <TextButton
-          look="card"
-          icon="pencil-outline"
-          label="Edit"
-          onPress={() => openDay(date, today)}
-        />
-      }
+      corner={<Controls date={date} filter={filter} />}
     >
-      {day && entries && (
+      {writings && plans && (
         <>
+          {writings.labels.map(({ text }) => (
+            <View key={text} className="flex-row items-center gap-2">
+              <Icon name="tag-outline" size={20} tone="accent" />
+              <AppText variant="heading" className="flex-1">
+                <Marked pieces={markText(text, findMatches(text, labelTerms))} />
+              </AppText>
+            </View>
+          ))}
           <View className="flex-row flex-wrap gap-1.5">
-            <Chip icon={dayKindLabels[day.kind].icon} label={dayKindLabels[day.kind].day} />
-            {!!day.label && <Chip icon="tag-outline" label={day.label} />}
-            {ticked.map(({ id, name }) => (
-              <Chip key={id} icon="check-circle" iconColor={ink(null)} label={name} />
-            ))}
-          </View>
-          {entries.map(({ id, session, answers, notes, backfilled }) => (
-            <Section key={id} title={sessionLabels[session].title}>
-              {backfilled && (
-                <View className="flex-row">
-                  <Chip icon="history" label="Backfilled" />
-                </View>
-              )}
-              {answers.map(({ promptText, answer }, index) => (
-                <Passage key={index} prompt={promptText} text={answer} />
+            <Chip icon={dayKindLabels[plans.kind].icon} label={dayKindLabels[plans.kind].day} />
+            {plans.habits
+              .filter(({ done }) => done)
+              .map(({ id, name }) => (
+                <Chip key={id} icon="check-circle" iconColor={accent} label={name} />
               ))}
-              <Passage prompt="Notes" text={notes ?? ''} />
-            </Section>
-          ))}
-          {freeWrites?.map((session) => (
-            <Section key={session.id} title={describeFreeWrite(session)}>
-              <Passage prompt={session.promptText} text={session.body} />
-            </Section>
-          ))}
-          {day.events.length + day.tasks.length > 0 && (
-            <Section title="Plans">
-              <Group>
-                {day.events.map((event) => (
-                  <Row
-                    key={event.row.id}
-                    icon="calendar-outline"
-                    iconColor={ink(event.color)}
-                    title={event.title}
-                    detail={describeEventOn(event, date)}
-                  />
-                ))}
-                {day.tasks.map(({ id, title, done }) => (
-                  <Row
-                    key={id}
-                    icon={done ? 'radiobox-marked' : 'radiobox-blank'}
-                    title={title}
-                    detail={done ? 'Done' : 'Not done'}
-                  />
-                ))}
-              </Group>
-            </Section>
-          )}
-          {entries.length + day.freeWrites.length === 0 && (
-            <EmptyState message="Nothing was written on this day." />
-          )}
+          </View>
+          <DayWritings writings={writings} terms={terms} />
+          <PastPlans plans={plans} />
         </>
       )}
     </Page>
   );
 }
 
-export default function PastDayPage({ route: { params } }: ScreenProps<'PastDay'>): ReactNode {
-  const fault = getDateFault(params.date);
-  return fault ? <BadAddress reason={fault} /> : <PastDay date={params.date} />;
+export default function PastDayPage({ route }: ScreenProps<'PastDay'>): ReactNode {
+  const { date, ...params } = route.params;
+  const fault = getDateFault(date);
+  return fault ? <BadAddress reason={fault} /> : <PastDay date={date} filter={toFilter(params)} />;
 }

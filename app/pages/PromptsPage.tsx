@@ -1,75 +1,57 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import TextButton from '@/components/buttons/TextButton';
-import Group from '@/components/layout/Group';
-import OrderedRow from '@/components/layout/OrderedRow';
-import Page from '@/components/layout/Page';
-import Section from '@/components/layout/Section';
-import { useConfirm } from '@/hooks/useAsk';
-import { useRead } from '@/hooks/useRead';
-import { useAction } from '@/hooks/useWrite';
-import { sessionLabels } from '@/lib/labels/journal';
-import { type Prompt, type Session, sessionSchema } from '@/lib/records/journal';
+import Choices from '@/components/form/Choices';
+import OrderedPage from '@/components/layout/OrderedPage';
+import Hint from '@/components/text/Hint';
+import { usePromptList } from '@/hooks/journal/usePrompts';
+import { promptLimitMessage, sessionLabels } from '@/lib/labels/journal';
+import { MAX_PROMPTS } from '@/lib/limits';
+import { type Session, sessionSchema } from '@/lib/records/journal';
 import { navigation } from '@/lib/routes';
-import { getPrompts, restoreDefaultPrompts, shiftPrompt } from '@/storage/journal/prompts';
 
-type SessionPromptsProps = { session: Session; prompts: Prompt[] };
+const SESSIONS = sessionSchema.options.map((value) => ({
+  value,
+  label: sessionLabels[value].name
+}));
 
-function SessionPrompts({ session, prompts }: SessionPromptsProps): ReactNode {
-  const act = useAction();
-  const confirm = useConfirm();
+export default function PromptsPage(): ReactNode {
+  const [session, setSession] = useState<Session>('morning');
+  const { prompts, onReorder, onRestore } = usePromptList(session);
+  if (!prompts) return null;
 
-  async function handleRestore(): Promise<void> {
-    const message = `Your ${session} prompts will be replaced. Past entries keep theirs.`;
-    if (await confirm('Restore the default prompts?', message, 'Restore')) {
-      await act((db) => restoreDefaultPrompts(db, session));
-    }
-  }
-
-  return (
-    <Section title={sessionLabels[session].title}>
-      <Group>
-        {prompts.map((prompt, index) => (
-          <OrderedRow
-            key={prompt.id}
-            title={prompt.text}
-            index={index}
-            count={prompts.length}
-            onPress={() => navigation.navigate('Prompt', { session, id: prompt.id })}
-            onShift={(by) => void act((db) => shiftPrompt(db, prompt, by))}
-          />
-        ))}
-      </Group>
+  const isFull = prompts.length >= MAX_PROMPTS;
+  const actions = (
+    <View className="-mt-2">
       <View className="flex-row flex-wrap justify-between">
         <TextButton
           icon="plus"
           label="Add prompt"
           name={`Add prompt: ${session}`}
+          disabled={isFull}
           onPress={() => navigation.navigate('Prompt', { session })}
         />
         <TextButton
           label="Restore defaults"
           name={`Restore defaults: ${session}`}
           tone="quiet"
-          onPress={() => void handleRestore()}
+          onPress={onRestore}
         />
       </View>
-    </Section>
+      {isFull && <Hint>{promptLimitMessage}</Hint>}
+    </View>
   );
-}
 
-export default function PromptsPage(): ReactNode {
-  const morning = useRead(getPrompts, 'morning');
-  const evening = useRead(getPrompts, 'evening');
-  // Drawn together, so that no button moves under a finger as the lists arrive.
-  const lists = morning && evening && { morning, evening };
   return (
-    <Page title="Prompts" subtitle="What you have written keeps the wording it had.">
-      {lists &&
-        sessionSchema.options.map((session) => (
-          <SessionPrompts key={session} session={session} prompts={lists[session]} />
-        ))}
-    </Page>
+    <OrderedPage
+      title="Prompts"
+      subtitle="What you have written keeps the wording it had."
+      rows={prompts.map(({ id, text }) => ({ id, title: text }))}
+      above={<Choices label="Entry" choices={SESSIONS} value={session} onChange={setSession} />}
+      below={actions}
+      onOpen={(id) => navigation.navigate('Prompt', { session, id })}
+      onReorder={onReorder}
+    />
   );
 }

@@ -2,31 +2,20 @@ import type { ReactNode } from 'react';
 
 import TextField from '@/components/form/TextField';
 import Sheet from '@/components/layout/Sheet';
-import { useEditor } from '@/hooks/useEditor';
-import { useSnapshot } from '@/hooks/useRead';
-import { useWrite } from '@/hooks/useWrite';
-import { type Prompt, promptSchema, type Session } from '@/lib/records/journal';
+import { useOpeningPrompt, usePromptEditor } from '@/hooks/journal/usePrompts';
+import type { Prompt, Session } from '@/lib/records/journal';
 import type { ScreenProps } from '@/lib/routes';
-import { createPrompt, deletePrompt, getPrompts, rewordPrompt } from '@/storage/journal/prompts';
 
-type PromptEditorProps = { session: Session; prompt?: Prompt };
-
-const FORM = promptSchema.pick({ text: true });
+type PromptEditorProps = { session: Session; prompt: Prompt | null };
 
 function PromptEditor({ session, prompt }: PromptEditorProps): ReactNode {
-  const write = useWrite();
-  const { form, failure, onSave, finishWith } = useEditor(
-    FORM,
-    { text: prompt?.text ?? '' },
-    ({ text }) =>
-      write((db) => (prompt ? rewordPrompt(db, prompt.id, text) : createPrompt(db, session, text)))
-  );
+  const { form, failure, onSave, onDelete } = usePromptEditor(session, prompt);
   return (
     <Sheet
       title={prompt ? 'Edit prompt' : `New ${session} prompt`}
       failure={failure}
       onSave={onSave}
-      onDelete={prompt && (() => finishWith(() => write((db) => deletePrompt(db, prompt))))}
+      onDelete={onDelete}
     >
       <TextField
         control={form.control}
@@ -41,10 +30,6 @@ function PromptEditor({ session, prompt }: PromptEditorProps): ReactNode {
 }
 
 export default function PromptSheet({ route: { params } }: ScreenProps<'Prompt'>): ReactNode {
-  const prompts = useSnapshot(getPrompts, params.session);
-  return (
-    prompts && (
-      <PromptEditor session={params.session} prompt={prompts.find(({ id }) => id === params.id)} />
-    )
-  );
+  const prompt = useOpeningPrompt(params.session, params.id);
+  return prompt !== undefined && <PromptEditor session={params.session} prompt={prompt} />;
 }

@@ -1,77 +1,85 @@
-import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useRef, useState } from 'react';
+import { Keyboard, View } from 'react-native';
 
-import TextButton from '@/components/buttons/TextButton';
 import EmptyState from '@/components/feedback/EmptyState';
 import HistoryFilters from '@/components/history/HistoryFilters';
-import HistoryResults from '@/components/history/HistoryResults';
+import HistoryRow from '@/components/history/HistoryRow';
+import SearchBox from '@/components/history/SearchBox';
+import Frame from '@/components/layout/Frame';
 import Heading from '@/components/layout/Heading';
-import Screen from '@/components/layout/Screen';
+import LongList from '@/components/layout/LongList';
+import { useHistory } from '@/hooks/history/useHistory';
+import { useJournalDay } from '@/hooks/journal/useJournalDay';
 import { useDebounced } from '@/hooks/useDebounced';
-import { useSteadyRead } from '@/hooks/useRead';
-import { openTab, type ScreenProps } from '@/lib/routes';
-import { findDays, type HistoryFilter } from '@/storage/history/search';
-import type { Db } from '@/storage/schema';
-import { chunk } from '@/utils/lists';
+import { navigation, type ScreenProps } from '@/lib/routes';
+import type { HistoryFilter } from '@/lib/routes/journal';
 import { countOf } from '@/utils/words';
 
-const PAGE_SIZE = 20;
 const TYPING_PAUSE_MS = 120;
 
-async function search(
-  db: Db,
-  filter: HistoryFilter
-): Promise<{ filter: HistoryFilter; dates: string[] }> {
-  return { filter, dates: await findDays(db, filter) };
+function NoDays({ filter }: { filter: HistoryFilter }): ReactNode {
+  const date = useJournalDay();
+  if (Object.values(filter).some(Boolean))
+    return <EmptyState message="Nothing matches. Try fewer words, or wider dates." />;
+  if (filter.label !== undefined)
+    return <EmptyState message="No day has a label yet. Tap Label on any day to give it one." />;
+  return (
+    <EmptyState
+      message="What you write or label is kept here."
+      action={{
+        label: 'Write about today',
+        onPress: () => navigation.navigate('Entry', { date, session: 'evening' })
+      }}
+    />
+  );
 }
 
-function History({ openingText }: { openingText: string }): ReactNode {
-  const [filter, setFilter] = useState<HistoryFilter>({
-    text: openingText,
-    label: '',
-    from: '',
-    to: ''
-  });
-  const [pageCount, setPageCount] = useState(1);
-  const found = useSteadyRead(search, useDebounced(filter, TYPING_PAUSE_MS));
+function History({ openingQuery }: { openingQuery: string }): ReactNode {
+  const [filter, setFilter] = useState<HistoryFilter>({ q: openingQuery || undefined });
+  const found = useHistory(useDebounced(filter, TYPING_PAUSE_MS));
+  const list = useRef<FlashListRef<string>>(null);
 
-  function handleChange(changes: Partial<HistoryFilter>): void {
+  function handleChange(changes: HistoryFilter): void {
     setFilter({ ...filter, ...changes });
-    setPageCount(1);
   }
 
+  function handleSearch(typed: string): void {
+    handleChange({ q: typed || undefined });
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  const header = (
+    <View className="-mb-1 gap-2">
+      <Heading title="History" subtitle={found ? countOf(found.dates.length, 'day') : ' '} />
+      <SearchBox
+        icon="magnify"
+        label="Search"
+        placeholder="Words or a label"
+        value={filter.q ?? ''}
+        onChangeText={handleSearch}
+      />
+    </View>
+  );
+
   return (
-    <Screen
-      header={
-        <Heading title="History" subtitle={found ? countOf(found.dates.length, 'day') : ' '} />
-      }
-    >
-      <HistoryFilters filter={filter} onChange={handleChange} />
-      {found &&
-        !found.dates.length &&
-        (Object.values(found.filter).some(Boolean) ? (
-          <EmptyState message="Nothing matches. Try fewer words, or wider dates." />
-        ) : (
-          <EmptyState
-            message="What you write or label is kept here."
-            action={{ label: 'Write about today', onPress: () => openTab('Today', {}) }}
-          />
-        ))}
+    <Frame header={header}>
       {found && (
-        <View className="-mt-3">
-          {chunk(found.dates.slice(0, pageCount * PAGE_SIZE), PAGE_SIZE).map((dates, page) => (
-            <HistoryResults key={page} dates={dates} filter={found.filter} />
-          ))}
-        </View>
+        <LongList
+          ref={list}
+          data={found.dates}
+          keyExtractor={(date) => date}
+          renderItem={({ item, index }) => <HistoryRow found={found} date={item} index={index} />}
+          ListHeaderComponent={<HistoryFilters filter={filter} onChange={handleChange} />}
+          ListEmptyComponent={<NoDays filter={found.filter} />}
+          onScrollBeginDrag={() => Keyboard.dismiss()}
+        />
       )}
-      {found && found.dates.length > pageCount * PAGE_SIZE && (
-        <TextButton look="card" label="Show older" onPress={() => setPageCount(pageCount + 1)} />
-      )}
-    </Screen>
+    </Frame>
   );
 }
 
 export default function HistoryTab({ route }: ScreenProps<'History'>): ReactNode {
-  const text = String(route.params?.q ?? '');
-  return <History key={text} openingText={text} />;
+  const query = String(route.params?.q ?? '');
+  return <History key={query} openingQuery={query} />;
 }

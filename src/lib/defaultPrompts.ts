@@ -1,6 +1,6 @@
-import type { Prompt } from './records/journal';
+import type { Prompt, Session } from './records/journal';
 
-const texts: Record<Prompt['session'], string[]> = {
+const texts: Record<Session, string[]> = {
   morning: [
     'How are you arriving this morning?',
     'What are you glad of, however small?',
@@ -10,76 +10,10 @@ const texts: Record<Prompt['session'], string[]> = {
     'What went well today?',
     'What would you do differently?',
     'What can wait until tomorrow?'
-  ],
-  free: [
-    'What have you been carrying around all week without putting it into words?',
-    'Walk through the first home you remember, one room at a time.',
-    'Write about a meal you would cross a country to eat again.',
-    'What did you believe five years ago that you no longer do?',
-    'Describe someone you love as a stranger would see them on a bus.',
-    'What are you putting off, and what does the delay protect?',
-    'Tell the story of a scar, a dent or a stain.',
-    'What would you do with a day that nobody knew you had free?',
-    'Write the thank-you that you never got round to.',
-    'Which ordinary part of your life now will you miss one day?',
-    'What does your body keep trying to tell you?',
-    'Write about a time you were lost.',
-    'Whose voice do you hear when you make a mistake? Answer it.',
-    'Start with what you can hear right now, and follow it.',
-    'What did you do for hours as a child without being asked?',
-    'Write about a decision that looked small and wasn’t.',
-    'What would enough look like?',
-    'Pick an object within reach. How did it come to be here?',
-    'When did you last surprise yourself?',
-    'Write to someone you have lost touch with. You needn’t send it.',
-    'What do you know how to do that nobody taught you?',
-    'Describe an ordinary Tuesday, ten years from now.',
-    'Which of your family’s habits do you want to pass on, and which stop with you?',
-    'What are you envious of, and what is it pointing at?',
-    'Write about a smell that takes you somewhere.',
-    'What is the kindest thing a stranger has done for you?',
-    'Finish this, again and again: “If I’m honest…”',
-    'What have you outgrown?',
-    'Tell an old argument from the other person’s side.',
-    'Where do you feel most like yourself?',
-    'What would you try if you were allowed to be bad at it?',
-    'Write about the best teacher you had, in school or out of it.',
-    'Which worry from last year came to nothing?',
-    'Describe today’s weather, outside and in.',
-    'What rule do you live by that you never agreed to?',
-    'Write about a night you didn’t want to end.',
-    'What do people thank you for?',
-    'If this season of your life were a chapter, what has happened in it so far?',
-    'What would you like to be forgiven for?',
-    'Retrace a journey you have made a hundred times.',
-    'What is working so quietly that you forget to notice it?',
-    'Write about something you mended, or couldn’t.',
-    'Who makes you laugh, and how do they do it?',
-    'What would you say no to if it cost you nothing?',
-    'Describe a photograph that nobody took.',
-    'What question would you like to be asked? Answer it.',
-    'Write about the first money you earned and where it went.',
-    'What are you waiting for?',
-    'Which song belongs to a particular year of your life? Go back there.',
-    'What did the hardest month of your life teach you about other people?',
-    'List what you would save from your home, then explain the oddest item.',
-    'When do you lose track of time?',
-    'Give your sixteen-year-old self a tour of your life.',
-    'What do you wish you had asked your grandparents?',
-    'Write about a promise that you kept.',
-    'What does rest look like when it really works?',
-    'Imagine the path you didn’t take. What is that person doing today?',
-    'What is beginning in your life, even faintly?',
-    'Write about a friendship, starting from its first five minutes.',
-    'What do you want to remember about this exact day?',
-    'Which compliment have you never forgotten, and why that one?',
-    'What would you stop doing tomorrow if nobody minded?',
-    'Write about water: a sea, a river, a bath, a storm.',
-    'What are you hoping for that you haven’t told anyone?'
   ]
 };
 
-export function getDefaultPrompts(session: Prompt['session']): Prompt[] {
+export function getDefaultPrompts(session: Session): Prompt[] {
   return texts[session].map((text, order) => ({
     id: `${session}-${order + 1}`,
     session,

@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useSyncExternalStore } from 'react';
+import { Dimensions, StyleSheet, useColorScheme } from 'react-native';
 
 import { user } from '../support/phoneUser';
 import { disk, failWrites } from '../support/sqlite';
@@ -81,6 +83,107 @@ test('text over the limit is refused at once and never cut', async () => {
   await user.type(FIRST, 'a'.repeat(100_000));
   await user.sees(/^Saved/);
   expect(stored()[0].text).toHaveLength(100_000);
+});
+
+test('one answer over the limit keeps what it had, and the others go on saving', async () => {
+  const answers = () =>
+    JSON.parse(disk.rows('select answers from journalEntries')[0].answers).map(
+      ({ answer }) => answer
+    );
+  await user.launch(MORNING);
+  await user.type(FIRST, 'Short');
+  await user.sees(/^Saved/);
+  await user.type(FIRST, 'a'.repeat(100_001));
+  await user.type('What are you glad of, however small?', 'Toast');
+  await user.sees('over the limit of 100,000');
+  expect(answers()).toEqual(['Short', 'Toast', '']);
+  await user.seesNo(/^Saved/);
+  await user.tap('Back');
+  await user.tap('Morning check-in, written');
+  await user.sees('1 character too long');
+});
+
+test('an emoji is one character, on the screen and in storage', async () => {
+  await user.launch(MORNING);
+  await user.type(FIRST, '🎂'.repeat(100_000));
+  await user.sees(/^Saved/);
+  await user.seesNo('too long');
+  await user.type(FIRST, '🎂'.repeat(100_003));
+  await user.sees('3 characters too long');
+  await user.sees('over the limit of 100,000');
+  await user.seesNo(/^Saved/);
+  expect(stored()[0].text).toHaveLength(200_000);
+});
+
+describe('React Native gives a field its text prop again when its look changes', () => {
+  const screenSize = Dimensions.get('window');
+  const schemeListeners = new Set();
+  let scheme;
+
+  const setFontScale = (fontScale) =>
+    act(async () => Dimensions.set({ window: { ...screenSize, fontScale } }));
+
+  beforeEach(() => {
+    scheme = 'light';
+    jest.mocked(useColorScheme).mockImplementation(function useScheme() {
+      return useSyncExternalStore(
+        (listener) => {
+          schemeListeners.add(listener);
+          return () => schemeListeners.delete(listener);
+        },
+        () => scheme
+      );
+    });
+  });
+  afterEach(() => setFontScale(screenSize.fontScale));
+
+  const changes = {
+    async 'dark mode'() {
+      scheme = 'dark';
+      await act(async () => schemeListeners.forEach((listener) => listener()));
+    },
+    'a new text size': () => setFontScale(1.6),
+    async 'a lock'() {
+      await user.tap('Pause');
+      await user.tap('Resume');
+    }
+  };
+
+  test.each([
+    ['dark mode', MORNING, FIRST],
+    ['a new text size', MORNING, FIRST],
+    ['dark mode', '/free-write', /./],
+    ['a lock', '/free-write', /./]
+  ])('%s at %s keeps the text and the caret', async (change, address, name) => {
+    const selection = { start: 3, end: 3 };
+    await user.launch(address);
+    await fireEvent(await user.field(name), 'focus');
+    await user.type(name, 'One two');
+    await fireEvent(await user.field(name), 'selectionChange', { nativeEvent: { selection } });
+    await changes[change]();
+
+    const { props } = await user.field(name);
+    await user.type(name, `${props.value ?? props.defaultValue} three`);
+    await user.wait(1100);
+    expect(
+      disk.rows('select folded from journalEntries union select folded from freeWrites')
+    ).toEqual([{ folded: 'one two three' }]);
+    expect(props).toMatchObject({ autoFocus: true, selection });
+    expect(StyleSheet.flatten(props.style).color).toBe(scheme === 'dark' ? '#FFFFFF' : '#111114');
+    expect((await user.field(name)).props.selection).toBeUndefined();
+  });
+});
+
+test('Done saves at once, though a phone does not blur the field for it', async () => {
+  await user.launch(MORNING);
+  await user.type(FIRST, 'Last word');
+  await user.type('New task', 'Half typed');
+  await user.tap('Done');
+  await user.kill();
+  expect(stored()).toEqual([{ date: '2027-03-10', text: 'Last word' }]);
+  expect(disk.rows('select title, date from tasks')).toEqual([
+    { title: 'Half typed', date: '2027-03-10' }
+  ]);
 });
 
 test('pasted text is not cut at a NUL', async () => {

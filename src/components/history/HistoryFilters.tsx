@@ -4,104 +4,92 @@ import { View } from 'react-native';
 import Chip from '@/components/buttons/Chip';
 import DateTimeInput from '@/components/form/DateTimeInput';
 import FieldRow from '@/components/form/FieldRow';
-import Input from '@/components/form/Input';
+import type { IconName } from '@/components/Icon';
 import Group from '@/components/layout/Group';
+import { useHistorySpan } from '@/hooks/history/useHistory';
 import { usePalette } from '@/hooks/usePalette';
-import { useToday } from '@/hooks/useToday';
-import type { HistoryFilter } from '@/storage/history/search';
-import { getYear } from '@/utils/dates';
+import type { HistoryFilter } from '@/lib/routes/journal';
 
-type HistoryFiltersProps = {
-  filter: HistoryFilter;
-  onChange: (changes: Partial<HistoryFilter>) => void;
-};
+import SearchBox from './SearchBox';
 
-const SEARCH_BOX = {
-  autoCapitalize: 'none',
-  autoCorrect: false,
-  returnKeyType: 'search',
-  clearButtonMode: 'while-editing',
-  className: 'min-h-12 rounded-lg bg-card px-4 py-3'
-} as const;
+type FilterChipProps = { label: string; icon: IconName; isOn: boolean; onPress: () => void };
+type HistoryFiltersProps = { filter: HistoryFilter; onChange: (changes: HistoryFilter) => void };
+
+function FilterChip({ icon, isOn, ...rest }: FilterChipProps): ReactNode {
+  const { accent } = usePalette();
+  return (
+    <Chip
+      role="checkbox"
+      aria-checked={isOn}
+      icon={isOn ? 'check' : icon}
+      color={isOn ? accent : undefined}
+      {...rest}
+    />
+  );
+}
+
+/** A phone's picker can't be empty, so a date that is not set shows that end of History. */
+function DateFilter({ filter: { from, to }, onChange }: HistoryFiltersProps): ReactNode {
+  const span = useHistorySpan();
+  const error = from && to && to < from ? 'The end can’t be before the start.' : undefined;
+  return (
+    <Group>
+      <FieldRow label="From">
+        <DateTimeInput
+          mode="date"
+          label="From"
+          value={from ?? span.from}
+          onChange={(picked) => onChange({ from: picked })}
+        />
+      </FieldRow>
+      <FieldRow label="To" error={error}>
+        <DateTimeInput
+          mode="date"
+          label="To"
+          value={to ?? span.to}
+          onChange={(picked) => onChange({ to: picked })}
+        />
+      </FieldRow>
+    </Group>
+  );
+}
 
 export default function HistoryFilters({ filter, onChange }: HistoryFiltersProps): ReactNode {
-  const today = useToday();
-  const { accent } = usePalette();
-  const [hasLabel, setHasLabel] = useState(false);
   const [hasDates, setHasDates] = useState(false);
 
-  const { text, label, from, to } = filter;
-
-  function handleToggleLabel(): void {
-    setHasLabel(!hasLabel);
-    onChange({ label: '' });
-  }
+  const hasLabel = filter.label !== undefined;
 
   function handleToggleDates(): void {
     setHasDates(!hasDates);
-    onChange(hasDates ? { from: '', to: '' } : { from: `${getYear(today) - 1}-01-01`, to: today });
+    onChange({ from: undefined, to: undefined });
   }
 
   return (
     <View className="gap-1">
-      <Input
-        label="Search"
-        placeholder="Words or a label"
-        value={text}
-        onChangeText={(typed) => onChange({ text: typed })}
-        {...SEARCH_BOX}
-      />
       <View className="flex-row flex-wrap gap-x-1.5">
-        <Chip
-          role="checkbox"
-          aria-checked={hasLabel}
-          icon={hasLabel ? 'check' : 'tag-outline'}
+        <FilterChip
           label="By label"
-          color={hasLabel ? accent : undefined}
-          onPress={handleToggleLabel}
+          icon="tag-outline"
+          isOn={hasLabel}
+          onPress={() => onChange({ label: hasLabel ? undefined : '' })}
         />
-        <Chip
-          role="checkbox"
-          aria-checked={hasDates}
-          icon={hasDates ? 'check' : 'calendar-range'}
+        <FilterChip
           label="By dates"
-          color={hasDates ? accent : undefined}
+          icon="calendar-range"
+          isOn={hasDates}
           onPress={handleToggleDates}
         />
       </View>
       {hasLabel && (
-        <Input
+        <SearchBox
+          icon="tag-outline"
           label="Label"
-          placeholder="Label contains"
-          autoFocus
-          value={label}
-          onChangeText={(typed) => onChange({ label: typed })}
-          {...SEARCH_BOX}
+          placeholder="Any label"
+          value={filter.label}
+          onChangeText={(label) => onChange({ label })}
         />
       )}
-      {hasDates && (
-        <Group>
-          <FieldRow label="From">
-            <DateTimeInput
-              mode="date"
-              label="From"
-              value={from}
-              onChange={(picked) => onChange({ from: picked })}
-            />
-          </FieldRow>
-          <FieldRow
-            label="To"
-            error={to && to < from ? 'The end can’t be before the start.' : undefined}
-          >
-            <DateTimeInput
-              mode="date"
-              label="To"
-              value={to}
-              onChange={(picked) => onChange({ to: picked })}
-            />
-          </FieldRow>
-        </Group>
-      )}
+      {hasDates && <DateFilter filter={filter} onChange={onChange} />}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { MAX_PROMPTS } from '@/lib/limits';
 import type { Session } from '@/lib/records/journal';
 
 export const sessionLabels = {
@@ -9,3 +10,12 @@ export const sessionLabels = {
   },
   evening: { name: 'Evening', title: 'Evening reflection', icon: 'weather-night', tone: 'accent' }
 } as const satisfies Record<Session, object>;
+
+/** Every kind of writing that History shows. */
+export const sourceLabels = {
+  ...sessionLabels,
+  freeWrite: { icon: 'timer-edit-outline', tone: 'quiet' },
+  review: { icon: 'compass-outline', tone: 'quiet' }
+} as const;
+
+export const promptLimitMessage = `An entry holds up to ${MAX_PROMPTS} prompts. Delete one to add another.`;

@@ -1,11 +1,6 @@
 import type { EntryText } from '@/lib/records/journal';
 import { getWrittenTexts } from '@/rules/journal/entryText';
 
-export type Snippet = { before: string; match: string; after: string };
-
-const CHARACTERS_BEFORE = 40;
-const CHARACTERS_AFTER = 110;
-
 // Accents, Hebrew and Arabic vowel points, variation selectors and invisible characters.
 const IGNORED =
   /[\u0300-\u036f]|[\u0591-\u05bd]|[\u064b-\u0652]|[\ufe00-\ufe0f]|[\u00ad\u200b\u2060\ufeff]/g;
@@ -43,36 +38,7 @@ export function foldText(text: string): string {
   return folded.includes('  ') ? folded.replace(/ {2,}/g, ' ') : folded;
 }
 
-/** Folded text holds no line break, so a query cannot match across two answers. */
+/** Folded text holds no line break, so a phrase cannot match across two answers. */
 export function foldEntry(entry: EntryText): string {
   return getWrittenTexts(entry).map(foldText).join('\n');
-}
-
-/** Folding changes lengths, so a position in the folded text is found again by bisection. */
-function findOriginalOffset(text: string, foldedOffset: number): number {
-  let [low, high] = [0, text.length];
-  while (low < high) {
-    const middle = Math.ceil((low + high) / 2);
-    if (foldText(text.slice(0, middle)).length <= foldedOffset) low = middle;
-    else high = middle - 1;
-  }
-  return low;
-}
-
-function tidy(text: string): string {
-  return text.replace(/\s+/g, ' ').replace(/^[\udc00-\udfff]|[\ud800-\udbff]$/g, '');
-}
-
-export function generateSnippet(text: string, foldedQuery: string): Snippet | null {
-  const at = foldText(text).indexOf(foldedQuery);
-  if (at < 0) return null;
-  const start = foldedQuery ? findOriginalOffset(text, at) : 0;
-  const end = foldedQuery ? findOriginalOffset(text, at + foldedQuery.length) : 0;
-  const before = tidy(text.slice(Math.max(0, start - CHARACTERS_BEFORE), start));
-  const after = tidy(text.slice(end, end + CHARACTERS_AFTER));
-  return {
-    before: start > CHARACTERS_BEFORE ? `…${before.replace(/^\S{0,15} /, '')}` : before,
-    match: tidy(text.slice(start, end)),
-    after: end + CHARACTERS_AFTER < text.length ? `${after}…` : after
-  };
 }

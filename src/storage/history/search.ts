@@ -1,77 +1,69 @@
 import { type RawBuilder, sql } from 'kysely';
 
-import { foldText, generateSnippet, type Snippet } from '@/rules/history/searchText';
-import { getWrittenTexts } from '@/rules/journal/entryText';
-import { getEntries } from '@/storage/journal/entries';
-import { getFreeWrites } from '@/storage/journal/freeWrites';
-import { getDayLabels } from '@/storage/planner/days';
+import type { HistoryFilter } from '@/lib/routes/journal';
+import { parseQuery, type Term, WORD_CHARACTERS } from '@/rules/history/query';
 import type { Db } from '@/storage/schema';
 
-/** An empty string leaves that part open. `text` is looked for in labels too. */
-export type HistoryFilter = { text: string; label: string; from: string; to: string };
+type Sql = RawBuilder<unknown>;
 
-export type HistoryDay = { date: string; label: Snippet | null; snippet: Snippet | null };
+/** Each has a `date`, and its texts in `folded`. */
+const SEARCHED = ['journalEntries', 'freeWrites', 'dayLabels', 'reviews'] as const;
 
-function foldQuery(query: string): string {
-  return foldText(query).trim();
+const WORD_EDGE = `[^${WORD_CHARACTERS}]`;
+
+function holds({ text, startsWord, endsWord }: Term): Sql {
+  const holdsText = sql`instr(folded, ${text})`;
+  if (!startsWord && !endsWord) return holdsText;
+  const literal = text.replace(/[*?[]/g, '[$&]');
+  const pattern = `*${startsWord ? WORD_EDGE : ''}${literal}${endsWord ? WORD_EDGE : ''}*`;
+  return sql`${holdsText} and ' ' || folded || ' ' glob ${pattern}`;
+}
+
+/** One joined value crosses from the database far faster than thousands of rows. */
+async function readDates(db: Db, select: Sql): Promise<string[]> {
+  const joined = sql<{ dates: string | null }>`select group_concat(date) as dates from (${select})`;
+  const { rows } = await joined.execute(db);
+  return [...new Set(rows[0]?.dates?.split(','))];
+}
+
+/** The days on which the tables hold every term between them. */
+async function findDaysIn(
+  db: Db,
+  tables: readonly (typeof SEARCHED)[number][],
+  terms: Term[],
+  { from, to }: HistoryFilter
+): Promise<string[]> {
+  // Only the longest term, which is likely the rarest, is looked for everywhere.
+  const [longest, ...others] = terms.sort((a, b) => b.text.length - a.text.length);
+  const scans = tables.map((table) => {
+    const conditions = [
+      table === 'reviews' ? sql`folded <> ''` : sql`true`,
+      from && sql`date >= ${from}`,
+      to && sql`date <= ${to}`,
+      longest && holds(longest)
+    ].filter(Boolean);
+    return sql`select date from ${sql.table(table)} where ${sql.join(conditions, sql` and `)}`;
+  });
+  let dates = await readDates(db, sql.join(scans, sql` union all `));
+
+  for (const term of others) {
+    if (!dates.length) break;
+    const checks = tables.map(
+      (table) =>
+        sql`exists (select 1 from ${sql.table(table)} where date = day.value and ${holds(term)})`
+    );
+    dates = await readDates(
+      db,
+      sql`select value as date from json_each(${JSON.stringify(dates)}) as day where ${sql.join(checks, sql` or `)}`
+    );
+  }
+  return dates;
 }
 
 /** Every matching day, newest first. */
 export async function findDays(db: Db, filter: HistoryFilter): Promise<string[]> {
-  const [text, label] = [foldQuery(filter.text), foldQuery(filter.label)];
-  const conditions = [
-    filter.from && sql`date >= ${filter.from}`,
-    filter.to && sql`date <= ${filter.to}`,
-    label && sql`date in (select date from dayLabels where instr(folded, ${label}))`,
-    text && sql`instr(folded, ${text})`
-  ].filter((each): each is RawBuilder<unknown> => !!each);
-
-  const matching = sql.join([sql`true`, ...conditions], sql` and `);
-  const selects = ['dayLabels', 'journalEntries', 'freeWrites'].map(
-    (table) => sql`select date from ${sql.table(table)} where ${matching}`
-  );
-  // One joined value crosses from the database far faster than thousands of rows.
-  const { rows } = await sql<{
-    dates: string | null;
-  }>`select group_concat(date) as dates from (${sql.join(selects, sql` union all `)})`.execute(db);
-  return [...new Set(rows[0]?.dates?.split(','))].sort().reverse();
-}
-
-function findSnippet(texts: string[], queries: string[]): Snippet | null {
-  for (const query of queries) {
-    for (const text of texts) {
-      const snippet = generateSnippet(text, query);
-      if (snippet) return snippet;
-    }
-  }
-  return null;
-}
-
-/** One page of results. Where the match is in the label alone, the snippet is the day's first words. */
-export async function describeDays(
-  db: Db,
-  dates: string[],
-  filter: HistoryFilter
-): Promise<HistoryDay[]> {
-  const [text, label] = [foldQuery(filter.text), foldQuery(filter.label)];
-  const [labels, entries, sessions] = [
-    await getDayLabels(db, dates),
-    await getEntries(db, dates),
-    await getFreeWrites(db, dates)
-  ];
-  return dates.map((date) => {
-    const isOnDay = (row: { date: string }): boolean => row.date === date;
-    const texts = [
-      ...entries.filter(isOnDay).flatMap(getWrittenTexts),
-      ...sessions.filter(isOnDay).map(({ body }) => body)
-    ];
-    return {
-      date,
-      label: findSnippet(
-        labels.filter(isOnDay).map((row) => row.text),
-        [label || text, '']
-      ),
-      snippet: findSnippet(texts, [text, ''])
-    };
-  });
+  const dates = (await findDaysIn(db, SEARCHED, parseQuery(filter.q), filter)).sort().reverse();
+  if (filter.label === undefined) return dates;
+  const labelled = new Set(await findDaysIn(db, ['dayLabels'], parseQuery(filter.label), filter));
+  return dates.filter((date) => labelled.has(date));
 }
