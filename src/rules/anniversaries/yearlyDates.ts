@@ -15,8 +15,7 @@ import { countOf, joinParts } from '@/utils/words';
 export type DatedAnniversary = { anniversary: Anniversary; date: string };
 
 /** `label` is short, for a chip: "Mum · in 4 days". `spoken` says it in full. */
-export type DayAnniversary = DatedAnniversary &
-  Pick<Anniversary, 'id' | 'kind'> & { label: string; spoken: string };
+export type DayAnniversary = Pick<Anniversary, 'id' | 'kind'> & { label: string; spoken: string };
 
 const USUAL_LEAD_DAYS = 7;
 const COUPLE = / (and|&|\+) /;
@@ -52,7 +51,7 @@ export function getAnnouncedOn(anniversaries: Anniversary[], day: string): DayAn
       const title = getAnniversaryTitle(dated.anniversary);
       const age = getAgeLabel(dated);
       const label = when || age ? joinParts(name, when || age) : title;
-      return { ...dated, id, kind, label, spoken: joinParts(title, when, age) };
+      return { id, kind, label, spoken: joinParts(title, when, age) };
     });
 }
 

@@ -11,8 +11,6 @@ import { getDayPattern } from '@/storage/planner/days';
 import type { Db } from '@/storage/schema';
 import { getRealChanges } from '@/utils/changes';
 
-export type { ReviewOutline };
-
 const COLUMNS = reviewSchema.keyof().options;
 const OUTLINE = ['id', 'period', 'periodKey', 'status', 'setAside', 'steps'] as const;
 const IS_OPEN = sql<boolean>`(status in ('scheduled', 'in_progress') and setAside = 0)`;
