@@ -107,13 +107,3 @@ export type Reminders = {
   /** Also reports the tap that launched the app. */
   onTap(listener: (id: string) => void): () => void;
 };
-
-export type ReadableFile = { getSize: () => number; readBytes: () => Promise<Uint8Array> };
-
-export type OutgoingFile = ReadableFile & {
-  append: (text: string) => Promise<void>;
-  /** The share sheet on a phone, a download in a browser. Neither tells whether it was cancelled. */
-  offer: () => Promise<void>;
-};
-
-export type IncomingFile = ReadableFile & { release: () => void };

@@ -1,8 +1,6 @@
 // Stands in for expo-notifications under jest.
 import { imitateNotificationLibrary } from '@/device/simulated/notificationLibrary';
 
-import { phone, simulated } from './phone';
+import { simulated } from './phone';
 
 export const notifications = imitateNotificationLibrary(simulated);
-
-export const tapNotification = phone.tapReminder;
