@@ -83,7 +83,7 @@ export default function DayTypesPage(): ReactNode {
               icon={dayKindLabels[span.type].icon}
               title={describeDates(span, today)}
               detail={dayKindLabels[span.type].name}
-              onPress={() => navigation.navigate('DayType', { date: span.from })}
+              onPress={() => navigation.navigate('DayOverride', span)}
             />
           ))}
         </Group>

@@ -73,9 +73,9 @@ async function getLongList(db: Db, today: string, isNeeded: boolean): Promise<Ta
 }
 
 /** The whole of "Unfinished earlier", newest day first. It is empty while the group is folded. */
-export function useUnfinishedTasks(isOpen: boolean, shownDate?: string): Task[] | undefined {
+export function useUnfinishedTasks(isOpen: boolean, shownDate: string): Task[] | undefined {
   const today = useToday();
-  const unfinished = useUnfinished(shownDate ?? today);
+  const unfinished = useUnfinished(shownDate);
   const isLong = !!unfinished && unfinished.oneOffCount > UNFINISHED_WITH_WEEK;
   const longList = useRead(getLongList, today, isOpen && isLong);
   const [keep] = useState(createTaskKeeper);

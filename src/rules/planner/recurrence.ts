@@ -40,6 +40,11 @@ export function getNextOccurrences(rhythm: Rhythm, from: string, count: number):
     .slice(0, count);
 }
 
+/** The first date that any of a series' parts falls on, even if that occurrence was deleted. */
+export function getFirstDueDate(parts: Rhythm[]): string | undefined {
+  return parts.flatMap((part) => getNextSteps(toStepRule(part), part.startDate, 1, 'clamp'))[0];
+}
+
 /** The last date up to `by` that the rhythm fell on, even if that occurrence was deleted. */
 export function getLastDueDate(rhythm: Rhythm, by: string): string | null {
   const to = getEarlier(by, rhythm.endDate);

@@ -3,6 +3,7 @@ import type { Task, TaskDetail, TaskSeries } from '@/lib/records/planner';
 import { addDays } from '@/utils/dates';
 
 import { getSlot, listTasks, ONE_OFF, type TaskRecords } from './occurrences';
+import { getFirstDueDate } from './recurrence';
 
 export type Schedule = Pick<TaskSeries, 'unit' | 'interval' | 'weekdays'>;
 
@@ -44,7 +45,7 @@ export function toSeries(id: string, records: TaskRecords): Series {
   };
 }
 
-/** A series that ends before it starts is gone, and what is left of its tasks stops repeating. */
+/** A series that ends before it is ever due is gone, and its stored tasks stop repeating. */
 export function toRecords(series: Series): TaskRecords {
   const { id, missedFrom, tasks } = series;
   const kept = series.parts.filter((part) => !series.endDate || part.startDate <= series.endDate);
@@ -63,7 +64,8 @@ export function toRecords(series: Series): TaskRecords {
       missedFrom
     };
   });
-  return { parts, tasks: parts.length ? tasks : tasks.map((task) => ({ ...task, ...ONE_OFF })) };
+  if (getFirstDueDate(parts)) return { parts, tasks };
+  return { parts: [], tasks: tasks.map((task) => ({ ...task, ...ONE_OFF })) };
 }
 
 export function getPartsBefore({ parts }: Series, date: string): Part[] {

@@ -45,10 +45,6 @@ export function getDayLabels(db: Db, dates: string[]): Promise<DayLabel[]> {
   return db.selectFrom('dayLabels').select(['date', 'text']).where('date', 'in', dates).execute();
 }
 
-export async function getDayLabel(db: Db, date: string): Promise<string> {
-  return (await getDayLabels(db, [date]))[0]?.text ?? '';
-}
-
 export async function setWeekdayKind(db: Db, weekday: Weekday, kind: DayKind): Promise<void> {
   const weekdayDefaults = { ...(await getDayType(db)).weekdayDefaults, [weekday]: kind };
   await db.updateTable('dayTypes').set({ weekdayDefaults }).execute();

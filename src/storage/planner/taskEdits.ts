@@ -63,18 +63,29 @@ export async function editTask(
   return form.date === shown.date ? null : moveTasks(db, [edited], form.date);
 }
 
+async function deleteOneOff(db: Db, id: string): Promise<Undo> {
+  const rows = await db.deleteFrom('tasks').where('id', '=', id).returningAll().execute();
+  const { last } = await getOrderEnds(db);
+  return async (later) => {
+    // It goes back above any task that has been added since.
+    const ceiling = (await getOrderEnds(later)).last > last ? last - 0.5 : Infinity;
+    await insertRows(
+      later,
+      'tasks',
+      rows.map((row) => ({ ...row, order: Math.min(row.order, ceiling) }))
+    );
+  };
+}
+
 export async function deleteTask(
   db: Db,
   shown: Task,
   scope: SeriesScope,
   today: string
 ): Promise<Undo> {
-  if (shown.seriesId) {
-    const { undo } = await changeSeries(db, shown, (series, task) =>
-      scope === 'future' ? deleteFuture(series, task, today) : skipOccurrence(series, task)
-    );
-    return undo;
-  }
-  const rows = await db.deleteFrom('tasks').where('id', '=', shown.id).returningAll().execute();
-  return (later) => insertRows(later, 'tasks', rows);
+  if (!shown.seriesId) return deleteOneOff(db, shown.id);
+  const { undo } = await changeSeries(db, shown, (series, task) =>
+    scope === 'future' ? deleteFuture(series, task, today) : skipOccurrence(series, task)
+  );
+  return undo;
 }

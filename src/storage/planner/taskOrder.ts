@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import type { Task } from '@/lib/records/planner';
 import { getSlot } from '@/rules/planner/occurrences';
-import { type OrderEnds, planOrder } from '@/rules/planner/taskOrder';
+import { type OrderEnds, planOrder, ROOM } from '@/rules/planner/taskOrder';
 import type { Db } from '@/storage/schema';
 
 export async function getOrderEnds(db: Db): Promise<OrderEnds> {
@@ -46,9 +46,20 @@ async function setSeriesOrder(db: Db, { seriesId, order }: Task): Promise<void> 
     .execute();
 }
 
+async function makeRoom(db: Db, after: number): Promise<void> {
+  for (const table of ['tasks', 'taskSeries'] as const) {
+    await db
+      .updateTable(table)
+      .set((row) => ({ order: row('order', '+', ROOM) }))
+      .where('order', '>', after)
+      .execute();
+  }
+}
+
 /** `list` is the day's tasks without a time, as they stand after `task` was dropped. */
 export async function reorderTask(db: Db, task: Task, list: Task[]): Promise<void> {
-  const placed = planOrder(list, task.id, await getOrderEnds(db));
+  const { placed, makeRoomAfter } = planOrder(list, task.id, await getOrderEnds(db));
+  if (makeRoomAfter !== undefined) await makeRoom(db, makeRoomAfter);
   await savePlaces(db, placed.filter(hasOwnPlace));
   for (const each of placed) if (!hasOwnPlace(each)) await setSeriesOrder(db, each);
 }

@@ -1,7 +1,8 @@
 import { Refusal } from '@/lib/errors';
+import { LAST_DATE } from '@/lib/limits';
 import { type Task, taskSeriesSchema } from '@/lib/records/planner';
 import type { TaskRecords } from '@/rules/planner/occurrences';
-import { getEarlier } from '@/rules/planner/recurrence';
+import { getEarlier, getFirstDueDate } from '@/rules/planner/recurrence';
 import { type Series, toRecords, toSeries } from '@/rules/planner/series';
 import type { TaskInSeries } from '@/rules/planner/taskForm';
 import type { Db } from '@/storage/schema';
@@ -22,8 +23,7 @@ async function getSeriesRecords(db: Db, id: string, from: string): Promise<TaskR
     .where((part) => part('id', '=', id).or('partOf', '=', id))
     .orderBy('startDate')
     .execute();
-  const [first] = parts;
-  if (!first) throw new Refusal('This repeating task has been deleted.');
+  if (!parts.length) throw new Refusal('This repeating task has been deleted.');
   const tasks = await db
     .selectFrom('tasks')
     .selectAll()
@@ -31,7 +31,7 @@ async function getSeriesRecords(db: Db, id: string, from: string): Promise<TaskR
       const ranges = [
         row('date', '>=', from),
         row('occurrenceDate', '>=', from),
-        row('date', '<', first.startDate)
+        row('date', '<=', getFirstDueDate(parts) ?? LAST_DATE)
       ];
       // Naming the series in each range lets SQLite leave its earlier years unread.
       return row.or(ranges.map((range) => range.and('seriesId', '=', id)));

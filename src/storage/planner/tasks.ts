@@ -84,22 +84,3 @@ export async function updateTask(db: Db, task: Task, changes: Partial<Task>): Pr
     .onConflict((clash) => clash.column('id').doUpdateSet(fromIncoming(Object.keys(changes))))
     .execute();
 }
-
-export function getTasksOnDay(db: Db, date: string): Promise<Task[]> {
-  return getTasksIn(db, { from: date, to: date });
-}
-
-export function getUnfinishedTasks(db: Db, before: string, limit: number): Promise<Task[]> {
-  return db
-    .selectFrom('tasks')
-    .selectAll()
-    .where(sql<boolean>`done = 0 and likely(seriesId is null)`)
-    .where('date', '<', before)
-    .orderBy('date', 'desc')
-    .limit(limit)
-    .execute();
-}
-
-export async function countUnfinishedTasks(db: Db, before: string): Promise<number> {
-  return (await getUnfinishedTasks(db, before, -1)).length;
-}
