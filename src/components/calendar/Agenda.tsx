@@ -20,6 +20,10 @@ import AgendaRow from './AgendaRow';
 
 type AgendaEndProps = { lastMonth: string; isEmpty: boolean; onRunOn: () => void };
 
+// Every tap on a day redraws all mounted rows, so few are kept out of view.
+const DRAW_DISTANCE = 80;
+const FIRST_DRAW = { initialDrawBatchSize: 12 };
+
 /** A list that is too short to scroll needs a button to run on. */
 function AgendaEnd({ lastMonth, isEmpty, onRunOn }: AgendaEndProps): ReactNode {
   const today = useToday();
@@ -61,6 +65,8 @@ export default function Agenda({ children }: { children: ReactNode }): ReactNode
       ref={list}
       data={items}
       keyExtractor={({ key }) => key}
+      drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_DRAW}
       renderItem={({ item, index }) => (
         <AgendaRow item={item} isFirst={index === 0} today={today} access={access} />
       )}

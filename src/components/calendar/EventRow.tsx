@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import Tap from '@/components/buttons/Tap';
+import { useTextScale } from '@/device/textScale';
 import type { DayEvent } from '@/rules/calendar/eventDay';
 
 import EventMark from './EventMark';
@@ -11,18 +12,17 @@ import { openEvent } from './openEvent';
 type EventRowProps = {
   event: DayEvent;
   date: string;
-  /** Keeps the time in line with those of rows that end in a button. */
-  endInset?: number;
 };
 
 /** An event in a day's list. */
-export default function EventRow({ event, date, endInset }: EventRowProps): ReactNode {
+export default function EventRow({ event, date }: EventRowProps): ReactNode {
+  // Its time stays in line with those of tasks, whose rows end in a button.
+  const inset = useTextScale() > 1.2 ? '' : 'pr-9';
   const { name, detail, time } = getEventWords(event, date);
   return (
     <Tap
       aria-label={name}
-      className="min-h-12 flex-row items-center gap-3 border-b border-divider py-1"
-      style={{ paddingRight: endInset }}
+      className={`min-h-12 flex-row items-center gap-3 border-b border-divider py-1 ${inset}`}
       onPress={() => openEvent(event)}
     >
       <Line

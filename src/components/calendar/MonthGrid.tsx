@@ -1,3 +1,5 @@
+/** @jsxImportSource react */
+// A month has hundreds of these views and no class names, so NativeWind's wrapper is left out.
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 
@@ -29,7 +31,6 @@ type DayProps = {
   onChoose: (date: string) => void;
 };
 
-// Plain styles and core views: a crowded month has hundreds of these.
 const styles = StyleSheet.create({
   week: { flexDirection: 'row' },
   day: { flex: 1, alignItems: 'center' },

@@ -1,3 +1,5 @@
+/** @jsxImportSource react */
+// A month has hundreds of these views and no class names, so NativeWind's wrapper is left out.
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
