@@ -1,5 +1,3 @@
-import { DateTime } from 'luxon';
-
 import { addDays, getLocalDate, getLocalTime, getYear } from '@/utils/dates';
 
 import { region } from './region';
@@ -22,6 +20,21 @@ const CACHE_SIZE = 2000;
 
 // Formatting crosses into native code on a phone, and the same few dates are drawn again and again.
 const formatted = new Map<string, string>();
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+function getFormatter(style: keyof typeof STYLES, hasYear: boolean): Intl.DateTimeFormat {
+  const key = `${style}${hasYear}`;
+  // In UTC, not in a named zone: some of those fail on the phone's engine.
+  const formatter =
+    formatters.get(key) ??
+    new Intl.DateTimeFormat(region.locale, {
+      ...STYLES[style],
+      ...(hasYear && { year: 'numeric' }),
+      timeZone: 'UTC'
+    });
+  formatters.set(key, formatter);
+  return formatter;
+}
 
 /** Given `today`, a date in another year also names its year. */
 export function formatDate(date: string, style: keyof typeof STYLES, today?: string): string {
@@ -29,11 +42,7 @@ export function formatDate(date: string, style: keyof typeof STYLES, today?: str
   const key = `${date}${style}${hasYear}`;
   let text = formatted.get(key);
   if (text === undefined) {
-    // Noon in UTC, not in a named zone: some of those fail on the phone's engine.
-    text = DateTime.fromMillis(Date.parse(date) + 43_200_000, { zone: 'utc' }).toLocaleString(
-      hasYear ? { ...STYLES[style], year: 'numeric' } : STYLES[style],
-      { locale: region.locale }
-    );
+    text = getFormatter(style, hasYear).format(Date.parse(date));
     if (formatted.size >= CACHE_SIZE) formatted.clear();
     formatted.set(key, text);
   }

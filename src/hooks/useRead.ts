@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { keepPreviousData, useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useContext, useEffect, useEffectEvent, useId } from 'react';
+import { useContext, useEffect, useEffectEvent, useId, useState } from 'react';
 
 import { region } from '@/device/region';
 import type { DateRange } from '@/lib/records/fields';
@@ -21,10 +21,6 @@ function useIsWanted(): (query: { state: { data: unknown } }) => boolean {
 function getAnswer<Data>(result: UseQueryResult<Data>): Data | undefined {
   if (result.error && !result.isFetching) throw result.error;
   return result.data;
-}
-
-function getAnswers<Data>(results: UseQueryResult<Data>[]): (Data | undefined)[] {
-  return results.map(getAnswer);
 }
 
 function useCachedRead<Args extends unknown[], Data extends Answer>(
@@ -64,10 +60,13 @@ export function useReads<Args extends unknown[], Data extends Answer>(
 ): (Data | undefined)[] {
   const { getQuery } = useReadCache();
   const enabled = useIsWanted();
-  return useQueries({
-    queries: argLists.map((args) => ({ ...getQuery(read, args), enabled })),
-    combine: getAnswers
-  }) as (Data | undefined)[];
+  const queries = argLists.map((args) => ({ ...getQuery(read, args), enabled }));
+  const answers = (useQueries({ queries }) as UseQueryResult<Data>[]).map(getAnswer);
+  // The library's `combine` would keep the list's identity too, but by comparing every row.
+  const [kept, setKept] = useState(answers);
+  if (kept.length === answers.length && kept.every((each, at) => each === answers[at])) return kept;
+  setKept(answers);
+  return answers;
 }
 
 /** Fills the cache, after the paint, with what the user is likely to turn to next. */

@@ -7,7 +7,10 @@ import { isSecondTap } from '@/rules/secondTap';
 import { beginWork, type Database, Superseded, type Write } from '@/storage/database';
 import type { Db } from '@/storage/schema';
 
-type Work = (db: Db) => Promise<unknown>;
+type Work<Result = unknown> = (db: Db) => Promise<Result>;
+
+/** `onSaved` is called once the work is committed, also when that took a Retry. */
+type Action<Answer> = <Result>(work: Work<Result>, onSaved?: (result: Result) => void) => Answer;
 
 type Notices = {
   /** Says where something went, or what happened out of sight. */
@@ -31,14 +34,17 @@ export function useWrite(): Write {
 }
 
 /** Prepares work to be run later. It can't write into data that was imported in between. */
-function usePreparedAction(): (work: Work) => () => Promise<boolean> {
+function usePreparedAction(): Action<() => Promise<boolean>> {
   const db = useDatabase();
   const showNotice = useSetAtom(showNoticeAtom);
-  return (work) => {
+  return (work, onSaved) => {
     const write = beginUserWork(db);
     const run = (): Promise<boolean> =>
       write(work).then(
-        () => true,
+        (result) => {
+          onSaved?.(result);
+          return true;
+        },
         (error: unknown) => {
           const action = isRefusal(error) ? undefined : { label: 'Retry', onPress: run };
           if (!(error instanceof Superseded))
@@ -51,9 +57,9 @@ function usePreparedAction(): (work: Work) => () => Promise<boolean> {
 }
 
 /** One transaction for a single tap. A failure is shown with Retry, and answers false. */
-export function useAction(): (work: Work) => Promise<boolean> {
+export function useAction(): Action<Promise<boolean>> {
   const prepare = usePreparedAction();
-  return async (work) => !isSecondTap() && prepare(work)();
+  return async (work, onSaved) => !isSecondTap() && prepare(work, onSaved)();
 }
 
 export function useNotices(): Notices {

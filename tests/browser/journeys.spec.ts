@@ -7,13 +7,14 @@ import { journal } from '../journeys/journal';
 import { planner } from '../journeys/planner';
 import { reminders } from '../journeys/reminders';
 import { reviews } from '../journeys/reviews';
+import { tasks } from '../journeys/tasks';
 import { test } from '../support/browserUser';
 
 function runAll(journeys) {
   for (const [name, journey] of Object.entries(journeys)) test(name, ({ user }) => journey(user));
 }
 
-runAll({ ...planner, ...journal, ...history, ...backup });
+runAll({ ...planner, ...tasks, ...journal, ...history, ...backup });
 
 for (const platform of ['ios', 'android']) {
   test.describe(platform, () => {

@@ -1,6 +1,13 @@
-import { type ReactNode, useRef, useState } from 'react';
-import { Platform, useWindowDimensions, View } from 'react-native';
-import { Carousel } from 'react-native-reanimated-carousel';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 type PagerProps = {
   height: number;
@@ -9,72 +16,78 @@ type PagerProps = {
   onTurn: (by: number) => void;
 };
 
-const SLOTS = [0, 1, 2];
-const SWIPE_SLOP = 12;
-// In a browser the carousel tells screen readers which page is current only as it mounts.
-const REMOUNTS = Platform.OS === 'web';
+type SlideProps = { page: number; position: SharedValue<number>; children: ReactNode };
 
-/** On narrow phones a pager's card reaches into the margins, so that seven days stay 44 wide. */
-function getLikelyWidth(windowWidth: number): number {
-  return windowWidth - (windowWidth < 360 ? 12 : 32);
+const SLOP = 12;
+const TURNING_POINTS = 80;
+// A flick counts for where it would be a moment later.
+const FLICK_SECONDS = 0.15;
+const TURN_MS = 220;
+
+function Slide({ page, position, children }: SlideProps): ReactNode {
+  const sliding = useAnimatedStyle(() => ({
+    transform: [{ translateX: `${(page - position.get()) * 100}%` }]
+  }));
+  return <Animated.View style={[StyleSheet.absoluteFill, sliding]}>{children}</Animated.View>;
 }
 
-/** Swipes without end in both directions: three looping slots take turns at being the current page. */
+/** Swipes without end in both directions. Each swipe turns one page, as the finger lifts. */
 export default function Pager({ height, renderPage, onTurn }: PagerProps): ReactNode {
-  // The carousel draws nothing until it has a width, so it starts from the likely one.
-  const [width, setWidth] = useState(getLikelyWidth(useWindowDimensions().width));
-  const [currentSlot, setCurrentSlot] = useState(0);
-  const [mountedSlot, setMountedSlot] = useState(0);
-  const [isSwiping, setIsSwiping] = useState(false);
-  const page = useRef(0);
+  const [page, setPage] = useState(0);
+  const [isMoving, setIsMoving] = useState(false);
+  const width = useSharedValue(1);
+  // In pages: where the slides are, and where they come to rest.
+  const position = useSharedValue(0);
+  const target = useSharedValue(0);
 
-  function getOffset(slot: number): number {
-    return ((slot - currentSlot + 4) % SLOTS.length) - 1;
-  }
-
-  // Slots can't tell two pages on from one back, so turns are counted from the unbounded progress.
-  function handleProgress(progress: number): void {
-    const by = Math.round(progress) - page.current;
-    if (!by) return;
-    page.current += by;
-    setCurrentSlot(((page.current % SLOTS.length) + SLOTS.length) % SLOTS.length);
+  function handleTurn(by: number): void {
+    setPage((last) => last + by);
     onTurn(by);
   }
 
-  function handleSnap(slot: number): void {
-    setIsSwiping(false);
-    if (!REMOUNTS || slot === mountedSlot) return;
-    page.current = slot;
-    setMountedSlot(slot);
-  }
+  const pan = usePanGesture({
+    activeOffsetX: [-SLOP, SLOP],
+    failOffsetY: [-SLOP, SLOP],
+    onActivate: () => {
+      'worklet';
+      scheduleOnRN(setIsMoving, true);
+    },
+    onUpdate: ({ changeX }) => {
+      'worklet';
+      position.set(position.get() - changeX / width.get());
+    },
+    onDeactivate: ({ translationX, velocityX, canceled }) => {
+      'worklet';
+      const reach = translationX + velocityX * FLICK_SECONDS;
+      const by = -Math.sign(translationX);
+      if (!canceled && -reach * by > TURNING_POINTS) {
+        target.set(target.get() + by);
+        scheduleOnRN(handleTurn, by);
+      }
+      position.set(
+        withTiming(target.get(), { duration: TURN_MS }, (hasArrived) => {
+          'worklet';
+          if (hasArrived) scheduleOnRN(setIsMoving, false);
+        })
+      );
+    }
+  });
 
   return (
-    <View
-      className="overflow-hidden"
-      onLayout={({ nativeEvent: { layout } }) => layout.width && setWidth(layout.width)}
-    >
-      <Carousel
-        key={mountedSlot}
-        defaultIndex={mountedSlot}
-        loop
-        data={SLOTS}
-        style={{ width, height }}
-        onConfigurePanGesture={(pan) =>
-          pan.activeOffsetX([-SWIPE_SLOP, SWIPE_SLOP]).failOffsetY([-SWIPE_SLOP, SWIPE_SLOP])
-        }
-        onScrollStart={() => setIsSwiping(true)}
-        onProgressChange={handleProgress}
-        onSnapToItem={handleSnap}
-        renderItem={({ item }) => (
-          <View
-            className="flex-1"
-            collapsable={false}
-            style={{ pointerEvents: isSwiping ? 'none' : 'auto' }}
-          >
-            {(isSwiping || item === currentSlot) && renderPage(getOffset(item))}
-          </View>
-        )}
-      />
-    </View>
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View
+        collapsable={false}
+        style={{ height, overflow: 'hidden' }}
+        onLayout={({ nativeEvent: { layout } }) => layout.width && width.set(layout.width)}
+      >
+        <View collapsable={false} style={{ flex: 1, pointerEvents: isMoving ? 'none' : 'auto' }}>
+          {(isMoving ? [-1, 0, 1] : [0]).map((offset) => (
+            <Slide key={page + offset} page={page + offset} position={position}>
+              {renderPage(offset)}
+            </Slide>
+          ))}
+        </View>
+      </View>
+    </GestureDetector>
   );
 }

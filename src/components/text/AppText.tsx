@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { manualTextScale } from '@/device/textScale';
 import { usePalette } from '@/hooks/usePalette';
-import { type TextVariant, textVariants, type Tone } from '@/lib/theme';
+import { type Palette, palettes, type TextVariant, textVariants, type Tone } from '@/lib/theme';
 
 type AppTextProps = TextProps & {
   variant?: TextVariant;
@@ -21,21 +21,39 @@ export function getTextStyle(
   return { fontFamily, fontSize: size * scale, lineHeight: line * scale };
 }
 
+function createStyles<Name extends string>(
+  names: Record<Name, unknown>,
+  getStyle: (name: Name) => TextStyle
+): Record<Name, TextStyle> {
+  const entries = (Object.keys(names) as Name[]).map((name) => [name, getStyle(name)]);
+  return StyleSheet.create(Object.fromEntries(entries)) as Record<Name, TextStyle>;
+}
+
+// Made once, because a screen draws hundreds of texts.
+const FONTS = createStyles(textVariants, (variant) => ({ ...getTextStyle(variant), minWidth: 0 }));
+const INKS = new Map<Palette, Record<Tone, TextStyle>>(
+  Object.values(palettes).map((palette) => [
+    palette,
+    createStyles(palette, (tone) => ({ color: palette[tone] }))
+  ])
+);
+
 export default function AppText({
   variant = 'body',
   tone = 'text',
   color,
-  maxScale = textVariants[variant].maxScale,
+  maxScale,
   style,
   ...rest
 }: AppTextProps): ReactNode {
   const palette = usePalette();
   return (
     <Text
-      maxFontSizeMultiplier={maxScale}
+      maxFontSizeMultiplier={maxScale ?? textVariants[variant].maxScale}
       style={[
-        getTextStyle(variant, maxScale),
-        { color: color ?? palette[tone], minWidth: 0 },
+        FONTS[variant],
+        !!maxScale && getTextStyle(variant, maxScale),
+        color ? { color } : INKS.get(palette)?.[tone],
         style
       ]}
       {...rest}
