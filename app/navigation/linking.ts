@@ -56,6 +56,7 @@ export const linking: LinkingOptions<StackRoutes> = {
   // A sheet with no address of its own keeps the one of the screen under it.
   getPathFromState(state, options) {
     const routes = state.routes.filter(({ name }) => name in config.screens);
+    if (!routes.length) return '/';
     const addressed = { ...state, routes, index: routes.length - 1 } as typeof state;
     return getPathFromState(addressed, options).replace(/^\/day(?=$|\?)/, '/');
   }

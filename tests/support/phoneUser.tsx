@@ -91,7 +91,7 @@ export const user = {
   find,
   field,
   /** Plays the family, or the phone's settings. */
-  phone: async (method: string, ...args) => phone[method](...args),
+  phone: (method: string, ...args) => act(async () => phone[method](...args)),
   async setClock(localTime: string) {
     jest.setSystemTime(new Date(localTime));
   },
