@@ -24,11 +24,11 @@ import { type EntrySlot, sessionSchema } from '@/lib/records/journal';
 import { navigation, type ScreenProps } from '@/lib/routes';
 import { getDateFault } from '@/rules/addresses';
 
+type EntryHeadingProps = { slot: EntrySlot; isBackfilled: boolean };
 type EntryProps = { slot: EntrySlot; opening: EntryOpening };
 
-function EntryHeading({ slot }: { slot: EntrySlot }): ReactNode {
+function EntryHeading({ slot, isBackfilled }: EntryHeadingProps): ReactNode {
   const today = useToday();
-  const isBackfilled = useEntryOutline(slot)?.backfilled;
   return (
     <View>
       <Heading title={sessionLabels[slot.session].title} />
@@ -44,6 +44,7 @@ function EntryHeading({ slot }: { slot: EntrySlot }): ReactNode {
 
 function Entry({ slot, opening }: EntryProps): ReactNode {
   const editor = useEntryEditor(slot, opening.text);
+  const stored = useEntryOutline(slot);
   // The prompts are drawn first, and everything under them a frame later.
   const isPainted = useIsPainted();
   return (
@@ -57,7 +58,7 @@ function Entry({ slot, opening }: EntryProps): ReactNode {
           />
         }
       >
-        <EntryHeading slot={slot} />
+        <EntryHeading slot={slot} isBackfilled={!!stored?.backfilled} />
         {slot.session === 'evening' && (
           <DayRecap date={slot.date} morningAnswers={opening.morningAnswers} />
         )}
@@ -65,7 +66,7 @@ function Entry({ slot, opening }: EntryProps): ReactNode {
         {isPainted && (
           <>
             <DictationTip />
-            <JournalReminderOffer />
+            {stored && <JournalReminderOffer />}
             <EntryPlans slot={slot} />
           </>
         )}

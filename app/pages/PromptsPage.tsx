@@ -39,7 +39,11 @@ export default function PromptsPage(): ReactNode {
           onPress={onRestore}
         />
       </View>
-      {isFull && <Hint>{promptLimitMessage}</Hint>}
+      <Hint>
+        {isFull
+          ? promptLimitMessage
+          : `${prompts.length} of ${MAX_PROMPTS}. Tap a prompt to change it, or hold it to drag.`}
+      </Hint>
     </View>
   );
 

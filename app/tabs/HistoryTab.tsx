@@ -6,13 +6,14 @@ import EmptyState from '@/components/feedback/EmptyState';
 import HistoryFilters from '@/components/history/HistoryFilters';
 import HistoryRow from '@/components/history/HistoryRow';
 import SearchBox from '@/components/history/SearchBox';
+import { openEntry } from '@/components/journal/openWriting';
 import Frame from '@/components/layout/Frame';
 import Heading from '@/components/layout/Heading';
 import LongList from '@/components/layout/LongList';
 import { useHistory } from '@/hooks/history/useHistory';
 import { useJournalDay } from '@/hooks/journal/useJournalDay';
 import { useDebounced } from '@/hooks/useDebounced';
-import { navigation, type ScreenProps } from '@/lib/routes';
+import type { ScreenProps } from '@/lib/routes';
 import type { HistoryFilter } from '@/lib/routes/journal';
 import { countOf } from '@/utils/words';
 
@@ -29,7 +30,7 @@ function NoDays({ filter }: { filter: HistoryFilter }): ReactNode {
       message="What you write or label is kept here."
       action={{
         label: 'Write about today',
-        onPress: () => navigation.navigate('Entry', { date, session: 'evening' })
+        onPress: () => openEntry({ date, session: 'evening' })
       }}
     />
   );

@@ -43,7 +43,8 @@ export const journal = {
     await user.tap('Reorder Who helped?');
     await user.tap('Move up');
     await user.tap('Back');
-    // The evening card asks the first prompt.
+    // An unwritten entry's card asks its first prompt.
+    await user.tap(/^Thursday/, 'radio');
     await user.sees('Who helped?');
     await user.seesNo('What was good?');
 

@@ -22,6 +22,7 @@ type HistoryRowProps = { found: Found; date: string; index: number };
 function DayRow({ date, day, filter }: DayRowProps): ReactNode {
   const today = useToday();
   const isStacked = useTextScale() > 1.2;
+  const previewLines = isStacked ? 3 : 2;
   return (
     <Tap
       className={`gap-x-2 border-b border-divider py-3 ${isStacked ? '' : 'flex-row'}`}
@@ -48,7 +49,11 @@ function DayRow({ date, day, filter }: DayRowProps): ReactNode {
             <View className="pt-1">
               <Icon name={sourceLabels[source].icon} size={16} tone={sourceLabels[source].tone} />
             </View>
-            <AppText className="flex-1" numberOfLines={isStacked ? 4 : 2}>
+            {/* A snippet with a match is shown whole, so that the match can't be cut off. */}
+            <AppText
+              className="flex-1"
+              numberOfLines={pieces.length > 1 ? undefined : previewLines}
+            >
               <Marked pieces={pieces} />
             </AppText>
           </View>

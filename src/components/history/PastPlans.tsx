@@ -8,7 +8,6 @@ import Section from '@/components/layout/Section';
 import AppText from '@/components/text/AppText';
 import { formatTime } from '@/device/formats';
 import type { Task } from '@/lib/records/planner';
-import { getEventKey } from '@/rules/calendar/eventDay';
 import type { DayPlans } from '@/rules/journal/dayPlans';
 import { joinParts } from '@/utils/words';
 
@@ -37,7 +36,7 @@ export default function PastPlans({
     <Section title="Plans">
       <ShortList date={date}>
         {events.map((event) => (
-          <EventRow key={getEventKey(event)} event={event} date={date} />
+          <EventRow key={event.id} event={event} date={date} />
         ))}
         {tasks.map((task) => (
           <PastTask key={task.id} task={task} />

@@ -7,8 +7,9 @@ import AppText from '@/components/text/AppText';
 import { formatDate } from '@/device/formats';
 import { useMissedDays } from '@/hooks/journal/useMissedDays';
 import { useToday } from '@/hooks/useToday';
-import { navigation } from '@/lib/routes';
 import { getDaysBetween } from '@/utils/dates';
+
+import { openEntry } from './openWriting';
 
 function nameRecentDay(date: string, today: string): string {
   const daysAgo = getDaysBetween(date, today);
@@ -27,7 +28,7 @@ export default function CatchUp(): ReactNode {
     <View className="-my-1.5 -mr-2 flex-row items-center">
       <Tap
         className="flex-1 justify-center"
-        onPress={() => navigation.navigate('Entry', { date, session: 'evening' })}
+        onPress={() => openEntry({ date, session: 'evening' })}
       >
         <AppText variant="caption" tone="accent">
           Catch up on {nameRecentDay(date, today)}

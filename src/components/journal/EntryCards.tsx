@@ -12,8 +12,9 @@ import { useTextScale } from '@/device/textScale';
 import { type EntryPreview, useEntryOutline } from '@/hooks/journal/useDayJournal';
 import { useToday } from '@/hooks/useToday';
 import { sessionLabels } from '@/lib/labels/journal';
-import { navigation } from '@/lib/routes';
 import { addDays } from '@/utils/dates';
+
+import { openEntry } from './openWriting';
 
 type EntryCardProps = EntryPreview & { date: string; isStacked: boolean };
 type EntryCardsProps = { date: string; previews: EntryPreview[] };
@@ -23,10 +24,7 @@ function LastNightOffer({ today }: { today: string }): ReactNode {
   if (useEntryOutline(slot) !== null) return null;
   return (
     <Banner icon="weather-night" message="Still up? Last night’s reflection is unwritten.">
-      <TextButton
-        label="Reflect on last night"
-        onPress={() => navigation.navigate('Entry', slot)}
-      />
+      <TextButton label="Reflect on last night" onPress={() => openEntry(slot)} />
     </Banner>
   );
 }
@@ -39,7 +37,7 @@ function EntryCard({ date, session, text, isWritten, isStacked }: EntryCardProps
       <Tap
         aria-label={isWritten ? `${title}, written` : title}
         className="absolute inset-0 z-10 rounded-lg active:bg-card"
-        onPress={() => navigation.navigate('Entry', { date, session })}
+        onPress={() => openEntry({ date, session })}
       />
       <View aria-hidden className="flex-row items-center gap-1.5">
         <Icon name={icon} size={18} tone={tone} />

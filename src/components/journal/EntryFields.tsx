@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import TextButton from '@/components/buttons/TextButton';
 import LongText from '@/components/form/LongText';
@@ -32,7 +33,9 @@ export default function EntryFields({ editor, opening }: EntryFieldsProps): Reac
           />
         </Section>
       ) : (
-        <TextButton icon="plus" label="Add notes" onPress={() => setWantsNotes(true)} />
+        <View className="-my-2.5">
+          <TextButton icon="plus" label="Add notes" onPress={() => setWantsNotes(true)} />
+        </View>
       )}
     </>
   );

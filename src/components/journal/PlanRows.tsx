@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import EventRow from '@/components/calendar/EventRow';
 import TaskRow from '@/components/planner/TaskRow';
-import { getEventKey, isChipOn } from '@/rules/calendar/eventDay';
+import { isChipOn } from '@/rules/calendar/eventDay';
 import type { DayPlans } from '@/rules/journal/dayPlans';
 import { mergeDay } from '@/rules/planner/dayList';
 
@@ -16,11 +16,11 @@ export default function PlanRows({ plans }: { plans: DayPlans }): ReactNode {
       {events
         .filter((event) => isChipOn(event, date))
         .map((event) => (
-          <EventRow key={getEventKey(event)} event={event} date={date} />
+          <EventRow key={event.id} event={event} date={date} />
         ))}
       {mergeDay(events, tasks, date).map((row) =>
         row.kind === 'event' ? (
-          <EventRow key={row.key} event={row.event} date={date} endInset={tasks.length ? 36 : 0} />
+          <EventRow key={row.key} event={row.event} date={date} />
         ) : (
           <TaskRow key={row.key} task={row.task} dayKind={kind} />
         )

@@ -11,19 +11,19 @@ export type HistoryDay = { date: string; label: MarkedText | null; snippets: Sni
 
 const MAX_SNIPPETS = 3;
 const CHARACTERS_BEFORE = 24;
-const CHARACTERS_AFTER = 110;
-/** About how far a row's two lines reach past the match that they were cut for. */
-const CHARACTERS_IN_VIEW = 36;
+const CHARACTERS_AFTER = 72;
+const LONGEST_WORD = 20;
 
 function tidy(text: string): string {
   return text.replace(/\s+/g, ' ').replace(/^[\udc00-\udfff]|[\ud800-\udbff]$/g, '');
 }
 
-/** Starts a little before that place, at the start of a word where there is one. */
+/** The text around that place, cut between words where it can be. */
 function generateSnippet({ source, text }: SourceText, matches: Span[], at: number): Snippet {
   const earliest = Math.max(0, at - CHARACTERS_BEFORE);
   const start = earliest && earliest + text.slice(earliest, at).search(/\s/) + 1;
-  const end = at + CHARACTERS_AFTER;
+  const least = at + CHARACTERS_AFTER;
+  const end = least + text.slice(least, least + LONGEST_WORD).search(/\s|$/);
   const pieces = markText(text, matches, { start, end }).map(tidy);
   pieces[0] = `${start ? '…' : ''}${pieces[0]?.trimStart()}`;
   if (end < text.length) pieces.push(`${pieces.pop()}…`);
@@ -43,7 +43,7 @@ function generateMatchSnippets(texts: SourceText[], terms: Term[]): Snippet[] {
       const others = unseen.filter((term) => !match.includes(term.text));
       if (others.length < unseen.length && end > inViewUpTo) {
         snippets.push(generateSnippet(each, matches, start));
-        inViewUpTo = start + CHARACTERS_IN_VIEW;
+        inViewUpTo = start + CHARACTERS_AFTER;
       }
       unseen = others;
     }

@@ -1,5 +1,5 @@
 import type { DayKind, Task } from '@/lib/records/planner';
-import { type DayEvent, getEventTitle } from '@/rules/calendar/eventDay';
+import type { DayEvent } from '@/rules/calendar/eventDay';
 import type { HabitOnDay } from '@/rules/planner/habits';
 import { countOf, joinParts } from '@/utils/words';
 
@@ -22,6 +22,6 @@ export function summariseDay({ tasks, habits, events }: DayPlans): string {
   return joinParts(
     countDone(tasks, 'task'),
     countDone(habits, 'habit'),
-    events.map(getEventTitle).join(', ')
+    events.map(({ title }) => title).join(', ')
   );
 }
