@@ -52,7 +52,9 @@ test('18: on another phone no link is trusted until it matches, and nothing queu
   });
   expect([writesAmong(calls), simulated.state.events]).toEqual([[], before]);
   const shown = (await app.events()).filter(({ title }) => !title.startsWith('Stranger'));
-  expect(shown.map(({ title, row, person }) => [title, row.linked, person?.name])).toEqual([
+  expect(
+    shown.map(({ title, row, person }) => [title, row.sync.state === 'shared', person?.name])
+  ).toEqual([
     ['Shared, renamed', true, 'Mia'],
     ['Edited', true, 'Mia'],
     ['Deleted', true, 'Mia'],

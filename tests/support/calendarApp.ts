@@ -26,7 +26,7 @@ export const app = {
   async launch() {
     disk.crash();
     app.db = await openDatabase('journal.db');
-    const adapter = createCalendarAdapter(imitateCalendarLibrary(simulated), simulated.platform);
+    const adapter = createCalendarAdapter(imitateCalendarLibrary(simulated), simulated.platform, null);
     app.sync = createCalendarSync(app.db, adapter, (news) => Object.assign(app.news, news));
   },
   write: (work) => beginWork(app.db)(work),

@@ -1,6 +1,7 @@
 // Plays one random story of app edits, family edits and mishaps, and checks how it ends.
 // Every title starts with its event's number and every written value is new, so each can be traced.
 import { generateEventForm, getFormWhen, toEventForm } from '@/rules/calendar/eventForm';
+import { getCalendarId } from '@/rules/calendar/syncState';
 import { getWhen } from '@/rules/calendar/when';
 import {
   createEvent,
@@ -9,6 +10,7 @@ import {
   releaseHeldEvents,
   resolveProblem
 } from '@/storage/calendar/eventEdits';
+import { getQueuedEvents } from '@/storage/calendar/events';
 import { addDays } from '@/utils/dates';
 
 import { allDay, ALWAYS, app, setUpFamily } from './calendarApp';
@@ -105,10 +107,10 @@ export async function playStory(moves) {
     const shown = await app.events(ALWAYS, db);
     const { row } =
       pickFrom(
-        kind === 'resolve' ? shown.filter((each) => each.row.problem === 'conflict') : shown,
+        kind === 'resolve' ? shown.filter((each) => each.row.sync.problem === 'conflict') : shown,
         n
       ) ?? {};
-    if (!row || row.state === 'deleting') return;
+    if (!row || row.sync.state === 'deleting') return;
     const fact = facts[numberOf(row)];
     if (kind === 'resolve') return resolve(db, row, n);
     if (kind === 'delete') {
@@ -132,11 +134,11 @@ export async function playStory(moves) {
 
   async function resolve(db, row, n) {
     const fact = facts[numberOf(row)];
-    if (row.problem === 'conflict') {
+    if (row.sync.problem === 'conflict') {
       if (n % 2) acceptAsIs(fact, row.title, getWhen(row));
       return resolveProblem(db, row.id, n % 2 ? 'mine' : 'theirs');
     }
-    expect(row.problem).toBe('deleted');
+    expect(row.sync.problem).toBe('deleted');
     const [survivor] = copiesOf(numberOf(row));
     if (survivor) {
       expect(!fact.isOwn && mayLoseTrack(fact)).toBe(true);
@@ -153,8 +155,7 @@ export async function playStory(moves) {
     Object.assign(fact, { life: 'alive', notes: [], extras: undefined });
     acceptAsIs(fact, row.title, getWhen(row));
     // An event that was lost track of has two rows, and comes back where this one says.
-    if (mayLoseTrack(fact))
-      fact.calendar = titleOfCalendar(row.targetCalendarId ?? row.deviceCalendarId);
+    if (mayLoseTrack(fact)) fact.calendar = titleOfCalendar(getCalendarId(row));
     return resolveProblem(db, row.id, 'addAgain');
   }
 
@@ -180,7 +181,7 @@ export async function playStory(moves) {
     if (kind === 'familyAdd') {
       if (!calendar) return;
       const [title, when] = [newTitle(facts.length), getFormWhen(newTimes(n))];
-      const extras = { location: `Place ${n}`, alarms: [{ relativeOffset: -n }] };
+      const extras = { location: `Place ${n}`, alarms: [n] };
       phone.addEvent(calendar.id, { title, ...when, ...extras });
       return begin(title, when, { extras, calendar: calendar.title });
     }
@@ -190,7 +191,7 @@ export async function playStory(moves) {
     const fact = facts[numberOf(event)];
     if (kind === 'familyDelete') {
       const isInTransit = disk
-        .rows('select title from events where attempt is not null')
+        .rows("select title from events where sync ->> 'copy' is not null")
         .some((row) => numberOf(row) === numberOf(event));
       state.events = state.events.filter((each) => numberOf(each) !== numberOf(event));
       if (fact.life === 'alive') fact.life = isInTransit ? 'either' : 'deletedByFamily';
@@ -278,17 +279,13 @@ export async function playStory(moves) {
   for (let round = 0; round < 4; round++) {
     await app.sync.run(ALWAYS);
     await app.write((db) => releaseHeldEvents(db, true, null));
-    const queued = await app.db
-      .selectFrom('events')
-      .selectAll()
-      .where('pending', '=', true)
-      .execute();
+    const queued = await getQueuedEvents(app.db);
     if (round && !queued.length) break;
-    for (const row of queued.filter(({ problem }) => problem))
+    for (const row of queued.filter(({ sync }) => sync.problem))
       await app.write((db) => resolve(db, row, round + moves.length));
   }
 
-  expect(disk.rows('select title, problem from events where pending or held')).toEqual([]);
+  expect(await getQueuedEvents(app.db)).toEqual([]);
   const shown = await app.events();
   const shared = state.events.filter(({ title }) => title !== 'Bystander');
   expect(

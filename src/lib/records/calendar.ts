@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { syncStateSchema } from './eventSync';
 import { added, clockTime, id, instant, isoDate, shortText } from './fields';
 import { byId, type TableRules } from './tableRules';
 
@@ -52,48 +53,12 @@ export const eventSchema = z
     message: 'The end can’t be before the start.'
   });
 
-/** All-day: first and last date. Timed: ISO instants in UTC. */
-const whenSchema = z.object({ allDay: z.boolean(), start: z.string(), end: z.string() });
-
-/** The parts of an event that are merged, each as one field. */
-const contentSchema = z.object({
-  title: z.string(),
-  when: whenSchema,
-  noteName: z.string().nullable()
-});
-
-/** An event's tie to this phone, and its place in the queue. A backup carries none of it. */
-export const eventSyncSchema = z.object({
+/** An event's tie to this phone. A backup carries none of it. */
+export const eventLinkSchema = z.object({
   origin: z.enum(['app', 'phone']),
-  /** A `gone` row keeps its marker and person in case a resync brings the event back. */
-  state: z.enum(['shown', 'deleting', 'gone']),
-  /** Whether the device ids were confirmed on this phone. */
-  linked: z.boolean(),
   /** Set on each occurrence of a repeating event. */
   seriesId: z.string().nullable(),
-  /** The copy that app and phone last agreed on. */
-  synced: contentSchema.nullable(),
-  /** An update that was started and may have landed. */
-  sent: contentSchema.partial().nullable(),
-  /** A create that was started and may have landed, alone or as the first step of a move. */
-  attempt: z
-    .object({
-      calendarId: id,
-      eventId: id.nullable(),
-      marker: z.string(),
-      content: contentSchema,
-      extras: z.string()
-    })
-    .nullable(),
-  targetCalendarId: id.nullable(),
-  /** Made while no calendar could be written: the user is asked before it is published. */
-  held: z.boolean(),
-  pending: z.boolean(),
-  problem: z
-    .enum(['failed', 'conflict', 'deleted', 'repeats', 'readOnly', 'noCalendar', 'guests'])
-    .nullable(),
-  /** The phone's side of a conflict. */
-  theirs: contentSchema.nullable()
+  sync: syncStateSchema
 });
 
 /** The person given to an event that someone else made. A null start means a whole series. */
@@ -123,6 +88,9 @@ export const eventFormSchema = z
     { path: ['endDate'], message: 'The end can’t be before the start.' }
   );
 
+/** Whether the ids were confirmed on this phone. */
+export const eventPersonLinkSchema = z.object({ linked: z.boolean() });
+
 export const calendarTables = {
   calendars: { schema: calendarSchema, unique: [byId] },
   people: { schema: personSchema, unique: [byId] },
@@ -133,9 +101,7 @@ export const calendarTables = {
 export type Person = z.infer<typeof personSchema>;
 export type CalendarRow = z.infer<typeof calendarSchema> & z.infer<typeof calendarStateSchema>;
 export type Event = z.infer<typeof eventSchema>;
-export type EventRow = Event & z.infer<typeof eventSyncSchema>;
-export type EventProblem = NonNullable<EventRow['problem']>;
-export type When = z.infer<typeof whenSchema>;
-export type EventContent = z.infer<typeof contentSchema>;
-export type EventPersonRow = z.infer<typeof eventPersonSchema> & { linked: boolean };
+export type EventRow = Event & z.infer<typeof eventLinkSchema>;
+export type { EventContent, When } from './eventSync';
+export type EventPersonRow = z.infer<typeof eventPersonSchema> & z.infer<typeof eventPersonLinkSchema>;
 export type EventForm = z.infer<typeof eventFormSchema>;

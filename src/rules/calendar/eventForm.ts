@@ -1,6 +1,7 @@
 import type { CalendarRow, EventForm, EventRow, Person, When } from '@/lib/records/calendar';
 import { addDays, getDaysBetween, getLocalDate, getLocalTime, toLocalMoment } from '@/utils/dates';
 
+import { getCalendarId, getDestination, isLinked } from './syncState';
 import { getWhen, toWhenColumns } from './when';
 
 export type EventTimes = Pick<
@@ -24,7 +25,6 @@ export function generateEventForm(date: string, calendarId: string | null): Even
 
 export function toEventForm(row: EventRow, personId: string | null): EventForm {
   const { allDay, startDate, endDate, startTime, endTime } = toWhenColumns(getWhen(row));
-  const placed = row.linked ? row.deviceCalendarId : null;
   return {
     title: row.title,
     personId,
@@ -33,7 +33,7 @@ export function toEventForm(row: EventRow, personId: string | null): EventForm {
     endDate,
     startTime: startTime ?? USUAL_TIMES.startTime,
     endTime: endTime ?? USUAL_TIMES.endTime,
-    calendarId: row.held ? null : (row.targetCalendarId ?? placed)
+    calendarId: isLinked(row) ? getCalendarId(row) : getDestination(row)
   };
 }
 

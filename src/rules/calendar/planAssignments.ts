@@ -12,7 +12,7 @@ export function getAnchor({
   calendarId,
   title,
   when
-}: Omit<DeviceEvent, 'notes' | 'cancelled'>): Anchor {
+}: Pick<DeviceEvent, 'id' | 'calendarId' | 'seriesId' | 'title' | 'when'>): Anchor {
   return {
     deviceEventId: seriesId ?? id,
     deviceCalendarId: calendarId,
@@ -22,7 +22,7 @@ export function getAnchor({
   };
 }
 
-function getLookKey({ deviceCalendarId, start, title }: Anchor): string {
+function getTitleKey({ deviceCalendarId, start, title }: Anchor): string {
   return `${deviceCalendarId} ${start} ${title}`;
 }
 
@@ -37,14 +37,14 @@ export function planAssignments(
   const taken = new Set(
     assignments.filter(({ linked }) => linked).map(({ deviceEventId }) => deviceEventId)
   );
-  const byLook = groupBy(anchors, getLookKey);
+  const byTitle = groupBy(anchors, getTitleKey);
 
   return assignments.flatMap((assignment) => {
     const live = assignment.linked ? byId.get(assignment.deviceEventId) : undefined;
     // A series that is merely out of view must not be handed to another of the same name.
     const mayRelink = !live && (!assignment.linked || assignment.start !== null);
     const anchor = mayRelink
-      ? byLook.get(getLookKey(assignment))?.find(({ deviceEventId }) => !taken.has(deviceEventId))
+      ? byTitle.get(getTitleKey(assignment))?.find(({ deviceEventId }) => !taken.has(deviceEventId))
       : (live?.find(({ title }) => title === assignment.title) ?? live?.[0]);
     if (anchor) taken.add(anchor.deviceEventId);
     const changes = anchor && getRealChanges<Anchor>(assignment, anchor);

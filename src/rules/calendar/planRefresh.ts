@@ -3,19 +3,20 @@ import type { EventRow } from '@/lib/records/calendar';
 import type { DateRange } from '@/lib/records/fields';
 import { getRealChanges } from '@/utils/changes';
 
+import { getPhoneContent, toContentColumns } from './content';
 import {
   chooseMatch,
-  getAttemptTrace,
+  getCopyIdentity,
+  getIdentity,
   getLink,
-  getPhoneContent,
-  getTrace,
+  hasLiveId,
+  type Identity,
   indexCandidates,
-  isLiveId,
-  type Sighting,
-  type Trace
-} from './recognise';
+  type SearchResult
+} from './identity';
 import { generateRow, isCached } from './rows';
-import { getSpan, getWhen, isSameWhen, overlaps, toContentColumns } from './when';
+import { afterRelink, getBase, isLinked, isQueued } from './syncState';
+import { getSpan, getWhen, isSameWhen, overlaps } from './when';
 
 /** What the phone returned. Only the calendars whose read succeeded are named. */
 export type Reading = { range: DateRange; calendarIds: string[]; events: DeviceEvent[] };
@@ -25,7 +26,7 @@ export type RefreshPlan = {
   changed: { id: string; changes: Partial<EventRow> }[];
   droppedIds: string[];
   /** The app's own events that the reading does not account for. They need a closer look. */
-  strays: EventRow[];
+  missing: EventRow[];
 };
 
 function getOccurrenceKey(id: string | null, seriesId: string | null, start: string): string {
@@ -34,18 +35,19 @@ function getOccurrenceKey(id: string | null, seriesId: string | null, start: str
 
 export function generateCachedRow(id: string, event: DeviceEvent): EventRow {
   const row = generateRow(id, getPhoneContent(event));
-  return { ...row, ...getLink(row, event), origin: 'phone', seriesId: event.seriesId };
+  return {
+    ...row,
+    ...getLink(row, event),
+    origin: 'phone',
+    seriesId: event.seriesId,
+    sync: { state: 'shared' }
+  };
 }
 
 /** With nothing queued the phone's version wins. An edit made while unlinked is queued instead. */
 function follow(row: EventRow, event: DeviceEvent): Partial<EventRow> {
-  const link = {
-    ...getLink(row, event),
-    state: 'shown',
-    held: false,
-    targetCalendarId: null
-  } as const;
-  if (row.synced) return { ...link, pending: true };
+  const link = { ...getLink(row, event), sync: afterRelink(row) };
+  if (getBase(row)) return link;
   const content = getPhoneContent(event);
   // Travel changes no stored date, so the time columns are left alone while the instants hold.
   const isSameTime = isSameWhen(getWhen(row), event.when);
@@ -70,7 +72,7 @@ function matchByLiveId(rows: EventRow[], free: Set<DeviceEvent>): Map<EventRow, 
   for (const row of [...rows.filter((each) => !isCached(each)), ...rows.filter(isCached)]) {
     const key = getOccurrenceKey(row.deviceEventId, row.seriesId, getWhen(row).start);
     const event = byKey.get(key)?.find((each) => free.has(each));
-    if (!event || !(isCached(row) || isLiveId(getTrace(row), event))) continue;
+    if (!event || !(isCached(row) || hasLiveId(getIdentity(row), event))) continue;
     matches.set(row, event);
     free.delete(event);
   }
@@ -81,19 +83,19 @@ function matchByLiveId(rows: EventRow[], free: Set<DeviceEvent>): Map<EventRow, 
 export function planRefresh(
   rows: EventRow[],
   reading: Reading,
-  sightings: Map<string, Sighting>
+  results: Map<string, SearchResult>
 ): RefreshPlan {
-  const plan: RefreshPlan = { added: [], changed: [], droppedIds: [], strays: [] };
+  const plan: RefreshPlan = { added: [], changed: [], droppedIds: [], missing: [] };
   const free = new Set(reading.events);
   const matches = matchByLiveId(rows, free);
   const getCandidates = indexCandidates([...free]);
 
-  function claim(trace: Trace | null): DeviceEvent | undefined {
+  function claim(identity: Identity | null): DeviceEvent | undefined {
     const event =
-      trace &&
+      identity &&
       chooseMatch(
-        trace,
-        getCandidates(trace).filter((each) => free.has(each) && !each.seriesId)
+        identity,
+        getCandidates(identity).filter((each) => free.has(each) && !each.seriesId)
       );
     if (event) free.delete(event);
     return event ?? undefined;
@@ -105,33 +107,35 @@ export function planRefresh(
   }
 
   function planUnmatchedOwn(row: EventRow): void {
-    const sighting = sightings.get(row.id);
-    if (sighting?.kind === 'found' && !sighting.event.seriesId) {
+    const result = results.get(row.id);
+    if (result?.kind === 'found' && !result.event.seriesId) {
       claim({
-        ...getTrace(row),
-        eventId: sighting.event.id,
-        calendarId: sighting.event.calendarId,
+        ...getIdentity(row),
+        eventId: result.event.id,
+        calendarId: result.event.calendarId,
         marker: null,
-        wasLinked: false
+        wasShared: false
       });
-      change(row, follow(row, sighting.event));
-    } else if (sighting && sighting.kind !== 'unknown') {
+      change(row, follow(row, result.event));
+    } else if (result && result.kind !== 'unknown') {
       // A restored event that has no twin on this phone stays, as a local one.
-      change(row, row.linked ? { state: 'gone' } : { deviceEventId: null });
+      change(row, isLinked(row) ? { sync: { state: 'gone' } } : { deviceEventId: null });
     } else {
-      const hasTwin = !!claim(getTrace(row));
+      const hasTwin = !!claim(getIdentity(row));
       const isExpected =
-        row.state === 'shown' && (row.linked || !!row.deviceEventId) && isCovered(row, reading);
-      if (hasTwin || isExpected) plan.strays.push(row);
+        row.sync.state !== 'gone' &&
+        (isLinked(row) || !!row.deviceEventId) &&
+        isCovered(row, reading);
+      if (hasTwin || isExpected) plan.missing.push(row);
     }
   }
 
   // Queued rows are the queue's to change. They only keep their events from showing twice.
-  for (const row of rows.filter(({ pending }) => pending)) {
-    claim(getAttemptTrace(row));
-    if (!matches.has(row)) claim(getTrace(row));
+  for (const row of rows.filter(isQueued)) {
+    claim(getCopyIdentity(row));
+    if (!matches.has(row)) claim(getIdentity(row));
   }
-  const settled = rows.filter(({ pending }) => !pending);
+  const settled = rows.filter((row) => !isQueued(row));
   for (const row of settled.filter((each) => !isCached(each))) {
     const event = matches.get(row);
     if (event) change(row, follow(row, event));
@@ -141,7 +145,7 @@ export function planRefresh(
   for (const row of settled.filter(isCached)) {
     const isExpected = isCovered(row, reading);
     const event =
-      matches.get(row) ?? (isExpected && !row.seriesId ? claim(getTrace(row)) : undefined);
+      matches.get(row) ?? (isExpected && !row.seriesId ? claim(getIdentity(row)) : undefined);
     if (event) change(row, follow(row, event));
     else if (isExpected || (!row.seriesId && listedIds.has(row.deviceEventId ?? '')))
       plan.droppedIds.push(row.id);

@@ -1,6 +1,7 @@
 import type { EventContent, EventRow } from '@/lib/records/calendar';
 
-import { toContentColumns } from './when';
+import { toContentColumns } from './content';
+import { isQueued } from './syncState';
 
 /** A row that has nothing queued and has never been on a phone. */
 export function generateRow(id: string, content: EventContent): EventRow {
@@ -12,23 +13,14 @@ export function generateRow(id: string, content: EventContent): EventRow {
     deviceCalendarId: null,
     marker: null,
     origin: 'app',
-    state: 'shown',
-    linked: false,
     seriesId: null,
-    synced: null,
-    sent: null,
-    attempt: null,
-    targetCalendarId: null,
-    held: false,
-    pending: false,
-    problem: null,
-    theirs: null
+    sync: { state: 'local', base: null }
   };
 }
 
 /** Someone else's event with no change queued: only a copy of what the phone holds. */
-export function isCached({ origin, pending }: EventRow): boolean {
-  return origin === 'phone' && !pending;
+export function isCached(row: EventRow): boolean {
+  return row.origin === 'phone' && !isQueued(row);
 }
 
 /** Repeating events are assigned a person as a whole series. */

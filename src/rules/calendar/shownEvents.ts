@@ -6,6 +6,7 @@ import { getDaysBetween, getLocalTime } from '@/utils/dates';
 import { compareText } from '@/utils/lists';
 
 import { getAssignmentKey } from './rows';
+import { getCalendarId } from './syncState';
 import { getSpan, getWhen } from './when';
 
 export type Household = { people: Person[]; calendars: CalendarRow[] };
@@ -46,7 +47,7 @@ export function toShownEvent(
   assigned: Map<string | null, string>
 ): ShownEvent {
   const when = getWhen(row);
-  const calendarId = row.targetCalendarId ?? row.deviceCalendarId;
+  const calendarId = getCalendarId(row);
   const assignedId =
     row.origin === 'app' ? row.personId : (assigned.get(getAssignmentKey(row)) ?? null);
   const person = findPerson(row, assignedId, calendarId, people);

@@ -1,5 +1,8 @@
 import type { Permission } from '@/lib/deviceTypes';
-import type { CalendarRow, EventProblem, EventRow } from '@/lib/records/calendar';
+import type { CalendarRow, EventRow } from '@/lib/records/calendar';
+import type { EventProblem } from '@/lib/records/eventSync';
+
+import { getDestination, getProblem, isLinked, isQueued } from './syncState';
 
 export type EventStatus = {
   kind: 'local' | 'waiting' | 'saved' | 'stale' | 'attention';
@@ -40,7 +43,8 @@ export function getStaleReason({ present, staleReason }: CalendarRow): string | 
   return present ? staleReason && STALE_REASONS[staleReason] : 'it is no longer on this phone';
 }
 
-export function needsAttention({ problem }: EventRow): boolean {
+export function needsAttention(row: EventRow): boolean {
+  const problem = getProblem(row);
   return !!problem && problem !== 'failed';
 }
 
@@ -50,26 +54,23 @@ export function getEventStatus(
   calendars: CalendarRow[],
   access: Permission | null
 ): EventStatus {
-  const involved = [row.targetCalendarId, row.deviceCalendarId].flatMap(
+  const involved = [getDestination(row), row.deviceCalendarId].flatMap(
     (id) => calendars.find((each) => each.id === id) ?? []
   );
   const [calendar] = involved;
   const name = calendar?.title ?? 'Its calendar';
+  const problem = getProblem(row);
   const hasAccess = mayHaveAccess(access);
 
-  if (row.problem && row.problem !== 'failed') {
+  if (problem && problem !== 'failed') {
     const culprit = involved.find(({ present, writable }) => !present || !writable);
-    return { kind: 'attention', text: PROBLEMS[row.problem](culprit?.title ?? name) };
+    return { kind: 'attention', text: PROBLEMS[problem](culprit?.title ?? name) };
   }
-  if (row.pending) {
-    const cause = !hasAccess
-      ? ': calendar access is off'
-      : row.problem
-        ? ': the last try failed'
-        : '';
+  if (isQueued(row)) {
+    const cause = !hasAccess ? ': calendar access is off' : problem ? ': the last try failed' : '';
     return { kind: 'waiting', text: `Waiting to be saved to ${name}${cause}` };
   }
-  if (!row.linked || !calendar) return { kind: 'local', text: 'On this phone only' };
+  if (!isLinked(row) || !calendar) return { kind: 'local', text: 'On this phone only' };
   const reason = hasAccess ? getStaleReason(calendar) : 'calendar access is off';
   if (reason) return { kind: 'stale', text: `In ${name}, which may be out of date: ${reason}` };
   return {
@@ -82,6 +83,6 @@ export function getEventStatus(
 export function isViewOnly(row: EventRow, calendars: CalendarRow[]): boolean {
   const calendar = calendars.find(({ id }) => id === row.deviceCalendarId);
   return (
-    !!row.seriesId || (row.linked && !row.pending && !!calendar?.present && !calendar.writable)
+    !!row.seriesId || (row.sync.state === 'shared' && !!calendar?.present && !calendar.writable)
   );
 }

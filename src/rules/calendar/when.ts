@@ -1,12 +1,11 @@
-import type { Event, EventContent, When } from '@/lib/records/calendar';
+import type { Event, When } from '@/lib/records/calendar';
 import type { DateRange } from '@/lib/records/fields';
 import { addDays, getLocalDate, getLocalTime, toLocalMoment } from '@/utils/dates';
 
-type WhenColumns = Pick<
+export type WhenColumns = Pick<
   Event,
   'allDay' | 'startDate' | 'endDate' | 'startTime' | 'endTime' | 'startAt' | 'endAt'
 >;
-type ContentColumns = WhenColumns & Pick<Event, 'title' | 'noteName'>;
 
 /** Zones are up to 26 hours apart, so a stored local date can be off by this many days. */
 export const ZONE_SLACK_DAYS = 2;
@@ -44,14 +43,6 @@ export function toWhenColumns({ allDay, start, end }: When): WhenColumns {
     startAt: start,
     endAt: end
   };
-}
-
-export function getContent(event: ContentColumns): EventContent {
-  return { title: event.title, when: getWhen(event), noteName: event.noteName };
-}
-
-export function toContentColumns({ title, when, noteName }: EventContent): ContentColumns {
-  return { title, noteName, ...toWhenColumns(when) };
 }
 
 /** The local dates that an event touches. One that ends at midnight does not touch the next. */

@@ -2,68 +2,75 @@ import { dequal } from 'dequal';
 
 import { generateId } from '@/device/ids';
 import type { DeviceCalendar } from '@/lib/deviceTypes';
-import type { EventRow } from '@/lib/records/calendar';
+import {
+  getCopyIdentity,
+  getIdentity,
+  type Identity,
+  type SearchResult
+} from '@/rules/calendar/identity';
 import { generateMarker } from '@/rules/calendar/noteLine';
+import { planFinish, planWrite } from '@/rules/calendar/planWrite';
 import {
-  type Findings,
-  type PhoneWrite,
-  planFinish,
-  planWrite,
-  type Step
-} from '@/rules/calendar/planWrite';
-import { getAttemptTrace, getTrace, type Sighting, type Trace } from '@/rules/calendar/recognise';
-import { moveAssignment } from '@/storage/calendar/assignments';
-import {
-  deleteEventRows,
-  getEventRow,
-  getQueuedEvents,
-  updateEventRow
-} from '@/storage/calendar/events';
-import type { Db } from '@/storage/schema';
-import { getRealChanges } from '@/utils/changes';
+  amend,
+  getDestination,
+  isLinked,
+  isQueued,
+  type QueuedRow,
+  type RowChanges
+} from '@/rules/calendar/syncState';
+import type { PhoneAnswers, PhoneWrite, Step } from '@/rules/calendar/writeSteps';
+import { getQueuedEvent, getQueuedEvents } from '@/storage/calendar/events';
+import { changeEventRow } from '@/storage/calendar/rowChanges';
 
-import { lookUp, search, type SearchMemory, type SyncPass } from './locate';
+import { type ListingCache, lookUp, search, type SyncPass } from './locate';
 
-// The longest honest path, a move resumed after a resync, takes about half as many.
-const MOST_STEPS = 20;
+/** What the phone is asked about a row. If the user changes any of it, the answers are stale. */
+type Question = { original: Identity | null; copy: Identity | null; destination: string | null };
 
-/** What the findings about a row depend on. If the user changes any of it, they are stale. */
-function getQuestion(row: EventRow): {
-  source: Trace | null;
-  copy: Trace | null;
-  target: string | null;
-} {
-  const mayExist = row.linked || (!!row.synced && !row.attempt);
+// A guard against endless loops. No change needs more than about ten steps.
+const MAX_STEPS = 20;
+
+function getQuestion(row: QueuedRow): Question {
+  // An event that is published late, or added again, may be on the phone already.
+  const mayExist = isLinked(row) || (!!row.sync.base && !row.sync.copy);
   return {
-    source: mayExist ? getTrace(row) : null,
-    copy: getAttemptTrace(row),
-    target: row.targetCalendarId
+    original: mayExist ? getIdentity(row) : null,
+    copy: getCopyIdentity(row),
+    destination: getDestination(row)
   };
 }
 
-async function inquire(pass: SyncPass, row: EventRow, shared: SearchMemory): Promise<Findings> {
+async function askPhone(
+  pass: SyncPass,
+  row: QueuedRow,
+  cache: ListingCache
+): Promise<PhoneAnswers> {
   const question = getQuestion(row);
-  const locate = async (trace: Trace | null): Promise<Sighting> =>
-    !trace
-      ? { kind: 'gone' }
-      : ((await lookUp(pass, trace)) ??
-        search(pass, trace, row.linked || row.attempt ? new Map() : shared));
+  // Listings are shared only by events that this sync cannot have written yet.
+  const mayBeWritten = isLinked(row) || !!row.sync.copy;
+  async function locate(identity: Identity | null): Promise<SearchResult> {
+    if (!identity) return { kind: 'gone' };
+    return (
+      (await lookUp(pass, identity)) ?? search(pass, identity, mayBeWritten ? new Map() : cache)
+    );
+  }
 
   const copy = await locate(question.copy);
-  const source = await locate(question.source);
+  const original = await locate(question.original);
+  const { destination } = question;
   const isMoving =
-    source.kind === 'found' && !!question.target && question.target !== source.event.calendarId;
-  return { source, copy, hasGuests: isMoving && (await pass.phone.hasGuests(source.event.id)) };
+    original.kind === 'found' && !!destination && destination !== original.event.calendarId;
+  return { original, copy, hasGuests: isMoving && (await pass.phone.hasGuests(original.event.id)) };
 }
 
 /** Answers with the id of the event that was written. */
 async function carryOut(phone: DeviceCalendar, write: PhoneWrite): Promise<string> {
   if (write.kind === 'create') return phone.createEvent(write.calendarId, write.event);
+  const { id, calendarId } = write.target;
   if (write.kind === 'update') {
-    await phone.updateEvent(write.eventId, write.event);
-    return write.eventId;
+    await phone.updateEvent(id, write.changes);
+    return id;
   }
-  const { id, calendarId } = write.event;
   await phone.deleteEvent(id);
   // After a resync the old id is "already gone" while the event lives on under a new one.
   if (!(await phone.listCalendars()).some((calendar) => calendar.id === calendarId))
@@ -71,80 +78,61 @@ async function carryOut(phone: DeviceCalendar, write: PhoneWrite): Promise<strin
   return id;
 }
 
-async function store(db: Db, row: EventRow, wanted: Partial<EventRow> | null): Promise<void> {
-  if (!wanted) return deleteEventRows(db, [row.id]);
-  const changes = getRealChanges(row, wanted);
-  if (!changes) return;
-  await updateEventRow(db, row.id, changes);
-  const { deviceEventId, deviceCalendarId } = { ...row, ...changes };
-  if (
-    row.origin === 'phone' &&
-    row.deviceEventId &&
-    changes.deviceEventId &&
-    deviceEventId &&
-    deviceCalendarId
-  ) {
-    await moveAssignment(db, row.deviceEventId, deviceEventId, deviceCalendarId);
-  }
-}
-
 /** Changes a row as it is now, which may not be as it was before the phone was called. */
 function record(
   { write }: SyncPass,
   id: string,
-  getChanges: (row: EventRow) => Partial<EventRow> | null
+  getChanges: (row: QueuedRow) => RowChanges
 ): Promise<void> {
   return write(async (db) => {
-    const row = await getEventRow(db, id);
-    if (row) await store(db, row, getChanges(row));
+    const row = await getQueuedEvent(db, id);
+    if (row) await changeEventRow(db, row, getChanges(row));
   });
 }
 
+/** While a write is under way there is no problem for the user to resolve. */
+function withoutProblem(row: QueuedRow, { before = {}, write }: Step): RowChanges {
+  const next = before && { ...row, ...before };
+  const isParked = next && isQueued(next) && next.sync.problem !== 'failed';
+  return write && isParked
+    ? { ...before, ...amend(next, { problem: null, theirs: null }) }
+    : before;
+}
+
 /** Answers whether the row needs another step. */
-async function takeStep(pass: SyncPass, id: string, shared: SearchMemory): Promise<boolean> {
-  const asked = await getEventRow(pass.db, id);
-  if (!asked?.pending) return false;
-  const findings = planFinish(asked) ? null : await inquire(pass, asked, shared);
+async function takeStep(pass: SyncPass, id: string, cache: ListingCache): Promise<boolean> {
+  const asked = await getQueuedEvent(pass.db, id);
+  if (!asked) return false;
+  const answers = planFinish(asked) ? null : await askPhone(pass, asked, cache);
 
   // Deciding and noting the decision are one transaction, so that no edit slips between them.
-  const step = await pass.write(async (db): Promise<Step> => {
-    const row = await getEventRow(db, id);
-    if (!row?.pending) return { isLast: true };
-    const isFresh = findings && dequal(getQuestion(row), getQuestion(asked));
-    const next = isFresh
-      ? planWrite({
-          ...findings,
-          row,
-          calendars: pass.calendars,
-          spareMarker: generateMarker(generateId())
-        })
-      : (planFinish(row) ?? {});
-    const unparked = next.write && row.problem !== 'failed' ? { problem: null, theirs: null } : {};
-    await store(db, row, next.before === null ? null : { ...unparked, ...next.before });
-    return next;
+  const { write, after, isLast } = await pass.write(async (db): Promise<Step> => {
+    const row = await getQueuedEvent(db, id);
+    if (!row) return { isLast: true };
+    const newMarker = generateMarker(generateId());
+    const step =
+      answers && dequal(getQuestion(row), getQuestion(asked))
+        ? planWrite({ ...answers, row, calendars: pass.calendars, newMarker })
+        : (planFinish(row) ?? {});
+    await changeEventRow(db, row, withoutProblem(row, step));
+    return step;
   });
 
-  if (step.write) {
-    const eventId = await carryOut(pass.phone, step.write);
-    const outcome = step.after?.(eventId);
-    // An event that was edited while its delete was under way is kept, and offers "Add again".
-    await record(pass, id, ({ state }) =>
-      outcome === null && state === 'deleting' ? null : (outcome ?? {})
-    );
+  if (write) {
+    const eventId = await carryOut(pass.phone, write);
+    if (after) await record(pass, id, (row) => after(row, eventId));
   }
-  return !step.isLast;
+  return !isLast;
 }
 
 /** Works through the queue once. An event that fails or is parked does not hold up the rest. */
 export async function pushQueue(pass: SyncPass): Promise<void> {
-  const shared: SearchMemory = new Map();
+  const cache: ListingCache = new Map();
   for (const { id } of await getQueuedEvents(pass.db)) {
     try {
-      for (let count = 0; count < MOST_STEPS && (await takeStep(pass, id, shared)); count++);
+      for (let count = 0; count < MAX_STEPS && (await takeStep(pass, id, cache)); count++);
     } catch {
-      await record(pass, id, ({ pending, problem }) =>
-        pending ? { problem: problem ?? 'failed' } : {}
-      );
+      await record(pass, id, (row) => amend(row, { problem: row.sync.problem ?? 'failed' }));
     }
   }
 }

@@ -1,13 +1,13 @@
 import { generateId } from '@/device/ids';
 import type { CalendarRow, EventRow } from '@/lib/records/calendar';
 import type { DateRange } from '@/lib/records/fields';
+import { getIdentity, type SearchResult } from '@/rules/calendar/identity';
 import {
   generateCachedRow,
   planRefresh,
   type Reading,
   type RefreshPlan
 } from '@/rules/calendar/planRefresh';
-import { getTrace, type Sighting } from '@/rules/calendar/recognise';
 import { reanchorAssignments } from '@/storage/calendar/assignments';
 import { updateCalendar } from '@/storage/calendar/calendars';
 import {
@@ -18,7 +18,7 @@ import {
 } from '@/storage/calendar/events';
 import type { Db } from '@/storage/schema';
 
-import { listLiveEvents, lookUp, search, type SearchMemory, type SyncPass } from './locate';
+import { type ListingCache, listLiveEvents, lookUp, search, type SyncPass } from './locate';
 
 async function read(
   { phone }: SyncPass,
@@ -36,19 +36,22 @@ async function read(
 }
 
 /** Every id is looked up before anything is searched, so that a live id wins over a marked copy. */
-async function findStrays(pass: SyncPass, strays: EventRow[]): Promise<Map<string, Sighting>> {
-  const sightings = new Map<string, Sighting>();
-  for (const row of strays) {
-    const sighting = await lookUp(pass, getTrace(row));
-    if (sighting) sightings.set(row.id, sighting);
+async function findMissing(
+  pass: SyncPass,
+  missing: EventRow[]
+): Promise<Map<string, SearchResult>> {
+  const results = new Map<string, SearchResult>();
+  for (const row of missing) {
+    const result = await lookUp(pass, getIdentity(row));
+    if (result) results.set(row.id, result);
   }
-  const [memory, taken]: [SearchMemory, Set<string>] = [new Map(), new Set()];
-  for (const row of strays.filter(({ id }) => !sightings.has(id))) {
-    const sighting = await search(pass, getTrace(row), memory, taken);
-    if (sighting.kind === 'found') taken.add(sighting.event.id);
-    sightings.set(row.id, sighting);
+  const [cache, taken]: [ListingCache, Set<string>] = [new Map(), new Set()];
+  for (const row of missing.filter(({ id }) => !results.has(id))) {
+    const result = await search(pass, getIdentity(row), cache, taken);
+    if (result.kind === 'found') taken.add(result.event.id);
+    results.set(row.id, result);
   }
-  return sightings;
+  return results;
 }
 
 async function apply(
@@ -81,20 +84,16 @@ export async function refreshRange(pass: SyncPass, range: DateRange): Promise<bo
   const reading = await read(pass, chosen, range);
 
   // The plan is made from the rows as they are when it is applied, never from an earlier look.
-  const planAndApply = (sightings?: Map<string, Sighting>): Promise<RefreshPlan> =>
+  const planAndApply = (results?: Map<string, SearchResult>): Promise<RefreshPlan> =>
     pass.write(async (db) => {
-      const plan = planRefresh(
-        await getRowsForReading(db, reading),
-        reading,
-        sightings ?? new Map()
-      );
-      if (sightings || !plan.strays.length) await apply(db, plan, reading, chosen);
+      const plan = planRefresh(await getRowsForReading(db, reading), reading, results ?? new Map());
+      if (results || !plan.missing.length) await apply(db, plan, reading, chosen);
       return plan;
     });
 
   const first = await planAndApply();
-  const { changed } = first.strays.length
-    ? await planAndApply(await findStrays(pass, first.strays))
+  const { changed } = first.missing.length
+    ? await planAndApply(await findMissing(pass, first.missing))
     : first;
-  return changed.some(({ changes }) => changes.pending);
+  return changed.some(({ changes }) => changes.sync?.state === 'updating');
 }

@@ -36,17 +36,19 @@ async function renameCalendarId(db: Db, from: string, to: string): Promise<void>
     .execute();
   await db
     .updateTable('events')
-    .set({ deviceCalendarId: to, deviceEventId: sql`iif(linked, null, deviceEventId)` })
+    .set({
+      deviceCalendarId: to,
+      deviceEventId: sql`iif(json_extract(sync, '$.state') = 'restored', deviceEventId, null)`
+    })
     .where('deviceCalendarId', '=', from)
     .execute();
-  await db
-    .updateTable('events')
-    .set({ targetCalendarId: to })
-    .where('targetCalendarId', '=', from)
-    .execute();
-  for (const { id, attempt } of await getQueuedEvents(db)) {
-    if (attempt?.calendarId === from)
-      await updateEventRow(db, id, { attempt: { ...attempt, calendarId: to, eventId: null } });
+  for (const { id, sync } of await getQueuedEvents(db)) {
+    const renamed = { ...sync };
+    if (sync.copy?.calendarId === from)
+      renamed.copy = { ...sync.copy, calendarId: to, eventId: null };
+    if (renamed.state === 'creating' && renamed.calendarId === from) renamed.calendarId = to;
+    if (renamed.state === 'updating' && renamed.moveTo === from) renamed.moveTo = to;
+    if (getRealChanges(sync, renamed)) await updateEventRow(db, id, { sync: renamed });
   }
 }
 

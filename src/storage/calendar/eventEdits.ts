@@ -8,29 +8,27 @@ import {
   eventFormSchema,
   type EventRow
 } from '@/lib/records/calendar';
+import { getContent, toContentColumns } from '@/rules/calendar/content';
 import { getDefaultCalendarId, getFormWhen, isUsable } from '@/rules/calendar/eventForm';
-import { mergeEvent } from '@/rules/calendar/merge';
 import { generateMarker } from '@/rules/calendar/noteLine';
+import { type Resolution, resolve } from '@/rules/calendar/resolutions';
 import { generateRow } from '@/rules/calendar/rows';
-import { getContent, toContentColumns } from '@/rules/calendar/when';
+import { afterDelete, afterEdit, getBase } from '@/rules/calendar/syncState';
 import type { Db } from '@/storage/schema';
 import { getRealChanges } from '@/utils/changes';
 
 import { assignPerson, getAssignedPeople } from './assignments';
 import { getCalendars } from './calendars';
 import {
-  deleteEventRows,
   getEventRow,
   getHeldEvents,
+  getQueuedEvent,
   getQueuedEvents,
   insertEventRows,
   updateEventRow
 } from './events';
 import { getHousehold, getPeople } from './people';
-
-export type Resolution = 'mine' | 'theirs' | 'addAgain' | 'keepLocal' | 'discard';
-
-const QUEUED = { pending: true, held: false, problem: null, theirs: null };
+import { changeEventRow } from './rowChanges';
 
 async function getName(db: Db, personId: string | null): Promise<string | null> {
   return (await getPeople(db)).find(({ id }) => id === personId)?.name ?? null;
@@ -54,15 +52,12 @@ export async function createEvent(db: Db, fields: EventForm, hasAccess: boolean)
     when: getFormWhen(times),
     noteName: await getName(db, personId)
   });
-  const targetCalendarId = held ? null : calendarId;
   await insertEventRows(db, [
     {
       ...row,
       personId,
       marker: generateMarker(generateId()),
-      held,
-      targetCalendarId,
-      pending: !!targetCalendarId
+      sync: held ? { state: 'held', base: null } : afterEdit(row, null, calendarId)
     }
   ]);
   return row.id;
@@ -88,89 +83,55 @@ export async function editEvent(
     if (row.origin === 'phone') await assignPerson(db, row, after.personId);
     else [changes.personId, edits.noteName] = [after.personId, await getName(db, after.personId)];
   }
-  if (after.calendarId !== before.calendarId) {
-    await requireWritable(db, after.calendarId);
-    changes.targetCalendarId = after.calendarId;
-  }
-  if (!Object.keys({ ...edits, ...changes }).length) return;
+  const destination = after.calendarId === before.calendarId ? undefined : after.calendarId;
+  if (destination !== undefined) await requireWritable(db, destination);
+  else if (!Object.keys(edits).length) return;
 
   // A field that a refresh changed under the editor is compared with what the user saw.
   const seen = getContent(opened);
   const changedMeanwhile = Object.keys(getRealChanges(getContent(row), seen) ?? {}).filter(
     (field) => field in edits
   );
-  const synced = {
-    ...(row.synced ?? getContent(row)),
+  const base = {
+    ...(getBase(row) ?? getContent(row)),
     ...Object.fromEntries(
       changedMeanwhile.map((field) => [field, seen[field as keyof EventContent]])
     )
   };
-  const isForPhone = row.linked || !!row.attempt || !!{ ...row, ...changes }.targetCalendarId;
   await updateEventRow(db, row.id, {
     ...toContentColumns({ ...getContent(row), ...edits }),
     ...changes,
-    ...(isForPhone && QUEUED),
-    synced,
-    state: 'shown'
+    sync: afterEdit(row, base, destination)
   });
 }
 
-/** The row waits in the queue until the phone's copy is known to be gone. */
 export async function deleteEvent(db: Db, id: string): Promise<void> {
   const row = await getEventRow(db, id);
-  if (row?.linked || row?.attempt) await updateEventRow(db, id, { ...QUEUED, state: 'deleting' });
-  else await deleteEventRows(db, [id]);
+  if (row) await changeEventRow(db, row, afterDelete(row));
 }
 
 /** Someone else's event that is gone from the phone becomes the app's own. */
-async function detach(db: Db, row: EventRow): Promise<Partial<EventRow>> {
+async function takeOver(db: Db, row: EventRow): Promise<Partial<EventRow>> {
   const personId =
     row.personId ?? (await getAssignedPeople(db, [row])).get(row.deviceEventId) ?? null;
-  const marker = row.marker ?? generateMarker(generateId());
-  return {
-    origin: 'app',
-    linked: false,
-    deviceEventId: null,
-    deviceCalendarId: null,
-    sent: null,
-    personId,
-    marker
-  };
+  return { origin: 'app', personId, marker: row.marker ?? generateMarker(generateId()) };
 }
 
-/** The ways out of a problem. Each goes back through the queue, which checks the phone afresh. */
 export async function resolveProblem(db: Db, id: string, resolution: Resolution): Promise<void> {
-  const row = await getEventRow(db, id);
-  if (!row?.problem) return;
-  const changes: Partial<EventRow> = { ...QUEUED, state: 'shown' };
-  if (resolution === 'addAgain') {
-    Object.assign(changes, await detach(db, row), {
-      targetCalendarId: row.targetCalendarId ?? row.deviceCalendarId
-    });
-  } else if (resolution === 'keepLocal') {
-    Object.assign(changes, await detach(db, row), { targetCalendarId: null, attempt: null });
-  } else if (resolution === 'discard') {
-    Object.assign(changes, toContentColumns(row.synced ?? getContent(row)), {
-      targetCalendarId: null,
-      sent: null,
-      attempt: null
-    });
-  } else if (row.theirs) {
-    const { theirs } = row;
-    const { content, conflicts } = mergeEvent(row, theirs);
-    const taken = resolution === 'theirs' ? conflicts.map((field) => [field, theirs[field]]) : [];
-    Object.assign(changes, toContentColumns({ ...content, ...Object.fromEntries(taken) }), {
-      synced: theirs
-    });
-  }
-  await updateEventRow(db, id, changes);
+  const row = await getQueuedEvent(db, id);
+  if (!row?.sync.problem) return;
+  const leavesPhone = resolution === 'addAgain' || resolution === 'keepLocal';
+  await updateEventRow(db, id, {
+    ...(leavesPhone && (await takeOver(db, row))),
+    ...resolve(row, resolution)
+  });
 }
 
 /** Without access, events that have not reached the phone yet wait for the user's word. */
 export async function holdUnsentEvents(db: Db): Promise<void> {
-  for (const { id, linked, attempt, state, targetCalendarId } of await getQueuedEvents(db)) {
-    const isUnsent = !linked && !attempt && state === 'shown' && targetCalendarId;
-    if (isUnsent) await updateEventRow(db, id, { held: true, pending: false, problem: null });
+  for (const { id, sync } of await getQueuedEvents(db)) {
+    if (sync.state === 'creating' && !sync.copy && !sync.base)
+      await updateEventRow(db, id, { sync: { state: 'held', base: null } });
   }
 }
 
@@ -181,23 +142,12 @@ export async function releaseHeldEvents(
 ): Promise<void> {
   const { people, calendars } = await getHousehold(db);
   for (const row of await getHeldEvents(db)) {
-    const chosen = calendars.find(
-      (calendar) => calendar.id === row.targetCalendarId && isUsable(calendar)
-    );
-    const calendarId =
-      chosen?.id ??
-      getDefaultCalendarId(
-        calendars,
-        people.find(({ id }) => id === row.personId),
-        lastUsedId
-      );
-    const targetCalendarId = shouldPublish ? calendarId : null;
-    // A last-agreed copy makes the queue look for the marker before it creates anything.
+    const person = people.find(({ id }) => id === row.personId);
+    const calendarId = shouldPublish ? getDefaultCalendarId(calendars, person, lastUsedId) : null;
+    // A base makes the queue look for the marker before it creates anything.
+    const base = getBase(row) ?? getContent(row);
     await updateEventRow(db, row.id, {
-      held: false,
-      targetCalendarId,
-      pending: !!targetCalendarId,
-      synced: row.synced ?? getContent(row)
+      sync: calendarId ? afterEdit(row, base, calendarId) : { state: 'local', base }
     });
   }
 }

@@ -1,15 +1,18 @@
 import { type Expression, type ExpressionBuilder, sql, type SqlBool } from 'kysely';
 
 import type { EventRow } from '@/lib/records/calendar';
+import type { SyncState } from '@/lib/records/eventSync';
 import type { DateRange } from '@/lib/records/fields';
 import { getStem, readNoteLine } from '@/rules/calendar/noteLine';
 import type { Reading } from '@/rules/calendar/planRefresh';
+import { isQueued, QUEUED_STATES, type QueuedRow } from '@/rules/calendar/syncState';
 import { ZONE_SLACK_DAYS } from '@/rules/calendar/when';
 import type { Db, Tables } from '@/storage/schema';
 import { anyOf, insertRows, rowid } from '@/storage/sqlParts';
 import { widenRange } from '@/utils/dates';
 
-// The same text as the index, or SQLite would not use it.
+// The same text as the indexes, or SQLite would not use them.
+const STATE = sql<SyncState['state']>`json_extract(sync, '$.state')`;
 const MARKER_STEM = sql<string>`substr(marker, 1, 10)`;
 
 /** Stored dates are those of the zone in which a row was written, so this finds a few too many. */
@@ -46,19 +49,30 @@ export function getRowsForReading(db: Db, { range, events }: Reading): Promise<E
         isNear(row, range),
         row('deviceEventId', 'in', anyOf(ids)),
         row(MARKER_STEM, 'in', anyOf(stems)),
-        row('pending', '=', true)
+        row(STATE, 'in', QUEUED_STATES)
       ])
     )
     .execute();
 }
 
-/** The queue is the rows with a change pending. */
-export function getQueuedEvents(db: Db): Promise<EventRow[]> {
-  return db.selectFrom('events').selectAll().where('pending', '=', true).orderBy(rowid).execute();
+/** The queue is the rows with a change waiting. */
+export async function getQueuedEvents(db: Db): Promise<QueuedRow[]> {
+  const rows = await db
+    .selectFrom('events')
+    .selectAll()
+    .where(STATE, 'in', QUEUED_STATES)
+    .orderBy(rowid)
+    .execute();
+  return rows.filter(isQueued);
+}
+
+export async function getQueuedEvent(db: Db, id: string): Promise<QueuedRow | null> {
+  const row = await getEventRow(db, id);
+  return row && isQueued(row) ? row : null;
 }
 
 export function getHeldEvents(db: Db): Promise<EventRow[]> {
-  return db.selectFrom('events').selectAll().where('held', '=', true).orderBy(rowid).execute();
+  return db.selectFrom('events').selectAll().where(STATE, '=', 'held').orderBy(rowid).execute();
 }
 
 /** Those of the phone's event ids that some row already stands for. */
@@ -67,8 +81,7 @@ export async function getTakenEventIds(db: Db, ids: string[]): Promise<Set<strin
     .selectFrom('events')
     .select('deviceEventId')
     .where('deviceEventId', 'in', anyOf(ids))
-    .where('linked', '=', true)
-    .where('state', '!=', 'gone')
+    .where(STATE, 'in', ['shared', 'updating', 'deleting'])
     .execute();
   return new Set(rows.map(({ deviceEventId }) => deviceEventId));
 }

@@ -1,9 +1,10 @@
 import {
   type CalendarRow,
   calendarStateSchema,
+  eventLinkSchema,
+  eventPersonLinkSchema,
   type EventPersonRow,
-  type EventRow,
-  eventSyncSchema
+  type EventRow
 } from '@/lib/records/calendar';
 
 /** The calendar's rows as they are stored, with what a backup leaves out. */
@@ -13,4 +14,4 @@ export type CalendarTables = {
   eventPeople: EventPersonRow;
 };
 
-export const calendarLocalSchemas = [calendarStateSchema, eventSyncSchema];
+export const calendarLocalSchemas = [calendarStateSchema, eventLinkSchema, eventPersonLinkSchema];

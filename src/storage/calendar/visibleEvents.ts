@@ -17,7 +17,7 @@ import { getEventRow, getEventRowsNear } from './events';
 /** The app's own events always show. A deletion that is stuck shows again, to be dealt with. */
 function isVisible(row: EventRow, { calendars }: Household): boolean {
   if (isCached(row)) return calendars.some(({ id, shown }) => shown && id === row.deviceCalendarId);
-  return row.state === 'shown' || needsAttention(row);
+  return !['deleting', 'gone'].includes(row.sync.state) || needsAttention(row);
 }
 
 async function present(db: Db, rows: EventRow[], household: Household): Promise<ShownEvent[]> {
