@@ -5,6 +5,7 @@ import { calendarAccessAtom, syncFailureAtom } from '@/atoms/calendar';
 import { deviceCalendar } from '@/device/deviceCalendar';
 import { onForeground } from '@/device/lifecycle';
 import { type CalendarSync, createCalendarSync } from '@/services/calendar/sync';
+import { afterPaint } from '@/utils/afterPaint';
 
 import { useDatabase } from './DatabaseProvider';
 
@@ -26,10 +27,8 @@ export default function SyncProvider({ children }: { children: ReactNode }): Rea
     })
   );
 
-  useEffect(() => {
-    void sync.run();
-    return onForeground(() => void sync.run());
-  }, [sync]);
+  useEffect(() => afterPaint(() => void sync.run()), [sync]);
+  useEffect(() => onForeground(() => void sync.run()), [sync]);
 
   return <SyncContext value={sync}>{children}</SyncContext>;
 }

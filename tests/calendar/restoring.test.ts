@@ -15,10 +15,10 @@ test('18: on another phone no link is trusted until it matches, and nothing queu
   const { family } = await setUpFamily();
   const mia = await app.addPerson('Mia');
   for (const [index, title] of ['Shared', 'Edited', 'Deleted', 'Unmatched', 'Moved'].entries())
-    await app.add(title, `2027-06-1${index}`, family, { personId: mia });
+    await app.add(title, `2027-06-1${index}`, family, { personIds: [mia] });
   phone.addEvent(family, allDay('Theirs', '2027-06-20'));
   await app.view('2027-06');
-  await app.edit('Theirs', { personId: mia });
+  await app.edit('Theirs', { personIds: [mia] });
   await app.edit('Edited', { title: 'Edited, queued' });
   await app.remove('Deleted');
   await app.add('Never sent', '2027-06-21', family);
@@ -53,7 +53,7 @@ test('18: on another phone no link is trusted until it matches, and nothing queu
   expect([writesAmong(calls), simulated.state.events]).toEqual([[], before]);
   const shown = (await app.events()).filter(({ title }) => !title.startsWith('Stranger'));
   expect(
-    shown.map(({ title, row, person }) => [title, row.sync.state === 'shared', person?.name])
+    shown.map(({ title, row, people }) => [title, row.sync.state === 'shared', people[0]?.name])
   ).toEqual([
     ['Shared, renamed', true, 'Mia'],
     ['Edited', true, 'Mia'],

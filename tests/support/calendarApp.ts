@@ -1,13 +1,14 @@
 // The calendar without its screens: real SQLite, the real sync and adapter, the simulated phone.
 import { createCalendarAdapter } from '@/device/calendarAdapter';
 import { imitateCalendarLibrary } from '@/device/simulated/calendarLibrary';
-import { generateEventForm, toEventForm } from '@/rules/calendar/eventForm';
+import { generateEventForm } from '@/rules/calendar/eventForm';
 import { getEventStatus } from '@/rules/calendar/status';
 import { createCalendarSync } from '@/services/calendar/sync';
 import { getCalendars, updateCalendar } from '@/storage/calendar/calendars';
-import { createEvent, deleteEvent, editEvent, resolveProblem } from '@/storage/calendar/eventEdits';
+import { createEvent, deleteEvent, editEvent } from '@/storage/calendar/eventEdits';
 import { getHousehold, getPeople, savePerson } from '@/storage/calendar/people';
-import { getShownEvents } from '@/storage/calendar/visibleEvents';
+import { getOpenedEvent, getShownEvents } from '@/storage/calendar/visibleEvents';
+import { cancelChange, getWaitingChanges, resolveProblem } from '@/storage/calendar/waitingChanges';
 import { beginWork, openDatabase } from '@/storage/database';
 import { getMonthRange } from '@/utils/dates';
 
@@ -23,10 +24,14 @@ export const app = {
   sync: null,
   news: {},
   /** A cold start. Whatever the last one was awaiting never resumes. */
-  async launch() {
+  async launch(timeoutMs = null) {
     disk.crash();
     app.db = await openDatabase('journal.db');
-    const adapter = createCalendarAdapter(imitateCalendarLibrary(simulated), simulated.platform, null);
+    const adapter = createCalendarAdapter(
+      imitateCalendarLibrary(simulated),
+      simulated.platform,
+      timeoutMs
+    );
     app.sync = createCalendarSync(app.db, adapter, (news) => Object.assign(app.news, news));
   },
   write: (work) => beginWork(app.db)(work),
@@ -36,15 +41,16 @@ export const app = {
     for (const id of ids) await updateCalendar(app.db, id, { shown: true });
   },
   async addPerson(name, deviceCalendarId = null) {
-    await savePerson(app.db, { name, color: '#8133B8', deviceCalendarId });
+    await savePerson(app.db, { name, color: '#8133B8', deviceCalendarId, ownsCalendar: true });
     return (await getPeople(app.db)).at(-1).id;
   },
   add: (title, date, calendarId, fields = {}) =>
-    app.write((db) =>
+    app.write(async (db) =>
       createEvent(
         db,
         { ...generateEventForm(date, calendarId), title, ...fields },
-        app.news.access === 'granted'
+        app.news.access === 'granted',
+        await getCalendars(db)
       )
     ),
   events: async (range = ALWAYS, db = app.db) => getShownEvents(db, range, await getHousehold(db)),
@@ -54,22 +60,47 @@ export const app = {
     expect(found).toHaveLength(1);
     return found[0];
   },
-  async edit(title, changes) {
-    const { row, person } = await app.find(title);
-    const form = toEventForm(row, person?.id ?? null);
-    await app.write((db) => editEvent(db, row, form, { ...form, ...changes }));
+  /** The dates of a series, or of several events with one title. */
+  dates: async (title, range = ALWAYS) =>
+    (await app.events(range)).flatMap((event) => (event.title === title ? event.from : [])),
+  whose: async (title) => (await app.open(title)).event.people.map(({ name }) => name),
+  /** Opens the sheet of the event's first date, or of the given one. */
+  async open(title, date = undefined) {
+    const events = await app.events();
+    const { id } = events.find((each) => each.title === title && each.from === (date ?? each.from));
+    return getOpenedEvent(app.db, id);
   },
-  async remove(title) {
-    const { row } = await app.find(title);
-    await app.write((db) => deleteEvent(db, row.id));
+  save: (opened, changes, scope = undefined) =>
+    app.write((db) => editEvent(db, opened, { ...opened.form, ...changes }, scope)),
+  edit: async (title, changes, { date, scope } = {}) =>
+    app.save(await app.open(title, date), changes, scope),
+  async remove(title, { date, scope } = {}) {
+    const opened = await app.open(title, date);
+    await app.write((db) => deleteEvent(db, opened, scope));
   },
   async resolve(title, resolution) {
-    const { row } = await app.find(title);
-    await app.write((db) => resolveProblem(db, row.id, resolution));
+    const { event, waysOut } = await app.open(title);
+    expect(waysOut.map((way) => way.resolution)).toContain(resolution);
+    await app.write((db) => resolveProblem(db, event.id, resolution));
+  },
+  waiting: () => getWaitingChanges(app.db),
+  async cancel(title) {
+    const { id } = (await app.waiting()).find((each) => each.title === title && each.canCancel);
+    await app.write((db) => cancelChange(db, id));
   },
   status: async (title) =>
-    getEventStatus((await app.find(title)).row, await getCalendars(app.db), app.news.access)
+    getEventStatus((await app.open(title)).event.row, await getCalendars(app.db), app.news.access)
 };
+
+export const isIos = simulated.platform === 'ios';
+
+/** Runs the tests on this preset's phone, and on iOS also on one whose lookup by id always misses. */
+export function describeOnEachPhone(tests) {
+  describe.each(isIos ? ['works', 'misses'] : ['works'])('where lookup by id %s', (lookup) => {
+    beforeEach(() => void (simulated.state.quirks.lookupMisses = lookup === 'misses'));
+    tests();
+  });
+}
 
 /** Access granted, and two calendars chosen. */
 export async function setUpFamily() {
@@ -113,3 +144,11 @@ export const writesAmong = (calls) =>
   calls.filter((name) => ['createEvent', 'update', 'delete'].includes(name));
 
 export const onPhone = () => phone.events().map(({ title }) => title);
+
+export const idOf = (title) => phone.events().find((event) => event.title === title).id;
+
+/** The phone's only event, as it is stored. */
+export function theEvent() {
+  expect(simulated.state.events).toHaveLength(1);
+  return simulated.state.events[0];
+}

@@ -5,8 +5,9 @@ import type { EventContent, EventRow } from '@/lib/records/calendar';
 import { getContent } from './content';
 import { getSentOutcomes } from './merge';
 import { getStem, readNoteLine } from './noteLine';
+import { isCached } from './rows';
+import { isDateOf } from './series';
 import { getBase, getCalendarId, getCopy, isLinked } from './syncState';
-import { isSameWhen } from './when';
 
 /** All that an event can be recognised by. */
 export type Identity = {
@@ -22,8 +23,6 @@ export type Identity = {
   versions: [EventContent, ...EventContent[]];
   /** It was in that calendar, so an unmarked event there with its title and time is taken for it. */
   wasShared: boolean;
-  /** A marked event at another time may be family's copy, which must never be deleted. */
-  isForDeletion: boolean;
 };
 
 /** Extras come only with a lookup by id. */
@@ -33,16 +32,22 @@ export type SearchResult =
 type Test = (identity: Identity, event: DeviceEvent) => boolean;
 
 const hasTime: Test = ({ versions }, { when }) =>
-  versions.some((version) => isSameWhen(version.when, when));
+  versions.some((version) => isDateOf(version, when));
 const hasTitle: Test = ({ versions }, { title }) =>
   versions.some((version) => version.title === title);
 const hasCalendar: Test = ({ calendarId }, event) => event.calendarId === calendarId;
 const hasExactMarker: Test = ({ marker }, { notes }) => readNoteLine(notes).marker === marker;
+const isUnchanged: Test = (_identity, { isChanged }) => !isChanged;
 const isMarked: Test = (_identity, { notes }) => !!readNoteLine(notes).marker;
+
+/** All the occurrences of a series count as one event. */
+export function getEventKey({ id, seriesId }: DeviceEvent): string {
+  return seriesId ?? id;
+}
 
 /** A live id wins, even with the marker erased, unless it plainly names some other event now. */
 export const hasLiveId: Test = (identity, event) => {
-  if (event.id !== identity.eventId) return false;
+  if (getEventKey(event) !== identity.eventId) return false;
   const { marker } = readNoteLine(event.notes);
   if (marker && identity.marker) return getStem(marker) === getStem(identity.marker);
   if (!hasCalendar(identity, event)) return false;
@@ -51,21 +56,27 @@ export const hasLiveId: Test = (identity, event) => {
 
 const couldMatch: Test = (identity, event) => {
   if (hasLiveId(identity, event)) return true;
-  if (event.seriesId) return false;
   const { marker } = readNoteLine(event.notes);
   if (!marker)
     return (
       identity.wasShared && [hasCalendar, hasTime, hasTitle].every((has) => has(identity, event))
     );
   if (!identity.marker || marker === identity.copyMarker) return false;
-  if (identity.isForDeletion && !hasTime(identity, event)) return false;
   return identity.needsExactMarker
     ? marker === identity.marker
     : getStem(marker) === getStem(identity.marker);
 };
 
 // Family's copy of an event has its marker too, but usually another time or title.
-const TIE_BREAKERS = [hasLiveId, isMarked, hasTime, hasTitle, hasExactMarker, hasCalendar];
+const TIE_BREAKERS = [
+  hasLiveId,
+  isMarked,
+  hasTime,
+  hasTitle,
+  hasExactMarker,
+  hasCalendar,
+  isUnchanged
+];
 
 export function getIdentity(row: EventRow): Identity {
   const base = getBase(row) ?? getContent(row);
@@ -75,8 +86,7 @@ export function getIdentity(row: EventRow): Identity {
     marker: row.marker,
     copyMarker: getCopy(row)?.marker,
     versions: [base, ...getSentOutcomes(row).map((sent) => ({ ...base, ...sent }))],
-    wasShared: isLinked(row),
-    isForDeletion: row.sync.state === 'deleting'
+    wasShared: !!row.deviceCalendarId
   };
 }
 
@@ -90,8 +100,7 @@ export function getCopyIdentity(row: EventRow): Identity | null {
     marker: copy.marker,
     needsExactMarker: true,
     versions: [copy.content],
-    wasShared: false,
-    isForDeletion: row.sync.state === 'deleting' && !!copy.eventId
+    wasShared: false
   };
 }
 
@@ -115,22 +124,30 @@ export function indexCandidates(events: DeviceEvent[]): (identity: Identity) => 
   const index = new Map<string | null, DeviceEvent[]>();
   for (const event of events) {
     const { marker } = readNoteLine(event.notes);
-    for (const key of [event.id, marker ? getStem(marker) : getTitleKey(event)]) {
+    const titleKey = event.seriesId ? event.title : getTitleKey(event);
+    for (const key of [getEventKey(event), marker ? getStem(marker) : titleKey]) {
       const alike = index.get(key);
       if (alike) alike.push(event);
       else index.set(key, [event]);
     }
   }
   return ({ eventId, marker, versions }) =>
-    [eventId, marker && getStem(marker), ...versions.map(getTitleKey)].flatMap(
-      (key) => index.get(key) ?? []
-    );
+    [
+      eventId,
+      marker && getStem(marker),
+      ...versions.flatMap((each) => [each.title, getTitleKey(each)])
+    ].flatMap((key) => index.get(key) ?? []);
 }
 
+/** The app's own event keeps its marker when family erases it, in case it is written again. */
 export function getLink(
   row: EventRow,
   event: DeviceEvent
-): Pick<EventRow, 'deviceEventId' | 'deviceCalendarId' | 'marker'> {
-  const marker = readNoteLine(event.notes).marker ?? row.marker;
-  return { deviceEventId: event.id, deviceCalendarId: event.calendarId, marker };
+): Pick<EventRow, 'deviceEventId' | 'deviceCalendarId' | 'seriesId' | 'marker'> {
+  return {
+    deviceEventId: getEventKey(event),
+    deviceCalendarId: event.calendarId,
+    seriesId: event.seriesId,
+    marker: readNoteLine(event.notes).marker ?? (isCached(row) ? null : row.marker)
+  };
 }

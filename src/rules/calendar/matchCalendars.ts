@@ -61,3 +61,14 @@ export function matchCalendars(stored: CalendarRow[], listed: PhoneCalendar[]): 
 
   return { calendars: [...present, ...absent], newIds };
 }
+
+/** The calendar that an editor showed, under the id that it has now. */
+export function findSameCalendar(
+  seen: CalendarRow,
+  stored: CalendarRow[]
+): CalendarRow | undefined {
+  return LIKENESSES.flatMap((isAlike) => {
+    const alike = stored.filter((calendar) => isAlike(seen, { ...calendar, staleReason: null }));
+    return alike.length === 1 ? alike : [];
+  })[0];
+}

@@ -3,7 +3,9 @@ import type { EventPersonRow } from '@/lib/records/calendar';
 import { getRealChanges } from '@/utils/changes';
 import { groupBy } from '@/utils/lists';
 
-type Anchor = Omit<EventPersonRow, 'id' | 'personId'>;
+type Anchor = Omit<EventPersonRow, 'id' | 'personId' | 'personIds'>;
+
+export type AssignmentChange = { id: string; changes: Partial<Anchor> };
 
 /** How an assignment names its event: by id while that holds, and else by title and start. */
 export function getAnchor({
@@ -30,9 +32,9 @@ function getTitleKey({ deviceCalendarId, start, title }: Anchor): string {
 export function planAssignments(
   assignments: EventPersonRow[],
   events: DeviceEvent[]
-): { id: string; changes: Partial<Anchor> }[] {
+): AssignmentChange[] {
   if (!assignments.length) return [];
-  const anchors = events.map(getAnchor);
+  const anchors = events.filter(({ isChanged }) => !isChanged).map(getAnchor);
   const byId = groupBy(anchors, ({ deviceEventId }) => deviceEventId);
   const taken = new Set(
     assignments.filter(({ linked }) => linked).map(({ deviceEventId }) => deviceEventId)

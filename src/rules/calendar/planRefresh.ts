@@ -1,12 +1,15 @@
+// What a refresh changes in the app. It never asks for a write to the phone.
 import type { DeviceEvent } from '@/lib/deviceTypes';
 import type { EventRow } from '@/lib/records/calendar';
 import type { DateRange } from '@/lib/records/fields';
 import { getRealChanges } from '@/utils/changes';
+import { groupBy } from '@/utils/lists';
 
-import { getPhoneContent, toContentColumns } from './content';
+import { getContent, getContentChanges, getPhoneContent } from './content';
 import {
   chooseMatch,
   getCopyIdentity,
+  getEventKey,
   getIdentity,
   getLink,
   hasLiveId,
@@ -14,141 +17,196 @@ import {
   indexCandidates,
   type SearchResult
 } from './identity';
-import { generateRow, isCached } from './rows';
-import { afterRelink, getBase, isLinked, isQueued } from './syncState';
-import { getSpan, getWhen, isSameWhen, overlaps } from './when';
+import { generateRow, isCached, isSharedSeries } from './rows';
+import { isDateOf, listSeriesDates } from './series';
+import { afterRelink, amend, getBase, isLinked, isQueued, type QueuedRow } from './syncState';
+import { getSpan, getWhen, overlaps } from './when';
 
 /** What the phone returned. Only the calendars whose read succeeded are named. */
-export type Reading = { range: DateRange; calendarIds: string[]; events: DeviceEvent[] };
+export type Listing = { range: DateRange; calendarIds: string[]; events: DeviceEvent[] };
 
 export type RefreshPlan = {
   added: DeviceEvent[];
-  changed: { id: string; changes: Partial<EventRow> }[];
+  changed: { row: EventRow; changes: Partial<EventRow> }[];
   droppedIds: string[];
-  /** The app's own events that the reading does not account for. They need a closer look. */
+  /** The app's own events that the listing does not account for. They need a search. */
   missing: EventRow[];
 };
 
-function getOccurrenceKey(id: string | null, seriesId: string | null, start: string): string {
-  return seriesId ? `${id} ${start}` : `${id}`;
-}
+/** The listed events that no row stands for yet. A series is there once, by one of its dates. */
+type Pool = {
+  free: Map<string, DeviceEvent>;
+  claim: (identity: Identity | null) => DeviceEvent | undefined;
+};
 
 export function generateCachedRow(id: string, event: DeviceEvent): EventRow {
   const row = generateRow(id, getPhoneContent(event));
+  const isOccurrence = !!event.seriesId;
   return {
     ...row,
     ...getLink(row, event),
     origin: 'phone',
-    seriesId: event.seriesId,
+    isOccurrence,
     sync: { state: 'shared' }
   };
 }
 
+function createPool(events: DeviceEvent[]): Pool {
+  const free = new Map<string, DeviceEvent>();
+  for (const event of events) {
+    const key = getEventKey(event);
+    if (free.get(key)?.isChanged ?? true) free.set(key, event);
+  }
+  let getCandidates: ReturnType<typeof indexCandidates> | undefined;
+  return {
+    free,
+    claim(identity) {
+      if (!identity) return undefined;
+      getCandidates ??= indexCandidates(events.filter((each) => free.has(getEventKey(each))));
+      const candidates = getCandidates(identity).filter((each) => free.has(getEventKey(each)));
+      const event = chooseMatch(identity, candidates);
+      if (event) free.delete(getEventKey(event));
+      return event;
+    }
+  };
+}
+
+function isExpected(row: EventRow, { range, calendarIds }: Listing): boolean {
+  const dates = row.isOccurrence ? [{ when: getWhen(row) }] : listSeriesDates(row, range);
+  return (
+    calendarIds.includes(row.deviceCalendarId ?? '') &&
+    dates.some(({ when }) => overlaps(getSpan(when), range))
+  );
+}
+
+function change(plan: RefreshPlan, row: EventRow, wanted: Partial<EventRow>): void {
+  const changes = getRealChanges(row, wanted);
+  if (changes) plan.changed.push({ row, changes });
+}
+
 /** With nothing queued the phone's version wins. An edit made while unlinked is queued instead. */
-function follow(row: EventRow, event: DeviceEvent): Partial<EventRow> {
+function follow(row: EventRow, event: DeviceEvent, isLookedUp: boolean = false): Partial<EventRow> {
   const link = { ...getLink(row, event), sync: afterRelink(row) };
-  if (getBase(row)) return link;
-  const content = getPhoneContent(event);
-  // Travel changes no stored date, so the time columns are left alone while the instants hold.
-  const isSameTime = isSameWhen(getWhen(row), event.when);
-  const columns = isSameTime
-    ? { title: content.title, noteName: content.noteName }
-    : toContentColumns(content);
-  return { ...link, ...columns, seriesId: event.seriesId };
+  const isSeries = !!event.seriesId && !row.isOccurrence;
+  if (getBase(row) || (isSeries && event.isChanged)) return link;
+  const content = getPhoneContent(event, row.alerts);
+  // Only a lookup tells when a series begins.
+  if (isSeries && !isLookedUp) content.when = getWhen(row);
+  return { ...link, ...getContentChanges(row, content) };
 }
 
-function isCovered(row: EventRow, { range, calendarIds }: Reading): boolean {
-  return calendarIds.includes(row.deviceCalendarId ?? '') && overlaps(getSpan(getWhen(row)), range);
+/** A queued row is the queue's to change. Here it only keeps its events from showing twice. */
+function planQueued(plan: RefreshPlan, row: QueuedRow, pool: Pool, live?: DeviceEvent): string[] {
+  const copy = pool.claim(getCopyIdentity(row));
+  const original = live ?? pool.claim(getIdentity(row));
+  if (copy && row.sync.copy)
+    change(plan, row, amend(row, { copy: { ...row.sync.copy, eventId: getEventKey(copy) } }));
+  return [copy, !isSharedSeries(row) && original].flatMap((each) =>
+    each ? getEventKey(each) : []
+  );
 }
 
-/** Gives each listed event to at most one row. The app's own rows choose before cached ones. */
-function matchByLiveId(rows: EventRow[], free: Set<DeviceEvent>): Map<EventRow, DeviceEvent> {
-  const byKey = new Map<string, DeviceEvent[]>();
-  for (const event of free) {
-    const key = getOccurrenceKey(event.id, event.seriesId, event.when.start);
-    byKey.set(key, [...(byKey.get(key) ?? []), event]);
+function planSearched(plan: RefreshPlan, row: EventRow, pool: Pool, result: SearchResult): void {
+  if (result.kind === 'found') {
+    pool.free.delete(getEventKey(result.event));
+    change(plan, row, follow(row, result.event, !!result.extras));
+  } else {
+    // A restored event that is not on this phone stays, and is no longer searched for by its date.
+    change(plan, row, isLinked(row) ? { sync: { state: 'gone' } } : { deviceEventId: null });
   }
-  const matches = new Map<EventRow, DeviceEvent>();
-  for (const row of [...rows.filter((each) => !isCached(each)), ...rows.filter(isCached)]) {
-    const key = getOccurrenceKey(row.deviceEventId, row.seriesId, getWhen(row).start);
-    const event = byKey.get(key)?.find((each) => free.has(each));
-    if (!event || !(isCached(row) || hasLiveId(getIdentity(row), event))) continue;
-    matches.set(row, event);
-    free.delete(event);
-  }
-  return matches;
 }
 
-/** What a refresh changes in the app. It never asks for a write to the phone. */
-export function planRefresh(
+function planLive(plan: RefreshPlan, row: EventRow, event: DeviceEvent): void {
+  const changes = follow(row, event);
+  change(plan, row, changes);
+  const isOffRule =
+    !!event.seriesId &&
+    !event.isChanged &&
+    !isDateOf(getContent({ ...row, ...changes }), event.when);
+  if (isOffRule) plan.missing.push(row);
+}
+
+/** An occurrence is known by its series and start, and after a resync by its title and start. */
+function planOccurrences(
+  plan: RefreshPlan,
   rows: EventRow[],
-  reading: Reading,
+  events: DeviceEvent[],
+  listing: Listing
+): void {
+  const free = new Set(events);
+  const byStart = groupBy(events, ({ calendarId, when }) => `${calendarId} ${when.start}`);
+  function claim(row: EventRow, isAlike: (event: DeviceEvent) => boolean): boolean {
+    const event = byStart
+      .get(`${row.deviceCalendarId} ${getWhen(row).start}`)
+      ?.find((each) => free.has(each) && isAlike(each));
+    if (event && !isQueued(row)) change(plan, row, follow(row, event));
+    return !!event && free.delete(event);
+  }
+  const unmatched = rows
+    .filter((row) => !claim(row, ({ seriesId }) => seriesId === row.deviceEventId))
+    .filter((row) => !claim(row, ({ title }) => title === row.title));
+  for (const row of unmatched)
+    if (isCached(row) && isExpected(row, listing)) plan.droppedIds.push(row.id);
+  plan.added = plan.added.concat([...free]);
+}
+
+/** `results` holds the searches for the rows that an earlier plan named as missing. */
+export function planRefresh(
+  allRows: EventRow[],
+  listing: Listing,
   results: Map<string, SearchResult>
 ): RefreshPlan {
   const plan: RefreshPlan = { added: [], changed: [], droppedIds: [], missing: [] };
-  const free = new Set(reading.events);
-  const matches = matchByLiveId(rows, free);
-  const getCandidates = indexCandidates([...free]);
+  const pool = createPool(listing.events);
+  const listedKeys = new Set(pool.free.keys());
+  const rows = allRows.filter(
+    ({ isOccurrence, sync }) => !isOccurrence && sync.state !== 'leftBehind'
+  );
+  const [cached, others] = [rows.filter(isCached), rows.filter((row) => !isCached(row))];
 
-  function claim(identity: Identity | null): DeviceEvent | undefined {
-    const event =
-      identity &&
-      chooseMatch(
-        identity,
-        getCandidates(identity).filter((each) => free.has(each) && !each.seriesId)
-      );
-    if (event) free.delete(event);
-    return event ?? undefined;
+  // Live ids are matched before anything else, and the app's own rows before cached ones.
+  const live = new Map<EventRow, DeviceEvent>();
+  for (const row of [...others, ...cached]) {
+    const event = pool.free.get(row.deviceEventId ?? '');
+    if (!event || !(isCached(row) ? !event.seriesId : hasLiveId(getIdentity(row), event))) continue;
+    live.set(row, event);
+    pool.free.delete(getEventKey(event));
   }
 
-  function change(row: EventRow, wanted: Partial<EventRow>): void {
-    const changes = getRealChanges(row, wanted);
-    if (changes) plan.changed.push({ id: row.id, changes });
-  }
-
-  function planUnmatchedOwn(row: EventRow): void {
-    const result = results.get(row.id);
-    if (result?.kind === 'found' && !result.event.seriesId) {
-      claim({
-        ...getIdentity(row),
-        eventId: result.event.id,
-        calendarId: result.event.calendarId,
-        marker: null,
-        wasShared: false
-      });
-      change(row, follow(row, result.event));
-    } else if (result && result.kind !== 'unknown') {
-      // A restored event that has no twin on this phone stays, as a local one.
-      change(row, isLinked(row) ? { sync: { state: 'gone' } } : { deviceEventId: null });
+  const hiddenKeys = new Set(
+    others.filter(isQueued).flatMap((row) => planQueued(plan, row, pool, live.get(row)))
+  );
+  for (const row of others.filter((each) => !isQueued(each))) {
+    const [result, event] = [results.get(row.id), live.get(row)];
+    if (result?.kind === 'found' || (result?.kind === 'gone' && !event)) {
+      planSearched(plan, row, pool, result);
+    } else if (event) {
+      planLive(plan, row, event);
     } else {
-      const hasTwin = !!claim(getIdentity(row));
-      const isExpected =
-        row.sync.state !== 'gone' &&
-        (isLinked(row) || !!row.deviceEventId) &&
-        isCovered(row, reading);
-      if (hasTwin || isExpected) plan.missing.push(row);
+      const { state } = row.sync;
+      const shouldBeThere = state === 'shared' || (state === 'restored' && !!row.deviceEventId);
+      if (pool.claim(getIdentity(row)) || (shouldBeThere && isExpected(row, listing)))
+        plan.missing.push(row);
     }
   }
 
-  // Queued rows are the queue's to change. They only keep their events from showing twice.
-  for (const row of rows.filter(isQueued)) {
-    claim(getCopyIdentity(row));
-    if (!matches.has(row)) claim(getIdentity(row));
+  for (const [key, { seriesId }] of pool.free) if (seriesId) pool.free.delete(key);
+  for (const row of cached) {
+    const isInView = live.has(row) || isExpected(row, listing);
+    const event = live.get(row) ?? (isInView ? pool.claim(getIdentity(row)) : undefined);
+    if (event) change(plan, row, follow(row, event));
+    else if (isInView || listedKeys.has(row.deviceEventId ?? '')) plan.droppedIds.push(row.id);
   }
-  const settled = rows.filter((row) => !isQueued(row));
-  for (const row of settled.filter((each) => !isCached(each))) {
-    const event = matches.get(row);
-    if (event) change(row, follow(row, event));
-    else planUnmatchedOwn(row);
-  }
-  const listedIds = new Set(reading.events.map(({ id }) => id));
-  for (const row of settled.filter(isCached)) {
-    const isExpected = isCovered(row, reading);
-    const event =
-      matches.get(row) ?? (isExpected && !row.seriesId ? claim(getIdentity(row)) : undefined);
-    if (event) change(row, follow(row, event));
-    else if (isExpected || (!row.seriesId && listedIds.has(row.deviceEventId ?? '')))
-      plan.droppedIds.push(row.id);
-  }
-  return { ...plan, added: [...free] };
+  plan.added = [...pool.free.values()];
+
+  const occurrences = listing.events.filter(
+    ({ seriesId }) => seriesId && !hiddenKeys.has(seriesId)
+  );
+  planOccurrences(
+    plan,
+    allRows.filter(({ isOccurrence }) => isOccurrence),
+    occurrences,
+    listing
+  );
+  return plan;
 }

@@ -1,7 +1,14 @@
+// A row of `events` is a one-off event, a whole series, or one occurrence that the phone listed.
 import type { EventContent, EventRow } from '@/lib/records/calendar';
+import type { DateRange } from '@/lib/records/fields';
 
-import { toContentColumns } from './content';
-import { isQueued } from './syncState';
+import { getChangedFields, pickFields, toContentColumns } from './content';
+import { generateDateId, listSeriesDates } from './series';
+import { getProblem } from './syncState';
+import { toWhenColumns } from './when';
+
+/** The fields that a change to a whole series passes on to each of its dates. */
+export type Details = Partial<Omit<EventContent, 'when' | 'repeat'>>;
 
 /** A row that has nothing queued and has never been on a phone. */
 export function generateRow(id: string, content: EventContent): EventRow {
@@ -9,21 +16,60 @@ export function generateRow(id: string, content: EventContent): EventRow {
     id,
     ...toContentColumns(content),
     personId: null,
+    personIds: null,
     deviceEventId: null,
     deviceCalendarId: null,
     marker: null,
+    skippedDates: [],
+    parentId: null,
+    keptLocal: true,
     origin: 'app',
     seriesId: null,
+    isOccurrence: false,
     sync: { state: 'local', base: null }
   };
 }
 
-/** Someone else's event with no change queued: only a copy of what the phone holds. */
-export function isCached(row: EventRow): boolean {
-  return row.origin === 'phone' && !isQueued(row);
+/** Stands in for the phone's listing of a new series, until a refresh has read it. */
+export function generateOccurrences(series: EventRow, range: DateRange): EventRow[] {
+  return listSeriesDates(series, range).map(({ date, when }) => ({
+    ...series,
+    ...toWhenColumns(when),
+    id: generateDateId(series.id, date),
+    personId: null,
+    personIds: null,
+    origin: 'phone',
+    isOccurrence: true,
+    sync: { state: 'shared' }
+  }));
 }
 
-/** Repeating events are assigned a person as a whole series. */
-export function getAssignmentKey({ seriesId, deviceEventId }: EventRow): string | null {
-  return seriesId ?? deviceEventId;
+/** Someone else's series has a row of its own only while a change to it waits. */
+export function generateSeriesRow(occurrence: EventRow): EventRow {
+  const id = `${occurrence.id}:series`;
+  return { ...occurrence, id, isOccurrence: false, sync: { state: 'shared' } };
+}
+
+/** Only a copy of what the phone holds, with no change waiting. */
+export function isCached({ origin, sync }: EventRow): boolean {
+  return origin === 'phone' && sync.state === 'shared';
+}
+
+/** The row for a whole series in the phone's calendar. */
+export function isSharedSeries({ seriesId, isOccurrence }: EventRow): boolean {
+  return !!seriesId && !isOccurrence;
+}
+
+/** A shared series is shown by its occurrences, unless the phone has lost them. */
+export function isShownByOccurrences(row: EventRow): boolean {
+  return isSharedSeries(row) && getProblem(row) !== 'deleted';
+}
+
+export function getSeriesKey({ deviceCalendarId, seriesId }: EventRow): string {
+  return `${deviceCalendarId} ${seriesId}`;
+}
+
+export function getChangedDetails(before: EventContent, after: EventContent): Details {
+  const { when, repeat, ...details } = pickFields(after, getChangedFields(before, after));
+  return details;
 }

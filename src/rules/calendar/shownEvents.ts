@@ -1,81 +1,149 @@
-import type { CalendarRow, EventRow, Person } from '@/lib/records/calendar';
+import type { CalendarRow, EventRow, Person, When } from '@/lib/records/calendar';
 import type { DateRange } from '@/lib/records/fields';
-import { nobodyColor } from '@/lib/theme';
-import { foldText } from '@/rules/history/searchText';
-import { getDaysBetween, getLocalTime } from '@/utils/dates';
+import { getLocalTime } from '@/utils/dates';
 import { compareText } from '@/utils/lists';
 
-import { getAssignmentKey } from './rows';
-import { getCalendarId } from './syncState';
-import { getSpan, getWhen } from './when';
+import { getContent } from './content';
+import { createPeopleFinder, getChosenIds } from './eventPeople';
+import { getChangedDetails, getSeriesKey, isSharedSeries, isShownByOccurrences } from './rows';
+import { generateDateId, listSeriesDates } from './series';
+import { getShownTitle, needsAttention } from './status';
+import { getCalendarId, isQueued } from './syncState';
+import { getSpan, getWhen, overlaps } from './when';
 
 export type Household = { people: Person[]; calendars: CalendarRow[] };
 
-/** An event on the phone's present clock, with whose it is worked out. */
+/** The rows that bear on a range, and the people given to others' events, by the phone's id. */
+export type StoredEvents = { rows: EventRow[]; assigned: Record<string, string[]> };
+
+/** One date of an event on the phone's present clock, with whose it is worked out. */
 export type ShownEvent = DateRange & {
-  row: EventRow;
+  /** Names this date of the event, and opens its sheet. */
+  id: string;
   title: string;
-  /** Null for an all-day event. */
+  when: When;
+  /** Both are null for an all-day event. */
   startTime: string | null;
-  person: Person | null;
-  /** Null stands for the accent. */
-  color: string | null;
+  endTime: string | null;
+  people: Person[];
+  place: string;
+  repeats: boolean;
+  /** None for an event on this phone only. Several when each has one with this title and time. */
+  calendars: CalendarRow[];
+  row: EventRow;
 };
 
-/** The one assigned here, else the one named in the notes, else the calendar's only person. */
-function findPerson(
-  row: EventRow,
-  assignedId: string | null,
-  calendarId: string | null,
-  people: Person[]
-): Person | null {
-  const name = row.noteName && foldText(row.noteName);
-  const owners = people.filter(
-    ({ deviceCalendarId }) => calendarId && deviceCalendarId === calendarId
-  );
-  return (
-    people.find(({ id }) => id === assignedId) ??
-    people.find((person) => name && foldText(person.name) === name) ??
-    (owners.length === 1 ? owners[0] : null) ??
-    null
-  );
+/** An occurrence shows its series' people, and any change to the series that still waits. */
+export function applySeries(occurrence: EventRow, series: EventRow | undefined): EventRow {
+  if (!series) return occurrence;
+  const row = { ...occurrence, personId: series.personId, personIds: series.personIds };
+  if (!isQueued(series) || !series.sync.base || isQueued(occurrence)) return row;
+  return { ...row, ...getChangedDetails(series.sync.base, getContent(series)), sync: series.sync };
 }
 
-export function toShownEvent(
-  row: EventRow,
-  { people, calendars }: Household,
-  assigned: Map<string | null, string>
-): ShownEvent {
-  const when = getWhen(row);
-  const calendarId = getCalendarId(row);
-  const assignedId =
-    row.origin === 'app' ? row.personId : (assigned.get(getAssignmentKey(row)) ?? null);
-  const person = findPerson(row, assignedId, calendarId, people);
-  // The accent is also the first person's colour.
-  const plainColor = people.length ? nobodyColor : null;
-  return {
-    row,
-    ...getSpan(when),
-    title: row.title.trim() || 'Untitled',
-    startTime: when.allDay ? null : getLocalTime(new Date(when.start)),
-    person,
-    color: person?.color ?? calendars.find(({ id }) => id === calendarId)?.color ?? plainColor
+export function createPresenter(
+  assigned: StoredEvents['assigned'],
+  { people, calendars }: Household
+): (row: EventRow, id: string, when: When) => ShownEvent {
+  const findPeople = createPeopleFinder(people);
+  return (row, id, when) => {
+    const calendarId = row.sync.state !== 'restored' && getCalendarId(row);
+    const givenIds = row.origin === 'phone' ? assigned[row.deviceEventId ?? ''] : null;
+    return {
+      id,
+      ...getSpan(when),
+      title: getShownTitle(row),
+      when,
+      startTime: when.allDay ? null : getLocalTime(new Date(when.start)),
+      endTime: when.allDay ? null : getLocalTime(new Date(when.end)),
+      people: findPeople(row, getChosenIds(row) ?? givenIds ?? null),
+      place: row.place,
+      repeats: !!(row.repeat ?? row.seriesId),
+      calendars: calendars.filter((calendar) => calendar.id === calendarId),
+      row
+    };
   };
 }
 
-/** By first day; on one day all-day events come first, and the longer before the shorter. */
-export function compareEvents(a: ShownEvent, b: ShownEvent): number {
+/** A deletion that is stuck shows again, to be dealt with. */
+function isRemoved(row: EventRow): boolean {
+  return ['deleting', 'leftBehind', 'gone'].includes(row.sync.state) && !needsAttention(row);
+}
+
+function listVisibleRows(rows: EventRow[], { calendars }: Household): EventRow[] {
+  const hiddenIds = new Set(calendars.flatMap(({ id, shown }) => (shown ? [] : id)));
+  const series = new Map(rows.filter(isSharedSeries).map((row) => [getSeriesKey(row), row]));
+  const endings = rows.filter(
+    (row) => 'isOnward' in row.sync && row.sync.isOnward && isRemoved(row)
+  );
+  const isPastEnding = (row: EventRow): boolean =>
+    endings.some(
+      (end) => getSeriesKey(end) === getSeriesKey(row) && row.startDate >= end.startDate
+    );
+
+  return rows
+    .flatMap((row) => {
+      if (!row.isOccurrence) return isShownByOccurrences(row) ? [] : row;
+      const whole = series.get(getSeriesKey(row));
+      return isPastEnding(row) || (whole && !isShownByOccurrences(whole))
+        ? []
+        : applySeries(row, whole);
+    })
+    .filter((row) => !isRemoved(row) && !hiddenIds.has(getCalendarId(row) ?? ''));
+}
+
+/** Events with one title and time in several calendars become one. The app's own leads. */
+function mergeTwins(events: ShownEvent[]): ShownEvent[] {
+  const firsts = new Map<string, ShownEvent>();
+  return events.filter((event) => {
+    const [calendar] = event.calendars;
+    if (!calendar) return true;
+    const key = `${event.when.start} ${event.when.end} ${event.title}`;
+    const first = firsts.get(key);
+    if (!first) firsts.set(key, event);
+    if (!first || first.calendars.includes(calendar) || needsAttention(event.row)) return true;
+    first.calendars = [...first.calendars, calendar];
+    first.people = [...new Set([...first.people, ...event.people])];
+    first.place ||= event.place;
+    return false;
+  });
+}
+
+/** By first day. On one day all-day events come first, longest first, and then the others by time. */
+function compareEvents(a: ShownEvent, b: ShownEvent): number {
   return (
     compareText(a.from, b.from) ||
-    compareText(b.to, a.to) ||
     compareText(a.startTime ?? '', b.startTime ?? '') ||
-    compareText(a.title, b.title)
+    compareText(b.to, a.to) ||
+    compareText(a.title, b.title) ||
+    compareText(a.row.origin, b.row.origin) ||
+    compareText(a.calendars[0]?.title ?? '', b.calendars[0]?.title ?? '')
   );
 }
 
-/** "day 2 of 3", or null for an event within one day. */
-export function getProgressLabel({ from, to }: DateRange, date: string): string | null {
-  return from === to
-    ? null
-    : `day ${getDaysBetween(from, date) + 1} of ${getDaysBetween(from, to) + 1}`;
+/** Each date of each visible event that touches the range, twins apart. */
+export function listEventDates(
+  { rows, assigned }: StoredEvents,
+  household: Household,
+  range: DateRange
+): ShownEvent[] {
+  const present = createPresenter(assigned, household);
+  return listVisibleRows(rows, household)
+    .flatMap((row) =>
+      row.repeat && !row.isOccurrence
+        ? listSeriesDates(row, range).map(({ date, when }) =>
+            present(row, generateDateId(row.id, date), when)
+          )
+        : present(row, row.id, getWhen(row))
+    )
+    .filter((event) => overlaps(event, range))
+    .sort(compareEvents);
+}
+
+export function toShownEvents(
+  stored: StoredEvents,
+  household: Household,
+  range: DateRange
+): ShownEvent[] {
+  return mergeTwins(listEventDates(stored, household, range));
 }

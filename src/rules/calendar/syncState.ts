@@ -15,7 +15,18 @@ export type QueuedRow = EventRow & { sync: QueuedState };
 /** Null removes the row. */
 export type RowChanges = Partial<EventRow> | null;
 
-export const QUEUED_STATES: QueuedState['state'][] = ['creating', 'updating', 'deleting'];
+type UnfinishedWrites = Omit<QueuedState, 'state' | 'base'>;
+
+const NOTHING_SENT: UnfinishedWrites = { copy: null, sent: null, problem: null, theirs: null };
+
+export const NO_LINK = { deviceEventId: null, deviceCalendarId: null, seriesId: null };
+
+export const QUEUED_STATES: QueuedState['state'][] = [
+  'creating',
+  'withdrawing',
+  'updating',
+  'deleting'
+];
 
 export function isQueued(row: EventRow): row is QueuedRow {
   return 'problem' in row.sync;
@@ -51,7 +62,7 @@ export function getCalendarId(row: EventRow): string | null {
 }
 
 /** A new change starts without a problem, but must not forget a write that may have landed. */
-function getUnfinishedWrites(row: EventRow): Omit<QueuedState, 'state' | 'base'> {
+function getUnfinishedWrites(row: EventRow): UnfinishedWrites {
   const sent = isQueued(row) ? row.sync.sent : null;
   return { copy: getCopy(row), sent, problem: null, theirs: null };
 }
@@ -59,7 +70,7 @@ function getUnfinishedWrites(row: EventRow): Omit<QueuedState, 'state' | 'base'>
 /** Changes what a queued state carries, but not the state. */
 export function amend(
   { sync }: QueuedRow,
-  changes: Partial<Omit<QueuedState, 'state' | 'base'> & { base: EventContent }>
+  changes: Partial<UnfinishedWrites & { base: EventContent }>
 ): { sync: QueuedState } {
   return { sync: { ...sync, ...changes } };
 }
@@ -70,32 +81,63 @@ export function afterEdit(
   base: EventContent | null,
   destination: string | null = getDestination(row)
 ): SyncState {
+  const { state } = row.sync;
   const writes = getUnfinishedWrites(row);
   if (isLinked(row))
     return { state: 'updating', ...writes, base: base ?? getContent(row), moveTo: destination };
-  const calendarId = destination ?? writes.copy?.calendarId;
+  const calendarId = destination ?? (state === 'deleting' && writes.copy?.calendarId);
   if (calendarId) return { state: 'creating', ...writes, base, calendarId };
-  const { state } = row.sync;
+  if (writes.copy) return { state: 'withdrawing', ...writes, base };
   return { state: state === 'held' || state === 'restored' ? state : 'local', base };
 }
 
+/** The user keeps an event on this phone after all. Whatever of it reached a calendar is deleted. */
+export function afterWithdrawal(row: EventRow): Partial<EventRow> {
+  const { deviceEventId: eventId, deviceCalendarId: calendarId, marker } = row;
+  const content = getBase(row) ?? getContent(row);
+  const copy =
+    isLinked(row) && calendarId && marker
+      ? { calendarId, eventId, marker, content, url: null }
+      : getCopy(row);
+  const sync: SyncState = copy
+    ? { state: 'withdrawing', ...NOTHING_SENT, base: null, copy }
+    : { state: 'local', base: null };
+  return { ...NO_LINK, sync };
+}
+
+export function toDeleting(
+  base: EventContent | null,
+  writes: Partial<UnfinishedWrites>
+): SyncState {
+  return {
+    state: 'deleting',
+    ...NOTHING_SENT,
+    ...writes,
+    base,
+    isOnward: false,
+    isConfirmed: false
+  };
+}
+
 /** The row waits in the queue until the phone's event is known to be gone. */
-export function afterDelete(row: EventRow): RowChanges {
+export function afterDelete(row: EventRow, isOnward: boolean = false): RowChanges {
   const base = isLinked(row) ? (getBase(row) ?? getContent(row)) : null;
   const writes = getUnfinishedWrites(row);
-  return base || writes.copy ? { sync: { state: 'deleting', ...writes, base } } : null;
+  if (!base && !writes.copy) return null;
+  return { sync: { state: 'deleting', ...writes, base, isOnward, isConfirmed: false } };
 }
 
 /** From now on the row stands for its copy. Changes made since the copy was written still wait. */
 export function afterCopyLands(row: EventRow, copy: EventCopy): Partial<EventRow> {
-  const waiting = { base: copy.content, copy: null, sent: null, problem: null, theirs: null };
+  const waiting = { ...NOTHING_SENT, base: copy.content };
   return {
     deviceEventId: copy.eventId,
     deviceCalendarId: copy.calendarId,
+    seriesId: copy.content.repeat && copy.eventId,
     marker: copy.marker,
     sync:
       row.sync.state === 'deleting'
-        ? { state: 'deleting', ...waiting }
+        ? { ...row.sync, ...waiting }
         : { state: 'updating', ...waiting, moveTo: getDestination(row) }
   };
 }

@@ -14,11 +14,27 @@ const SECOND_MS = 1000;
 
 /** A timed event without instants is read on the phone's present clock. */
 export function getWhen(event: WhenColumns): When {
-  if (event.allDay) return { allDay: true, start: event.startDate, end: event.endDate };
-  const start =
-    event.startAt ?? toLocalMoment(event.startDate, event.startTime ?? '00:00').toISOString();
-  const end = event.endAt ?? toLocalMoment(event.endDate, event.endTime ?? '00:00').toISOString();
-  return { allDay: false, start, end: Date.parse(end) < Date.parse(start) ? start : end };
+  const { allDay, startDate, endDate, startAt, endAt } = event;
+  if (allDay) return { allDay, start: startDate, end: endDate };
+  if (startAt && endAt)
+    return {
+      allDay,
+      start: startAt,
+      end: Date.parse(endAt) < Date.parse(startAt) ? startAt : endAt
+    };
+
+  const [startTime, endTime] = [event.startTime ?? '00:00', event.endTime ?? '00:00'];
+  const start = toLocalMoment(startDate, startTime);
+  const end = toLocalMoment(endDate, endTime);
+  // A start in the hour that spring skips falls an hour later. If that passes the end, so does the end.
+  const length = Math.max(0, toClockMs(endDate, endTime) - toClockMs(startDate, startTime));
+  const last = end > start ? end : new Date(+start + length);
+  return { allDay, start: start.toISOString(), end: last.toISOString() };
+}
+
+/** A date and time on a clock that never changes, for measuring lengths as the user sees them. */
+export function toClockMs(date: string, time: string): number {
+  return Date.parse(`${date}T${time}:00Z`);
 }
 
 export function toWhenColumns({ allDay, start, end }: When): WhenColumns {

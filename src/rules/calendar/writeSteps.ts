@@ -1,15 +1,15 @@
 // The steps that the queue is worked off in.
-import type { DeviceEvent, EventWrite } from '@/lib/deviceTypes';
+import type { DeviceEvent, EventScope, EventWrite } from '@/lib/deviceTypes';
 import type { CalendarRow } from '@/lib/records/calendar';
-import type { EventProblem } from '@/lib/records/eventSync';
+import type { EventProblem, Repeat } from '@/lib/records/eventSync';
 
 import type { SearchResult } from './identity';
 import { amend, type QueuedRow, type RowChanges } from './syncState';
 
 export type PhoneWrite =
-  | { kind: 'create'; calendarId: string; event: EventWrite }
+  | { kind: 'create'; calendarId: string; event: EventWrite & { repeat: Repeat | null } }
   | { kind: 'update'; target: DeviceEvent; changes: Partial<EventWrite> }
-  | { kind: 'delete'; target: DeviceEvent };
+  | { kind: 'delete'; target: DeviceEvent; scope: EventScope };
 
 /** One resumable step: store `before`, make the write, then store `after`. */
 export type Step = {
@@ -50,8 +50,19 @@ export function parkUnlessWritable(situation: Situation, calendarId: string): St
   return calendar?.writable ? null : park(situation, calendar ? 'readOnly' : 'noCalendar');
 }
 
+function getDeleteScope({ isOccurrence, sync }: QueuedRow, { seriesId }: DeviceEvent): EventScope {
+  if (!isOccurrence) return seriesId ? 'series' : 'single';
+  return sync.state === 'deleting' && sync.isOnward ? 'onward' : 'date';
+}
+
+/** The attempt is noted, so that the phone is asked again even if the user cancels meanwhile. */
 export function planDelete(situation: Situation, target: DeviceEvent, after: Step['after']): Step {
+  const { row } = situation;
   return (
-    parkUnlessWritable(situation, target.calendarId) ?? { write: { kind: 'delete', target }, after }
+    parkUnlessWritable(situation, target.calendarId) ?? {
+      before: amend(row, { sent: row.sync.sent ?? {} }),
+      write: { kind: 'delete', target, scope: getDeleteScope(row, target) },
+      after
+    }
   );
 }

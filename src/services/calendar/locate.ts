@@ -2,23 +2,32 @@ import type { DeviceCalendar, DeviceEvent } from '@/lib/deviceTypes';
 import type { CalendarRow } from '@/lib/records/calendar';
 import {
   chooseMatch,
+  getEventKey,
   hasLiveId,
   type Identity,
   indexCandidates,
   type SearchResult
 } from '@/rules/calendar/identity';
+import { getSpan } from '@/rules/calendar/when';
 import { getTakenEventIds } from '@/storage/calendar/events';
 import type { Write } from '@/storage/database';
 import type { Db } from '@/storage/schema';
-import { getYear } from '@/utils/dates';
+import { addDays, getYear } from '@/utils/dates';
 
 /** One pass over the phone's calendars. */
-export type SyncPass = { db: Db; write: Write; phone: DeviceCalendar; calendars: CalendarRow[] };
+export type SyncPass = {
+  db: Db;
+  write: Write;
+  phone: DeviceCalendar;
+  calendars: CalendarRow[];
+};
 
 type Finder = (identity: Identity) => DeviceEvent[];
 
 /** Listings by calendar and year; null where the read failed. Share one only among searches that cannot affect each other. */
 export type ListingCache = Map<string, Finder | null>;
+
+const YEAR_DAYS = 366;
 
 export async function listLiveEvents(
   phone: DeviceCalendar,
@@ -38,8 +47,9 @@ export async function lookUp(
   { phone }: SyncPass,
   identity: Identity
 ): Promise<SearchResult | null> {
-  if (!identity.eventId) return null;
-  const lookup = await phone.findEvent(identity.eventId);
+  const { eventId: id, calendarId, versions } = identity;
+  if (!id || !calendarId) return null;
+  const lookup = await phone.findEvent({ id, calendarId, when: versions[0].when });
   if (lookup.kind !== 'found') return lookup.kind === 'unknown' ? { kind: 'unknown' } : null;
   return hasLiveId(identity, lookup.event) && !lookup.event.cancelled ? lookup : null;
 }
@@ -71,14 +81,41 @@ export async function search(
       else if (id === identity.calendarId) isHomeRead = false;
     }
   }
-  const stored = await getTakenEventIds(
-    db,
-    candidates.map(({ id }) => id)
-  );
+  const stored = await getTakenEventIds(db, [...new Set(candidates.map(getEventKey))]);
   const event = chooseMatch(
     identity,
-    candidates.filter(({ id }) => id === identity.eventId || !(stored.has(id) || taken.has(id)))
+    candidates.filter((each) => {
+      const key = getEventKey(each);
+      return key === identity.eventId || !(stored.has(key) || taken.has(key));
+    })
   );
   if (event) return { kind: 'found', event };
   return { kind: isHomeRead ? 'gone' : 'unknown' };
+}
+
+/** Adds what a listing leaves out: an event's alarms, and the first date of a series. */
+export async function completeResult(
+  { phone }: SyncPass,
+  result: SearchResult
+): Promise<SearchResult> {
+  if (result.kind !== 'found') return result;
+  const lookup = await phone.findEvent({ ...result.event, id: getEventKey(result.event) });
+  return lookup.kind === 'found' ? lookup : result;
+}
+
+/** Finds one date of a series, or with `orLater` the first that is left from that date on. */
+export async function findOccurrence(
+  { phone }: SyncPass,
+  identity: Identity,
+  orLater: boolean
+): Promise<SearchResult> {
+  const { when } = identity.versions[0];
+  const { from } = getSpan(when);
+  const to = addDays(from, orLater ? YEAR_DAYS : 0);
+  const listed = await listLiveEvents(phone, identity.calendarId ?? '', from, to);
+  if (!listed) return { kind: 'unknown' };
+  const dates = listed.filter((each) => each.seriesId && getSpan(each.when).from >= from);
+  const match = chooseMatch(identity, dates);
+  const event = match && dates.find(({ seriesId }) => seriesId === match.seriesId);
+  return event ? { kind: 'found', event } : { kind: 'gone' };
 }

@@ -1,6 +1,7 @@
 import { dequal } from 'dequal';
 
 import { generateId } from '@/device/ids';
+import { NeedsHandOver, NoAnswer } from '@/lib/deviceErrors';
 import type { DeviceCalendar } from '@/lib/deviceTypes';
 import {
   getCopyIdentity,
@@ -9,10 +10,11 @@ import {
   type SearchResult
 } from '@/rules/calendar/identity';
 import { generateMarker } from '@/rules/calendar/noteLine';
+import { needsCopy } from '@/rules/calendar/planCopy';
 import { planFinish, planWrite } from '@/rules/calendar/planWrite';
+import { needsAttention } from '@/rules/calendar/status';
 import {
   amend,
-  getDestination,
   isLinked,
   isQueued,
   type QueuedRow,
@@ -22,21 +24,35 @@ import type { PhoneAnswers, PhoneWrite, Step } from '@/rules/calendar/writeSteps
 import { getQueuedEvent, getQueuedEvents } from '@/storage/calendar/events';
 import { changeEventRow } from '@/storage/calendar/rowChanges';
 
-import { type ListingCache, lookUp, search, type SyncPass } from './locate';
+import {
+  completeResult,
+  findOccurrence,
+  type ListingCache,
+  lookUp,
+  search,
+  type SyncPass
+} from './locate';
 
 /** What the phone is asked about a row. If the user changes any of it, the answers are stale. */
-type Question = { original: Identity | null; copy: Identity | null; destination: string | null };
+type Question = { original: Identity | null; copy: Identity | null; isMoving: boolean };
+
+/** The writes that timed out and have still not ended, by row. Each may yet take effect. */
+export type UnsettledWrites = {
+  has: (id: string) => boolean;
+  add: (id: string, end: Promise<void>) => void;
+};
 
 // A guard against endless loops. No change needs more than about ten steps.
 const MAX_STEPS = 20;
 
 function getQuestion(row: QueuedRow): Question {
   // An event that is published late, or added again, may be on the phone already.
-  const mayExist = isLinked(row) || (!!row.sync.base && !row.sync.copy);
+  const mayExist =
+    isLinked(row) || (row.sync.state === 'creating' && !!row.sync.base && !row.sync.copy);
   return {
     original: mayExist ? getIdentity(row) : null,
     copy: getCopyIdentity(row),
-    destination: getDestination(row)
+    isMoving: row.sync.state === 'updating' && needsCopy(row)
   };
 }
 
@@ -50,28 +66,30 @@ async function askPhone(
   const mayBeWritten = isLinked(row) || !!row.sync.copy;
   async function locate(identity: Identity | null): Promise<SearchResult> {
     if (!identity) return { kind: 'gone' };
+    if (row.isOccurrence)
+      return findOccurrence(pass, identity, 'isOnward' in row.sync && row.sync.isOnward);
     return (
-      (await lookUp(pass, identity)) ?? search(pass, identity, mayBeWritten ? new Map() : cache)
+      (await lookUp(pass, identity)) ??
+      completeResult(pass, await search(pass, identity, mayBeWritten ? new Map() : cache))
     );
   }
 
   const copy = await locate(question.copy);
   const original = await locate(question.original);
-  const { destination } = question;
-  const isMoving =
-    original.kind === 'found' && !!destination && destination !== original.event.calendarId;
-  return { original, copy, hasGuests: isMoving && (await pass.phone.hasGuests(original.event.id)) };
+  const hasGuests =
+    question.isMoving && original.kind === 'found' && (await pass.phone.hasGuests(original.event));
+  return { original, copy, hasGuests };
 }
 
 /** Answers with the id of the event that was written. */
 async function carryOut(phone: DeviceCalendar, write: PhoneWrite): Promise<string> {
   if (write.kind === 'create') return phone.createEvent(write.calendarId, write.event);
-  const { id, calendarId } = write.target;
+  const { id, calendarId, seriesId } = write.target;
   if (write.kind === 'update') {
-    await phone.updateEvent(id, write.changes);
+    await phone.updateEvent(write.target, write.changes, seriesId ? 'series' : 'single');
     return id;
   }
-  await phone.deleteEvent(id);
+  await phone.deleteEvent(write.target, write.scope);
   // After a resync the old id is "already gone" while the event lives on under a new one.
   if (!(await phone.listCalendars()).some((calendar) => calendar.id === calendarId))
     throw new Error('The calendar changed during the delete.');
@@ -93,7 +111,7 @@ function record(
 /** While a write is under way there is no problem for the user to resolve. */
 function withoutProblem(row: QueuedRow, { before = {}, write }: Step): RowChanges {
   const next = before && { ...row, ...before };
-  const isParked = next && isQueued(next) && next.sync.problem !== 'failed';
+  const isParked = next && isQueued(next) && needsAttention(next);
   return write && isParked
     ? { ...before, ...amend(next, { problem: null, theirs: null }) }
     : before;
@@ -125,14 +143,22 @@ async function takeStep(pass: SyncPass, id: string, cache: ListingCache): Promis
   return !isLast;
 }
 
+function noteFailure(row: QueuedRow, error: unknown): RowChanges {
+  if (error instanceof NeedsHandOver) return amend(row, { problem: 'handOver', sent: null });
+  if (needsAttention(row)) return {};
+  return amend(row, { problem: error instanceof NoAnswer ? 'unanswered' : 'failed' });
+}
+
 /** Works through the queue once. An event that fails or is parked does not hold up the rest. */
-export async function pushQueue(pass: SyncPass): Promise<void> {
+export async function pushQueue(pass: SyncPass, unsettled: UnsettledWrites): Promise<void> {
   const cache: ListingCache = new Map();
   for (const { id } of await getQueuedEvents(pass.db)) {
+    if (unsettled.has(id)) continue;
     try {
       for (let count = 0; count < MAX_STEPS && (await takeStep(pass, id, cache)); count++);
-    } catch {
-      await record(pass, id, (row) => amend(row, { problem: row.sync.problem ?? 'failed' }));
+    } catch (error) {
+      if (error instanceof NoAnswer) unsettled.add(id, error.settled);
+      await record(pass, id, (row) => noteFailure(row, error));
     }
   }
 }

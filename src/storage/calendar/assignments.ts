@@ -1,80 +1,99 @@
+import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
+
 import { generateId } from '@/device/ids';
 import type { DeviceEvent } from '@/lib/deviceTypes';
 import type { EventRow } from '@/lib/records/calendar';
-import { getAnchor, planAssignments } from '@/rules/calendar/planAssignments';
-import { getAssignmentKey } from '@/rules/calendar/rows';
-import { getWhen } from '@/rules/calendar/when';
-import type { Db } from '@/storage/schema';
+import { getContent } from '@/rules/calendar/content';
+import { getChosenIds, toChosenPeople } from '@/rules/calendar/eventPeople';
+import { getEventKey } from '@/rules/calendar/identity';
+import {
+  type AssignmentChange,
+  getAnchor,
+  planAssignments
+} from '@/rules/calendar/planAssignments';
+import { getBase } from '@/rules/calendar/syncState';
+import type { Db, Tables } from '@/storage/schema';
 import { anyOf } from '@/storage/sqlParts';
 
-/** Gives someone else's event a person, on this phone only. */
-export async function assignPerson(db: Db, row: EventRow, personId: string | null): Promise<void> {
-  const { deviceEventId, deviceCalendarId, seriesId, title } = row;
-  if (!deviceCalendarId) return;
-  const anchor = getAnchor({
-    id: deviceEventId ?? row.id,
-    calendarId: deviceCalendarId,
+/** Names the event as the phone has it, whatever change is waiting. */
+function getRowAnchor(row: EventRow): ReturnType<typeof getAnchor> {
+  const { title, when } = getBase(row) ?? getContent(row);
+  const { id, deviceEventId, deviceCalendarId, seriesId } = row;
+  const event = {
+    id: deviceEventId ?? id,
+    calendarId: deviceCalendarId ?? '',
     seriesId,
     title,
-    when: getWhen(row)
-  });
-  await db
-    .deleteFrom('eventPeople')
-    .where('deviceEventId', '=', anchor.deviceEventId)
-    .where('linked', '=', true)
-    .execute();
-  if (personId)
-    await db
-      .insertInto('eventPeople')
-      .values({ id: generateId(), personId, ...anchor, linked: !!deviceEventId })
-      .execute();
+    when
+  };
+  return { ...getAnchor(event), linked: !!deviceEventId };
 }
 
-/** Assignment key to person id. */
+function isFor(
+  row: EventRow
+): (each: ExpressionBuilder<Tables, 'eventPeople'>) => Expression<SqlBool> {
+  const { deviceEventId, deviceCalendarId, title, start } = getRowAnchor(row);
+  return (each) =>
+    each.or([
+      each.and({ deviceEventId, deviceCalendarId, linked: true }),
+      each.and({ title, deviceCalendarId, start, linked: false })
+    ]);
+}
+
+/** Gives someone else's event people, on this phone only. Null takes the choice back. */
+export async function assignPeople(
+  db: Db,
+  row: EventRow,
+  personIds: string[] | null
+): Promise<void> {
+  await db.deleteFrom('eventPeople').where(isFor(row)).execute();
+  if (!personIds) return;
+  await db
+    .insertInto('eventPeople')
+    .values({ id: generateId(), ...toChosenPeople(personIds), ...getRowAnchor(row) })
+    .execute();
+}
+
+/** By the phone's id of the event or series. */
 export async function getAssignedPeople(
   db: Db,
   rows: EventRow[]
-): Promise<Map<string | null, string>> {
-  const keys = rows.flatMap((row) => (row.origin === 'phone' && getAssignmentKey(row)) || []);
-  if (!keys.length) return new Map();
+): Promise<Record<string, string[]>> {
+  const ids = new Set(rows.flatMap((row) => (row.origin === 'phone' && row.deviceEventId) || []));
+  if (!ids.size) return {};
   const assignments = await db
     .selectFrom('eventPeople')
-    .select(['deviceEventId', 'personId'])
-    .where('deviceEventId', 'in', anyOf(keys))
+    .select(['deviceEventId', 'personId', 'personIds'])
+    .where('deviceEventId', 'in', anyOf([...ids]))
     .where('linked', '=', true)
     .execute();
-  return new Map(assignments.map(({ deviceEventId, personId }) => [deviceEventId, personId]));
+  return Object.fromEntries(
+    assignments.map((each) => [each.deviceEventId, getChosenIds(each) ?? []])
+  );
 }
 
-export async function reanchorAssignments(db: Db, events: DeviceEvent[]): Promise<void> {
-  if (!events.length) return;
+/** What must change for the people given to listed events to stay attached to them. */
+export async function getAssignmentChanges(
+  db: Db,
+  events: DeviceEvent[]
+): Promise<AssignmentChange[]> {
+  if (!events.length) return [];
+  const ids = anyOf([...new Set(events.map(getEventKey))]);
+  const titles = anyOf([...new Set(events.map(({ title }) => title))]);
   const assignments = await db
     .selectFrom('eventPeople')
     .selectAll()
-    .where((row) =>
-      row('deviceEventId', 'in', anyOf(events.map(({ id, seriesId }) => seriesId ?? id))).or(
-        'title',
-        'in',
-        anyOf(events.map(({ title }) => title))
-      )
-    )
+    .where((row) => row('deviceEventId', 'in', ids).or('title', 'in', titles))
     .execute();
-  for (const { id, changes } of planAssignments(assignments, events)) {
-    await db.updateTable('eventPeople').set(changes).where('id', '=', id).execute();
-  }
+  return planAssignments(assignments, events);
 }
 
-/** An event that changes calendar gets a new id, and takes its person along. */
-export async function moveAssignment(
-  db: Db,
-  fromEventId: string,
-  deviceEventId: string,
-  deviceCalendarId: string
-): Promise<void> {
-  await db
-    .updateTable('eventPeople')
-    .set({ deviceEventId, deviceCalendarId })
-    .where('deviceEventId', '=', fromEventId)
-    .where('linked', '=', true)
-    .execute();
+export async function updateAssignments(db: Db, updates: AssignmentChange[]): Promise<void> {
+  for (const { id, changes } of updates)
+    await db.updateTable('eventPeople').set(changes).where('id', '=', id).execute();
+}
+
+/** An event that gets a new id takes its people along. */
+export async function moveAssignment(db: Db, before: EventRow, after: EventRow): Promise<void> {
+  await db.updateTable('eventPeople').set(getRowAnchor(after)).where(isFor(before)).execute();
 }

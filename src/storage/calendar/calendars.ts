@@ -1,16 +1,30 @@
 import { sql } from 'kysely';
 
 import type { PhoneCalendar } from '@/lib/deviceTypes';
+import { Refusal } from '@/lib/errors';
 import type { CalendarRow } from '@/lib/records/calendar';
-import { matchCalendars } from '@/rules/calendar/matchCalendars';
+import { findSameCalendar, matchCalendars } from '@/rules/calendar/matchCalendars';
+import { toDeleting } from '@/rules/calendar/syncState';
 import type { Db } from '@/storage/schema';
 import { rowid } from '@/storage/sqlParts';
 import { getRealChanges } from '@/utils/changes';
 
-import { getQueuedEvents, updateEventRow } from './events';
+import { getQueuedEvents, getRowsInState, updateEventRow } from './events';
 
 export function getCalendars(db: Db): Promise<CalendarRow[]> {
   return db.selectFrom('calendars').selectAll().orderBy(rowid).execute();
+}
+
+/** The present id of a calendar that the user chose, perhaps before a resync. */
+export async function requireWritable(db: Db, seen: CalendarRow | undefined): Promise<string> {
+  const calendar = seen && findSameCalendar(seen, await getCalendars(db));
+  if (!calendar?.present)
+    throw new Refusal(
+      `${seen?.title ?? 'That calendar'} is no longer on this phone. Choose another calendar.`
+    );
+  if (!calendar.writable)
+    throw new Refusal(`${calendar.title} is read-only. Choose another calendar.`);
+  return calendar.id;
 }
 
 export async function updateCalendar(
@@ -52,6 +66,13 @@ async function renameCalendarId(db: Db, from: string, to: string): Promise<void>
   }
 }
 
+async function deleteWhatWasLeftBehind(db: Db, calendarId: string): Promise<void> {
+  for (const { id, deviceCalendarId, sync } of await getRowsInState(db, ['leftBehind'])) {
+    if (deviceCalendarId === calendarId && sync.state === 'leftBehind')
+      await updateEventRow(db, id, { sync: toDeleting(sync.base, { sent: sync.sent }) });
+  }
+}
+
 /** Brings the stored calendars in line with the phone's list, writing only what changed. */
 export async function storePhoneCalendars(db: Db, listed: PhoneCalendar[]): Promise<CalendarRow[]> {
   const stored = await getCalendars(db);
@@ -65,6 +86,7 @@ export async function storePhoneCalendars(db: Db, listed: PhoneCalendar[]): Prom
     const changes = row && getRealChanges(row, calendar);
     if (!row) await db.insertInto('calendars').values(calendar).execute();
     else if (changes) await updateCalendar(db, calendar.id, changes);
+    if (changes?.present) await deleteWhatWasLeftBehind(db, calendar.id);
   }
   return calendars;
 }

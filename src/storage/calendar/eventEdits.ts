@@ -1,153 +1,177 @@
+// The user's changes. Each is stored with its place in the queue, and the sync takes it from there.
 import { dequal } from 'dequal';
 
 import { generateId } from '@/device/ids';
-import { Refusal } from '@/lib/errors';
 import {
-  type EventContent,
+  type CalendarRow,
   type EventForm,
-  eventFormSchema,
-  type EventRow
+  type EventRow,
+  THIS_PHONE
 } from '@/lib/records/calendar';
-import { getContent, toContentColumns } from '@/rules/calendar/content';
-import { getDefaultCalendarId, getFormWhen, isUsable } from '@/rules/calendar/eventForm';
+import { getContent } from '@/rules/calendar/content';
+import { getEventFormSchema, getFormContent } from '@/rules/calendar/eventForm';
+import { joinNames, pickPeople, toChosenPeople } from '@/rules/calendar/eventPeople';
+import { findSameCalendar } from '@/rules/calendar/matchCalendars';
 import { generateMarker } from '@/rules/calendar/noteLine';
-import { type Resolution, resolve } from '@/rules/calendar/resolutions';
+import { getOpenedDate, isLocalSeries, type OpenedEvent } from '@/rules/calendar/openedEvent';
+import { planEdit } from '@/rules/calendar/planEdit';
 import { generateRow } from '@/rules/calendar/rows';
-import { afterDelete, afterEdit, getBase } from '@/rules/calendar/syncState';
-import type { Db } from '@/storage/schema';
-import { getRealChanges } from '@/utils/changes';
-
-import { assignPerson, getAssignedPeople } from './assignments';
-import { getCalendars } from './calendars';
 import {
-  getEventRow,
-  getHeldEvents,
-  getQueuedEvent,
-  getQueuedEvents,
-  insertEventRows,
-  updateEventRow
-} from './events';
-import { getHousehold, getPeople } from './people';
+  afterDelete,
+  afterEdit,
+  getBase,
+  getCopy,
+  isLinked,
+  isQueued,
+  NO_LINK,
+  type RowChanges
+} from '@/rules/calendar/syncState';
+import type { Db } from '@/storage/schema';
+
+import { assignPeople } from './assignments';
+import { getCalendars, requireWritable } from './calendars';
+import { getEventRow, insertEventRows } from './events';
+import { deleteChangedDates, endSeries, passOnToChangedDates, skipDate } from './localSeries';
+import { getPeople } from './people';
 import { changeEventRow } from './rowChanges';
+import { findEventRows } from './visibleEvents';
 
-async function getName(db: Db, personId: string | null): Promise<string | null> {
-  return (await getPeople(db)).find(({ id }) => id === personId)?.name ?? null;
+/** What makes an event the app's own: a marker, and people chosen here. */
+export async function generateOwnership(db: Db, personIds: string[]): Promise<Partial<EventRow>> {
+  const people = pickPeople(personIds, await getPeople(db));
+  return {
+    ...toChosenPeople(people.map(({ id }) => id)),
+    noteName: joinNames(people),
+    origin: 'app',
+    marker: generateMarker(generateId())
+  };
 }
 
-async function requireWritable(db: Db, calendarId: string | null): Promise<void> {
-  const calendar = (await getCalendars(db)).find(({ id }) => id === calendarId);
-  if (calendarId && !calendar)
-    throw new Refusal('The phone’s calendars have just changed. Choose one again.');
-  if (calendar?.present && !calendar.writable)
-    throw new Refusal(`${calendar.title} is read-only. Choose another calendar.`);
+async function generateOwnRow(db: Db, form: EventForm): Promise<EventRow> {
+  const row = generateRow(generateId(), getFormContent(form, []));
+  return { ...row, ...(await generateOwnership(db, form.personIds)) };
 }
 
-/** An event made while no calendar can be written is held, and the user is asked about it later. */
-export async function createEvent(db: Db, fields: EventForm, hasAccess: boolean): Promise<string> {
-  const { title, personId, calendarId, ...times } = eventFormSchema.parse(fields);
-  if (hasAccess) await requireWritable(db, calendarId);
-  const held = !hasAccess || !(await getCalendars(db)).some(isUsable);
-  const row = generateRow(generateId(), {
-    title,
-    when: getFormWhen(times),
-    noteName: await getName(db, personId)
-  });
-  await insertEventRows(db, [
-    {
-      ...row,
-      personId,
-      marker: generateMarker(generateId()),
-      sync: held ? { state: 'held', base: null } : afterEdit(row, null, calendarId)
-    }
-  ]);
+async function getChosenCalendarId(db: Db, id: string, offered: CalendarRow[]): Promise<string> {
+  if (id === THIS_PHONE) return id;
+  return requireWritable(
+    db,
+    offered.find((calendar) => calendar.id === id)
+  );
+}
+
+/** `offered` holds the calendars as the editor showed them. An event that none can take is held. */
+export async function createEvent(
+  db: Db,
+  values: EventForm,
+  hasAccess: boolean,
+  offered: CalendarRow[]
+): Promise<string> {
+  const form = getEventFormSchema(null).parse(values);
+  const { calendarId } = form;
+  const row = await generateOwnRow(db, form);
+  if (calendarId !== THIS_PHONE) {
+    row.sync =
+      calendarId && hasAccess
+        ? afterEdit(row, null, await getChosenCalendarId(db, calendarId, offered))
+        : { state: 'held', base: null };
+  }
+  await insertEventRows(db, [row]);
   return row.id;
 }
 
-/** Stores only what the user changed, so that whatever family changed meanwhile still holds. */
+/** A refresh may have dropped an event while its editor was open, and its ids may have changed. */
+async function getPresentRows(
+  db: Db,
+  { event, subject, household }: OpenedEvent
+): Promise<{ row: EventRow; subject: EventRow }> {
+  const found = await findEventRows(db, event.id);
+  if (found) return found;
+  const seen = household.calendars.find(({ id }) => id === subject.deviceCalendarId);
+  const calendar = seen && findSameCalendar(seen, await getCalendars(db));
+  const link = calendar &&
+    calendar.id !== seen.id && { deviceCalendarId: calendar.id, deviceEventId: null };
+  return {
+    row: { ...event.row, ...link, sync: { state: 'shared' } },
+    subject: (await getEventRow(db, subject.id)) ?? { ...subject, ...link }
+  };
+}
+
+async function storeChange(db: Db, row: EventRow, changes: RowChanges): Promise<void> {
+  if (!(await getEventRow(db, row.id))) await insertEventRows(db, [row]);
+  await changeEventRow(db, row, changes);
+}
+
+/** The original can't be deleted while its calendar is missing, so a hidden row remembers to. */
+async function leaveBehind(db: Db, row: EventRow, personIds: string[]): Promise<EventRow> {
+  const sent = isQueued(row) ? row.sync.sent : null;
+  const base = getBase(row) ?? getContent(row);
+  await insertEventRows(db, [
+    { ...row, id: generateId(), sync: { state: 'leftBehind', base, sent } }
+  ]);
+  const changes: Partial<EventRow> = {
+    ...NO_LINK,
+    ...(await generateOwnership(db, personIds)),
+    sync: { state: 'local', base: null }
+  };
+  await storeChange(db, row, changes);
+  return { ...row, ...changes };
+}
+
+async function isStranded(db: Db, row: EventRow): Promise<boolean> {
+  if (!isLinked(row) || row.seriesId || getCopy(row)) return false;
+  return !(await getCalendars(db)).some(
+    ({ id, present }) => present && id === row.deviceCalendarId
+  );
+}
+
+/** One changed date of a local series becomes an event of its own, and the series skips that date. */
+async function editOneDate(db: Db, series: EventRow, date: string, form: EventForm): Promise<void> {
+  await skipDate(db, series, date);
+  const row = await generateOwnRow(db, { ...form, repeatUnit: null });
+  await insertEventRows(db, [{ ...row, parentId: series.id }]);
+}
+
 export async function editEvent(
   db: Db,
-  opened: EventRow,
-  before: EventForm,
-  after: EventForm
+  opened: OpenedEvent,
+  values: EventForm,
+  scope: 'date' | 'series' = 'series'
 ): Promise<void> {
-  // A refresh may have dropped a cached event while its editor was open.
-  const stored = await getEventRow(db, opened.id);
-  if (!stored) await insertEventRows(db, [opened]);
-  const row = stored ?? opened;
+  const form = getEventFormSchema(opened.form).parse(values);
+  let { subject: row } = await getPresentRows(db, opened);
+  if (scope === 'date' && opened.event.repeats)
+    return editOneDate(db, row, getOpenedDate(opened), form);
 
-  const edits: Partial<EventContent> = {};
-  const changes: Partial<EventRow> = {};
-  if (after.title !== before.title.trim()) edits.title = after.title;
-  if (!dequal(getFormWhen(after), getFormWhen(before))) edits.when = getFormWhen(after);
-  if (after.personId !== before.personId) {
-    if (row.origin === 'phone') await assignPerson(db, row, after.personId);
-    else [changes.personId, edits.noteName] = [after.personId, await getName(db, after.personId)];
+  const calendarId =
+    form.calendarId && form.calendarId !== opened.form.calendarId
+      ? await getChosenCalendarId(db, form.calendarId, opened.household.calendars)
+      : undefined;
+  if (calendarId && (await isStranded(db, row))) row = await leaveBehind(db, row, form.personIds);
+
+  let changes = planEdit(row, opened, form, calendarId);
+  // A move keeps the people that the form showed, whoever owns the other calendar.
+  if (calendarId || !dequal(form.personIds, opened.form.personIds)) {
+    const personIds = pickPeople(form.personIds, await getPeople(db)).map(({ id }) => id);
+    if (row.origin === 'phone') await assignPeople(db, row, personIds);
+    else changes = { ...changes, ...toChosenPeople(personIds) };
   }
-  const destination = after.calendarId === before.calendarId ? undefined : after.calendarId;
-  if (destination !== undefined) await requireWritable(db, destination);
-  else if (!Object.keys(edits).length) return;
-
-  // A field that a refresh changed under the editor is compared with what the user saw.
-  const seen = getContent(opened);
-  const changedMeanwhile = Object.keys(getRealChanges(getContent(row), seen) ?? {}).filter(
-    (field) => field in edits
-  );
-  const base = {
-    ...(getBase(row) ?? getContent(row)),
-    ...Object.fromEntries(
-      changedMeanwhile.map((field) => [field, seen[field as keyof EventContent]])
-    )
-  };
-  await updateEventRow(db, row.id, {
-    ...toContentColumns({ ...getContent(row), ...edits }),
-    ...changes,
-    sync: afterEdit(row, base, destination)
-  });
+  if (!changes) return;
+  await storeChange(db, row, changes);
+  if (isLocalSeries(row)) await passOnToChangedDates(db, row, { ...row, ...changes });
 }
 
-export async function deleteEvent(db: Db, id: string): Promise<void> {
-  const row = await getEventRow(db, id);
-  if (row) await changeEventRow(db, row, afterDelete(row));
-}
-
-/** Someone else's event that is gone from the phone becomes the app's own. */
-async function takeOver(db: Db, row: EventRow): Promise<Partial<EventRow>> {
-  const personId =
-    row.personId ?? (await getAssignedPeople(db, [row])).get(row.deviceEventId) ?? null;
-  return { origin: 'app', personId, marker: row.marker ?? generateMarker(generateId()) };
-}
-
-export async function resolveProblem(db: Db, id: string, resolution: Resolution): Promise<void> {
-  const row = await getQueuedEvent(db, id);
-  if (!row?.sync.problem) return;
-  const leavesPhone = resolution === 'addAgain' || resolution === 'keepLocal';
-  await updateEventRow(db, id, {
-    ...(leavesPhone && (await takeOver(db, row))),
-    ...resolve(row, resolution)
-  });
-}
-
-/** Without access, events that have not reached the phone yet wait for the user's word. */
-export async function holdUnsentEvents(db: Db): Promise<void> {
-  for (const { id, sync } of await getQueuedEvents(db)) {
-    if (sync.state === 'creating' && !sync.copy && !sync.base)
-      await updateEventRow(db, id, { sync: { state: 'held', base: null } });
-  }
-}
-
-export async function releaseHeldEvents(
+/** Deletes one date, that date and all later ones, or the whole event. */
+export async function deleteEvent(
   db: Db,
-  shouldPublish: boolean,
-  lastUsedId: string | null
+  opened: OpenedEvent,
+  scope: 'date' | 'onward' | 'series' = 'series'
 ): Promise<void> {
-  const { people, calendars } = await getHousehold(db);
-  for (const row of await getHeldEvents(db)) {
-    const person = people.find(({ id }) => id === row.personId);
-    const calendarId = shouldPublish ? getDefaultCalendarId(calendars, person, lastUsedId) : null;
-    // A base makes the queue look for the marker before it creates anything.
-    const base = getBase(row) ?? getContent(row);
-    await updateEventRow(db, row.id, {
-      sync: calendarId ? afterEdit(row, base, calendarId) : { state: 'local', base }
-    });
+  const { row, subject } = await getPresentRows(db, opened);
+  if (scope === 'series' || !opened.event.repeats) {
+    await deleteChangedDates(db, subject);
+    return storeChange(db, subject, afterDelete(subject));
   }
+  if (row.isOccurrence) return storeChange(db, row, afterDelete(row, scope === 'onward'));
+  return (scope === 'date' ? skipDate : endSeries)(db, subject, getOpenedDate(opened));
 }

@@ -1,29 +1,30 @@
 import type { EventRow } from '@/lib/records/calendar';
 import type { DateRange } from '@/lib/records/fields';
-import { isCached } from '@/rules/calendar/rows';
+import { type OpenedEvent, toOpenedEvent } from '@/rules/calendar/openedEvent';
+import { generateSeriesRow } from '@/rules/calendar/rows';
+import { getWhenOn, splitDateId } from '@/rules/calendar/series';
 import {
-  compareEvents,
+  applySeries,
+  createPresenter,
   type Household,
+  listEventDates,
   type ShownEvent,
-  toShownEvent
+  type StoredEvents,
+  toShownEvents
 } from '@/rules/calendar/shownEvents';
-import { needsAttention } from '@/rules/calendar/status';
-import { overlaps } from '@/rules/calendar/when';
+import { getSpan, getWhen, isSameWhen } from '@/rules/calendar/when';
 import type { Db } from '@/storage/schema';
 
 import { getAssignedPeople } from './assignments';
-import { getEventRow, getEventRowsNear } from './events';
+import { getEventRow, getEventRows, getRowsForRange } from './events';
+import { getHousehold } from './people';
 
-/** The app's own events always show. A deletion that is stuck shows again, to be dealt with. */
-function isVisible(row: EventRow, { calendars }: Household): boolean {
-  if (isCached(row)) return calendars.some(({ id, shown }) => shown && id === row.deviceCalendarId);
-  return !['deleting', 'gone'].includes(row.sync.state) || needsAttention(row);
-}
+/** The row behind a shown event, and the row that stands for the whole of it. */
+type EventRows = { row: EventRow; subject: EventRow };
 
-async function present(db: Db, rows: EventRow[], household: Household): Promise<ShownEvent[]> {
-  const visible = rows.filter((row) => isVisible(row, household));
-  const assigned = await getAssignedPeople(db, visible);
-  return visible.map((row) => toShownEvent(row, household, assigned));
+export async function getStoredEvents(db: Db, range: DateRange): Promise<StoredEvents> {
+  const rows = await getRowsForRange(db, range);
+  return { rows, assigned: await getAssignedPeople(db, rows) };
 }
 
 export async function getShownEvents(
@@ -31,15 +32,41 @@ export async function getShownEvents(
   range: DateRange,
   household: Household
 ): Promise<ShownEvent[]> {
-  const events = await present(db, await getEventRowsNear(db, range), household);
-  return events.filter((event) => overlaps(event, range)).sort(compareEvents);
+  return toShownEvents(await getStoredEvents(db, range), household, range);
 }
 
-export async function getShownEvent(
-  db: Db,
-  id: string,
-  household: Household
-): Promise<ShownEvent | null> {
-  const row = await getEventRow(db, id);
-  return (row && (await present(db, [row], household))[0]) ?? null;
+export async function findEventRows(db: Db, shownId: string): Promise<EventRows | null> {
+  const { rowId, date } = splitDateId(shownId);
+  const row = (await getEventRow(db, shownId)) ?? (date && (await getEventRow(db, rowId)));
+  if (!row) return null;
+  if (!row.isOccurrence) return { row, subject: row };
+  const [series] = await getEventRows(db, (each) =>
+    each.and({
+      isOccurrence: false,
+      seriesId: row.seriesId,
+      deviceCalendarId: row.deviceCalendarId
+    })
+  );
+  return { row, subject: series ?? generateSeriesRow(row) };
+}
+
+export async function getOpenedEvent(db: Db, id: string): Promise<OpenedEvent | null> {
+  const found = await findEventRows(db, id);
+  if (!found || found.row.sync.state === 'gone') return null;
+  const { subject } = found;
+  const row = found.row.isOccurrence ? applySeries(found.row, subject) : subject;
+  const { date } = splitDateId(id);
+  const when = date && row.repeat && row.id !== id ? getWhenOn(row, date) : getWhen(row);
+
+  const household = await getHousehold(db);
+  const rows = await getRowsForRange(db, getSpan(when));
+  const assigned = await getAssignedPeople(db, [row]);
+  const event = createPresenter(assigned, household)(row, id, when);
+  const [own] = event.calendars;
+  const twins = listEventDates({ rows, assigned }, household, event).flatMap((other) => {
+    const [calendar] = other.calendars;
+    const isTwin = other.title === event.title && isSameWhen(other.when, when);
+    return isTwin && own && calendar && calendar !== own ? { id: other.id, calendar } : [];
+  });
+  return toOpenedEvent({ event, subject, household, twins });
 }
