@@ -41,9 +41,9 @@ function WeekdayKind({ dayType, weekday }: WeekdayKindProps): ReactNode {
   const [kind, setKind] = useWeekdayKind(dayType, weekday);
   return (
     <View className="flex-row flex-wrap items-center gap-x-2 pl-1">
-      <AppText variant="strong" className="min-w-10">
-        {formatWeekday(weekday, 'weekdayShort')}
-      </AppText>
+      <View className="min-w-10">
+        <AppText variant="strong">{formatWeekday(weekday, 'weekdayShort')}</AppText>
+      </View>
       <View className="max-w-full">
         <Choices
           label={formatWeekday(weekday, 'weekday')}
@@ -62,10 +62,7 @@ export default function DayTypesPage(): ReactNode {
   if (!pattern) return null;
   const spans = listDaySpans(pattern);
   return (
-    <Page
-      title="Day types"
-      subtitle="A tagged task is flagged on a day that doesn’t suit it. A hybrid day suits them all."
-    >
+    <Page title="Day types" subtitle="A tagged task is flagged on a day that doesn’t suit it.">
       <Meanings />
       <Section title="Your usual week">
         <View>

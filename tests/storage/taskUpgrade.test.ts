@@ -71,10 +71,10 @@ async function fromDatabase() {
   return openDatabase('journal.db');
 }
 
-async function fromBackup() {
+async function fromBackup(rows = ROWS) {
   const file = JSON.parse(readFileSync(fixture('backup-v1.json'), 'utf8'));
   const db = await openDatabase('journal.db');
-  await importFile(db, { ...file, tables: { ...file.tables, ...ROWS } });
+  await importFile(db, { ...file, tables: { ...file.tables, ...rows } });
   return db;
 }
 
@@ -127,4 +127,9 @@ describe.each([
     await importFile(db, await exportText(db));
     expect(await find('Gate', '2999-12-31')).toBeDefined();
   });
+});
+
+test('a format 1 series with a negative interval is refused by row and field', async () => {
+  const taskSeries = ROWS.taskSeries.map((row) => ({ ...row, interval: -1 }));
+  await expect(fromBackup({ ...ROWS, taskSeries })).rejects.toThrow(/row 1.*interval/);
 });

@@ -17,17 +17,17 @@ type RepeatSummaryProps = { control: Control<TaskForm>; opened: TaskInSeries | n
 const SHORTEST_MONTH = 28;
 
 function describeWeekdays(weekdays: number[]): string {
-  if (weekdays.join('') === '12345') return 'Monday to Friday';
+  if (weekdays.join('') === '12345') return 'from Monday to Friday';
   const names = orderedWeekdays
     .filter((weekday) => weekdays.includes(weekday))
     .map((weekday) => formatWeekday(weekday, 'weekday'));
-  return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
+  return `on ${[names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ')}`;
 }
 
 function describeSchedule({ unit, interval, weekdays, dayOfMonth }: RepeatPreview): string {
   const every = interval === 1 ? `Every ${unit}` : `Every ${interval} ${unit}s`;
   if (unit === 'day') return every;
-  if (unit === 'week') return `${every} on ${describeWeekdays(weekdays)}`;
+  if (unit === 'week') return `${every} ${describeWeekdays(weekdays)}`;
   const orLast = dayOfMonth > SHORTEST_MONTH ? ', or the last day of a shorter month' : '';
   return `${every} on day ${dayOfMonth}${orLast}`;
 }

@@ -1,5 +1,5 @@
 import { formatDate } from '@/device/formats';
-import type { SeriesScope, Task } from '@/lib/records/planner';
+import type { SeriesScope, Task, TaskForm } from '@/lib/records/planner';
 import type { Move } from '@/storage/planner/taskMoves';
 import { countOf } from '@/utils/words';
 
@@ -28,6 +28,8 @@ export function describeDeletion({ title, date }: Task, scope: SeriesScope, toda
   return `Task deleted${scope === 'future' ? ` from ${nameDay(date, today)} on` : ''}: ${title}`;
 }
 
-export function describeSeriesEdit(title: string, date: string, today: string): string {
-  return `Changed from ${nameDay(date, today)} on: ${title}`;
+export function describeSeriesEdit(task: Task, { title, date }: TaskForm, today: string): string {
+  return date === task.date
+    ? `Changed from ${nameDay(date, today)} on: ${title}`
+    : describeSave(title, date, today);
 }

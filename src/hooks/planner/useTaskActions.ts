@@ -1,7 +1,7 @@
 import { useInstantValue } from '@/hooks/useInstantValue';
 import { useToday } from '@/hooks/useToday';
 import { useAction, useNotices, useWrite } from '@/hooks/useWrite';
-import type { Task } from '@/lib/records/planner';
+import type { SeriesScope, Task } from '@/lib/records/planner';
 import { navigation } from '@/lib/routes';
 import { useReadCache } from '@/providers/DatabaseProvider';
 import { getNextDay } from '@/rules/planner/taskFlags';
@@ -52,15 +52,32 @@ export function useTaskActions(): TaskActions {
   }
 
   function moveTo(tasks: Task[], date: string): void {
-    void act((db) => moveTasks(db, tasks, date).then(announce));
+    void act((db) => moveTasks(db, tasks, date), announce);
+  }
+
+  function moveToMatchingDay(task: Task): void {
+    void act(
+      async (db) => {
+        const date = await findMoveDate(db, task, today);
+        return date ? moveTasks(db, [task], date) : null;
+      },
+      (move) => {
+        if (move) announce(move);
+        else navigation.navigate('Task', { id: task.id, date: task.date, needsDate: true });
+      }
+    );
+  }
+
+  function deleteAndSay(task: Task, scope: SeriesScope, message: string): void {
+    void act(
+      (db) => deleteTask(db, task, scope, today),
+      (undo) => offerUndo(message, undo)
+    );
   }
 
   async function remove(task: Task): Promise<void> {
     const scope = !isSecondTap() && (await askScope(task, 'Delete'));
-    if (!scope) return;
-    await act(async (db) =>
-      offerUndo(describeDeletion(task, scope, today), await deleteTask(db, task, scope, today))
-    );
+    if (scope) deleteAndSay(task, scope, describeDeletion(task, scope, today));
   }
 
   return {
@@ -74,17 +91,9 @@ export function useTaskActions(): TaskActions {
     moveTo,
     moveToTomorrow: (task) => moveTo([task], getNextDay(task, today)),
     moveToToday: (task) => moveTo([task], today),
-    moveToMatchingDay: (task) =>
-      void act(async (db) => {
-        const date = await findMoveDate(db, task, today);
-        if (date) announce(await moveTasks(db, [task], date));
-        else navigation.navigate('Task', { id: task.id, date: task.date, needsDate: true });
-      }),
-    moveAllToToday: () => void act((db) => moveUnfinishedTasks(db, today).then(announce)),
-    skip: (task) =>
-      void act(async (db) =>
-        offerUndo(`Skipped: ${task.title}`, await deleteTask(db, task, 'this', today))
-      ),
+    moveToMatchingDay,
+    moveAllToToday: () => void act((db) => moveUnfinishedTasks(db, today), announce),
+    skip: (task) => deleteAndSay(task, 'this', `Skipped: ${task.title}`),
     remove: (task) => void remove(task)
   };
 }

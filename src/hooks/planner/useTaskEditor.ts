@@ -56,9 +56,9 @@ export function useTaskEditor(
     if (!scope) return false;
     const move = await write((db) => editTask(db, task, form, scope, today));
     if (move) offerUndo(describeMove(move, today), move.undo);
-    // This notice also replaces any Undo that was made for the series as it stood before.
-    else if (scope === 'future') show(describeSeriesEdit(form.title, form.date, today));
     else if (!task.seriesId) sayIfElsewhere(form);
+    // This notice also replaces any Undo that was made for the series as it stood before.
+    else if (scope === 'future') show(describeSeriesEdit(task, form, today));
     return true;
   }
 

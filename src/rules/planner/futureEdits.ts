@@ -15,6 +15,7 @@ import {
   withTask
 } from './series';
 import { getChangedDetails, getSchedule, isScheduleChanged, toTaskForm } from './taskForm';
+import { getMissedFrom } from './unfinished';
 
 function isMoved(task: Task): boolean {
   return getSlot(task) !== task.date;
@@ -27,7 +28,8 @@ function survives(task: Task): boolean {
 
 /** Taking away an occurrence that has come due must not turn the one before into a missed one. */
 function closePast(series: Series, date: string, today: string): Series {
-  return date > today ? series : { ...series, missedFrom: getLater(date, series.missedFrom) };
+  if (date > today) return series;
+  return { ...series, missedFrom: getLater(date, getMissedFrom(series, today)) };
 }
 
 function endOn(series: Series, endDate: string | null): Series {

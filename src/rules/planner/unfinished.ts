@@ -1,4 +1,4 @@
-import { LAST_DATE } from '@/lib/limits';
+import { FIRST_DATE, LAST_DATE } from '@/lib/limits';
 import type { DateRange } from '@/lib/records/fields';
 import type { Task, TaskSeries } from '@/lib/records/planner';
 import { addDays } from '@/utils/dates';
@@ -15,6 +15,14 @@ export function getMissedRange(today: string): DateRange {
   return { from: addDays(today, -LAST_OCCURRENCE_WAITS_DAYS), to: LAST_DATE };
 }
 
+/** A date that is still ahead came from a wrong clock, and is ignored. */
+export function getMissedFrom(
+  { missedFrom }: Pick<TaskSeries, 'missedFrom'>,
+  today: string
+): string {
+  return missedFrom && missedFrom <= today ? missedFrom : FIRST_DATE;
+}
+
 /** A series' latest occurrence, from the day it is missed until the next is due. */
 function findMissed(parts: TaskSeries[], tasks: Task[], today: string): Task | undefined {
   const lastDue = [
@@ -28,9 +36,7 @@ function findMissed(parts: TaskSeries[], tasks: Task[], today: string): Task | u
 
   const part = parts.filter(({ startDate }) => startDate <= latest.date).at(-1) ?? parts[0];
   if (!part || isDueMoreThanWeekly(part)) return undefined;
-  // A date that is still ahead came from a wrong clock.
-  const isTooEarly = !!part.missedFrom && part.missedFrom <= today && latest.date < part.missedFrom;
-  return isTooEarly ? undefined : latest;
+  return latest.date < getMissedFrom(part, today) ? undefined : latest;
 }
 
 /** The records must hold each series' last stored rows up to today, by date and by slot. */

@@ -18,6 +18,8 @@ export type SeriesUpgrade = { order: number; partOf: string | null; missedFrom: 
  * on that day, and kept no link. Two series are joined only where that is clearly what happened.
  */
 function isContinuedBy(earlier: OldSeries, later: OldSeries): boolean {
+  // A file's rows are checked only afterwards, and stepping backwards would never end.
+  if (!(earlier.interval >= 1)) return false;
   const day = later.startDate;
   const wasDue =
     getSteps({ ...earlier, endDate: null }, { from: day, to: day }, 'clamp').length > 0;
