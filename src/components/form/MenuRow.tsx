@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { Menu } from 'react-native-paper';
 
 import Tap from '@/components/buttons/Tap';
@@ -38,8 +39,8 @@ export default function MenuRow<Value>({
   const shown = summary ?? choices.find((choice) => choice.value === value)?.label ?? 'Choose';
 
   function handleOpen(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
+    // The menu is placed once, so the sheet must have come down with the keyboard first.
+    void KeyboardController.dismiss().then(() => setIsOpen(true));
   }
 
   function handleChoose(chosen: Value): void {
