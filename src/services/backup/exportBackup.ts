@@ -4,7 +4,7 @@ import type { OnProgress } from '@/rules/backup/parseBackup';
 import type { ExportOutcome } from '@/rules/backup/warnings';
 import type { Drafts } from '@/services/drafts';
 import { writeSnapshot } from '@/storage/backup/snapshot';
-import { countWaitingChanges } from '@/storage/calendar/backupRows';
+import { countWaitingChanges } from '@/storage/calendar/waitingChanges';
 import type { Database } from '@/storage/database';
 import { getLocalDate, getLocalTime } from '@/utils/dates';
 

@@ -6,7 +6,7 @@ import type { Drafts } from '@/services/drafts';
 import { getCounts, getWriting, isAppEmpty } from '@/storage/backup/contents';
 import { replaceAllData } from '@/storage/backup/replace';
 import { createSafetyCopy } from '@/storage/backup/safetyCopies';
-import { countWaitingChanges } from '@/storage/calendar/backupRows';
+import { countWaitingChanges } from '@/storage/calendar/waitingChanges';
 import { checkPages, type Database, showsDamage, supersedeEarlierWork } from '@/storage/database';
 
 import { adoptPreferences, getSnapshotExtras } from './travellingPreferences';

@@ -1,1 +1,0 @@
-export { countWaitingChanges } from './waitingChanges';
