@@ -11,7 +11,7 @@ const REUSE = { pop: true };
 /** Opens the screen that a reminder is about. */
 function openReminder(id: string): void {
   const { kind, parts } = parseReminderId(id);
-  const [first = '', second, ...rest] = parts;
+  const [first = '', second] = parts;
   switch (kind) {
     case 'journal':
       return navigation.navigate(
@@ -29,7 +29,7 @@ function openReminder(id: string): void {
       return openTab('Today', { date: first });
     case 'event':
       // Pushed, so that another event's open editor keeps what was typed in it.
-      return navigation.dispatch(StackActions.push('Event', { id: rest.join(':'), date: first }));
+      return navigation.dispatch(StackActions.push('Event', { id: parts.slice(1).join(':') }));
     case 'anniversary':
       return navigation.navigate('Anniversaries');
   }

@@ -105,3 +105,22 @@ test('a timed task is announced until it is done, and Android asks once for exac
   if (simulated.platform === 'android') await user.tap('Allow exact alarms');
   await user.seesNo('an hour late');
 });
+
+test('an event on this phone only is announced by the app, and a tap opens it', async () => {
+  const alerts = () => phone.reminders().filter(({ id }) => id.startsWith('event'));
+  await user.launch('/event/new?date=2027-12-01');
+  await user.type('Title', 'Dentist');
+  await user.type('Place', '14 Church Road');
+  await user.tap('All day', 'switch');
+  await user.pick('Start time', '15:30');
+  await user.tap(/^Alert/);
+  await user.tap('30 minutes before', 'menuitem');
+  await save(user);
+  if (simulated.platform === 'android') await user.tap('Allow exact alarms');
+  await user.wait(1500);
+  expect(alerts()).toMatchObject([
+    { title: 'Dentist', body: 'Today · 15:30 · 14 Church Road', fireAt: '2027-12-01T14:00:00.000Z' }
+  ]);
+  await act(async () => phone.tapReminder(alerts()[0].id));
+  await user.seesValue('Title', 'Dentist');
+});

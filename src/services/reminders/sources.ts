@@ -17,6 +17,7 @@ import {
   type ReviewPeriod
 } from '@/rules/reviews/periods';
 import { getAnniversaries } from '@/storage/anniversaries/anniversaries';
+import { getLocalAlerts } from '@/storage/calendar/localAlerts';
 import { getWrittenSlots } from '@/storage/journal/entries';
 import { getDayPattern } from '@/storage/planner/days';
 import { getTimedTasks } from '@/storage/planner/tasks';
@@ -142,7 +143,24 @@ const planTasks: Source = async (db, today, enough) => {
   }));
 };
 
-const SET_BY_USER = [planAnniversaries, planJournal, planTasks];
+/** Only for events on this phone alone. The phone's calendar announces the ones that it holds. */
+const planEvents: Source = async (db, today, enough) => {
+  const alerts = await readAhead(today, enough, (range) => getLocalAlerts(db, range));
+  return alerts.map(({ id, title, place, date, startTime, minutesBefore, fireAt }) => ({
+    id: toReminderId('event', minutesBefore, id),
+    fireAt,
+    describe: () => ({
+      title,
+      body: joinParts(
+        getRelativeLabel(date, getLocalDate(fireAt)),
+        startTime && formatTime(startTime),
+        place
+      )
+    })
+  }));
+};
+
+const SET_BY_USER = [planAnniversaries, planJournal, planTasks, planEvents];
 
 export const SOURCES = [...SET_BY_USER, planReviews];
 
