@@ -25,15 +25,6 @@ function toPermission(answer: { granted: boolean; canAskAgain: boolean }): Permi
   return answer.granted ? 'granted' : answer.canAskAgain ? 'undetermined' : 'denied';
 }
 
-function toRef(ref: EventRef | string): EventRef {
-  if (typeof ref !== 'string') return ref;
-  return {
-    id: ref,
-    calendarId: '',
-    when: { allDay: true, start: '2000-01-01', end: '2000-01-01' }
-  };
-}
-
 /** Owns every difference between the two platforms' calendars. */
 export function createCalendarAdapter(
   library: CalendarLibrary,
@@ -75,13 +66,12 @@ export function createCalendarAdapter(
 
     findEvent: inTurn(async (ref) => {
       try {
-        const native = await targets.find(toRef(ref));
+        const native = await targets.find(ref);
         if (!native) return { kind: 'missing' };
         const event = toDeviceEvent(platform, native);
-        const when = await getWholeWhen(event, toRef(ref).when);
+        const when = await getWholeWhen(event, ref.when);
         const cancelled = event.cancelled || (await reader.isDeclined(native));
         const extras = { url: native.url ?? null, alarms: native.alarms ?? [] };
-        if (typeof ref === 'string') Object.assign(extras, { location: native.location ?? null });
         return { kind: 'found', event: { ...event, when, cancelled }, extras };
       } catch {
         return { kind: 'unknown' };
@@ -89,7 +79,7 @@ export function createCalendarAdapter(
     }),
 
     hasGuests: inTurn(async (ref) => {
-      const event = await targets.find(toRef(ref));
+      const event = await targets.find(ref);
       if (!event) return false;
       return (await inTime(event.getAttendees())).some((each) => !isOrganiser(each, event));
     }),
@@ -109,7 +99,7 @@ export function createCalendarAdapter(
     updateEvent: inTurn(async (ref, changes, scope = 'single') => {
       const { when } = changes;
       if (when && scope === 'series') throw new NeedsHandOver('The event repeats.');
-      const event = await targets.findForWrite(toRef(ref), scope);
+      const event = await targets.findForWrite(ref, scope);
       if (!event) throw new Error('The event is not on this phone.');
       // An event that stays timed keeps the zone that its maker gave it.
       const zone = when && (when.allDay || event.allDay) ? writeZone(platform, when.allDay) : {};
@@ -120,20 +110,20 @@ export function createCalendarAdapter(
     }),
 
     deleteEvent: inTurn(async (ref, scope = 'single') => {
-      const event = await targets.findForWrite(toRef(ref), scope);
+      const event = await targets.findForWrite(ref, scope);
       if (event) await inTime(event.delete());
     }),
 
     // Not in turn: on iOS it answers only when the user closes the system's sheet.
     async openEvent(ref) {
-      const event = await findToOpen(toRef(ref));
+      const event = await findToOpen(ref);
       if (!event) throw new Error('The event is not on this phone.');
       if (platform === 'ios' || !event.recurrenceRule) {
         await event.openInCalendar({ allowsEditing: true });
         return;
       }
       // Android's viewer can't be told which date is meant, and would show the first.
-      const { allDay, start } = toRef(ref).when;
+      const { allDay, start } = ref.when;
       const moment = allDay ? toLocalMoment(start, '12:00') : new Date(start);
       await library.openURL(`content://com.android.calendar/time/${+moment}`);
     }

@@ -30,16 +30,16 @@ export type EventRef = { id: string; calendarId: string; when: When };
 
 export type DeviceEvent = EventRef & {
   title: string;
-  place?: string;
+  place: string;
   notes: string;
   /** Minutes before the start, ascending. Null in an Android listing, which leaves them out. */
-  alerts?: number[] | null;
+  alerts: number[] | null;
   /** The series' own id, on each of its occurrences. On Android a changed one has another `id`. */
   seriesId: string | null;
   /** Other apps' rules can also name weekdays or a count, so only a listing gives the dates. */
-  repeat?: PhoneRepeat | null;
+  repeat: PhoneRepeat | null;
   /** An occurrence that was edited apart from its series. */
-  isChanged?: boolean;
+  isChanged: boolean;
   /** Called off by its organiser, or declined by the calendar's owner. */
   cancelled: boolean;
 };
@@ -69,23 +69,23 @@ export type DeviceCalendar = {
   /** Every event that overlaps the dates, both inclusive. */
   listEvents(calendarId: string, from: string, to: string): Promise<DeviceEvent[]>;
   /** A series is answered by its first occurrence, where that can be told. */
-  findEvent(ref: EventRef | string): Promise<EventLookup>;
+  findEvent(ref: EventRef): Promise<EventLookup>;
   /** The organiser is not a guest. */
-  hasGuests(ref: EventRef | string): Promise<boolean>;
+  hasGuests(ref: EventRef): Promise<boolean>;
   createEvent(
     calendarId: string,
     event: EventWrite & { repeat?: PhoneRepeat | null }
   ): Promise<string>;
   /** Writes only the given fields. The times of a series can't be changed. */
   updateEvent(
-    ref: EventRef | string,
+    ref: EventRef,
     changes: Partial<EventWrite>,
     scope?: 'single' | 'series'
   ): Promise<void>;
   /** What is already gone counts as deleted. */
-  deleteEvent(ref: EventRef | string, scope?: EventScope): Promise<void>;
+  deleteEvent(ref: EventRef, scope?: EventScope): Promise<void>;
   /** iOS answers when its sheet is closed. Android leaves for the calendar app and answers at once. */
-  openEvent(ref: EventRef | string, when?: When): Promise<void>;
+  openEvent(ref: EventRef): Promise<void>;
 };
 
 export type Reminder = { id: string; fireAt: Date; title: string; body: string };
