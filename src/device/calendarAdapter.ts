@@ -93,7 +93,7 @@ export function createCalendarAdapter(
         ...writeZone(platform, event.when.allDay),
         ...(repeat && writeRepeat(platform, repeat, event.when))
       }).filter(([, value]) => value !== null);
-      return (await inTime(calendar.createEvent(Object.fromEntries(fields)))).id;
+      return (await inTime(calendar.createEvent(Object.fromEntries(fields)), 'write')).id;
     }),
 
     updateEvent: inTurn(async (ref, changes, scope = 'single') => {
@@ -103,15 +103,15 @@ export function createCalendarAdapter(
       if (!event) throw new Error('The event is not on this phone.');
       // An event that stays timed keeps the zone that its maker gave it.
       const zone = when && (when.allDay || event.allDay) ? writeZone(platform, when.allDay) : {};
-      await inTime(event.update({ ...toNativeFields(platform, changes, event), ...zone }));
+      await inTime(event.update({ ...toNativeFields(platform, changes, event), ...zone }), 'write');
       // iOS sets the dates before the all-day flag, which can snap them to midnight.
       if (when && !isSameWhen(readWhen(platform, event), when))
-        await inTime(event.update({ ...writeWhen(platform, when), ...zone }));
+        await inTime(event.update({ ...writeWhen(platform, when), ...zone }), 'write');
     }),
 
     deleteEvent: inTurn(async (ref, scope = 'single') => {
       const event = await targets.findForWrite(ref, scope);
-      if (event) await inTime(event.delete());
+      if (event) await inTime(event.delete(), 'write');
     }),
 
     // Not in turn: on iOS it answers only when the user closes the system's sheet.

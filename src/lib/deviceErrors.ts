@@ -1,13 +1,13 @@
 /** The write is not safe through the calendar library, so it belongs in the phone's own editor. */
 export class NeedsHandOver extends Error {}
 
-/** The phone did not answer in time. The call can't be cancelled, and may still take effect. */
+/** The phone did not answer in time. A write can't be cancelled, and may still take effect. */
 export class NoAnswer extends Error {
-  /** Resolves when the call does end, however it ends. */
+  /** Resolves when the write does end, however it ends, and at once if none had begun. */
   readonly settled: Promise<void>;
 
-  constructor(call: Promise<unknown>) {
+  constructor(write: Promise<unknown> | null) {
     super('The phone’s calendar did not answer.');
-    this.settled = Promise.allSettled([call]).then(() => undefined);
+    this.settled = Promise.allSettled([write]).then(() => undefined);
   }
 }

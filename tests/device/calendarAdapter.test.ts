@@ -176,6 +176,13 @@ describe('a call that does not answer', () => {
     expect([onSettled.mock.calls.length, phone.events().length]).toEqual([1, 1]);
   });
 
+  test('has nothing to settle when the write had not begun', async () => {
+    simulated.gate = () => new Promise(() => {});
+    const failure = deviceCalendar.createEvent(family, DENTIST).catch((error) => error);
+    await jest.runAllTimersAsync();
+    await expect((await failure).settled).resolves.toBeUndefined();
+  });
+
   test('makes a lookup unknown, and leads to no write when it answers late', async () => {
     const ref = add();
     simulated.gate = async (name) => {
