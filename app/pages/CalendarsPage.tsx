@@ -8,14 +8,13 @@ import CalendarSwitches from '@/components/calendar/CalendarSwitches';
 import Page from '@/components/layout/Page';
 import Section from '@/components/layout/Section';
 import Hint from '@/components/text/Hint';
+import { useHousehold } from '@/hooks/calendar/useHousehold';
 import { useSyncedRange } from '@/hooks/calendar/useSyncedRange';
-import { useRead } from '@/hooks/useRead';
 import { navigation } from '@/lib/routes';
-import { getHousehold } from '@/storage/calendar/people';
 
 export default function CalendarsPage(): ReactNode {
   const access = useAtomValue(calendarAccessAtom);
-  const household = useRead(getHousehold);
+  const household = useHousehold();
   useSyncedRange();
 
   const listed = household?.calendars.filter(({ present, shown }) => present || shown) ?? [];
@@ -48,8 +47,9 @@ export default function CalendarsPage(): ReactNode {
       </Section>
       <Section title="What family sees">
         <Hint>
-          An event’s title and time, and one line in its notes with the person’s name. Those leave
-          the phone through the calendar’s account. Your journal, habits and tasks never do.
+          An event’s title, times, place and notes, and one line in the notes with its people’s
+          names. Those leave the phone through the calendar’s account. Your journal, habits and
+          tasks never do.
         </Hint>
       </Section>
     </Page>

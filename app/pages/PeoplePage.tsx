@@ -5,14 +5,13 @@ import Group from '@/components/layout/Group';
 import Page from '@/components/layout/Page';
 import Row from '@/components/layout/Row';
 import Hint from '@/components/text/Hint';
+import { useHousehold } from '@/hooks/calendar/useHousehold';
 import { useInk } from '@/hooks/useInk';
-import { useRead } from '@/hooks/useRead';
 import { navigation } from '@/lib/routes';
-import { getHousehold } from '@/storage/calendar/people';
 
 export default function PeoplePage(): ReactNode {
   const ink = useInk();
-  const household = useRead(getHousehold);
+  const household = useHousehold();
   const { people = [], calendars = [] } = household ?? {};
   const chosen = calendars.filter(({ shown }) => shown).map(({ title }) => title);
 

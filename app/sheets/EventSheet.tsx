@@ -1,43 +1,48 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import EventDetails from '@/components/calendar/EventDetails';
 import EventEditor from '@/components/calendar/EventEditor';
 import Sheet from '@/components/layout/Sheet';
 import Hint from '@/components/text/Hint';
-import { useSnapshot } from '@/hooks/useRead';
+import { toCopyStart, toEditStart } from '@/hooks/calendar/useEventSubject';
+import { useNewEventStart } from '@/hooks/calendar/useNewEventStart';
+import { useEventSnapshot, useLiveEvent } from '@/hooks/calendar/useOpenedEvent';
 import { useToday } from '@/hooks/useToday';
 import type { ScreenProps } from '@/lib/routes';
 import { getDateFault } from '@/rules/addresses';
-import type { Household, ShownEvent } from '@/rules/calendar/shownEvents';
-import { isViewOnly } from '@/rules/calendar/status';
-import { getHousehold } from '@/storage/calendar/people';
-import { getShownEvent } from '@/storage/calendar/visibleEvents';
-import type { Db } from '@/storage/schema';
+import type { OpenedEvent } from '@/rules/calendar/openedEvent';
 
-async function getOpening(
-  db: Db,
-  id: string
-): Promise<{ household: Household; opened: ShownEvent | null }> {
-  const household = await getHousehold(db);
-  return { household, opened: await getShownEvent(db, id, household) };
+function NotFound({ reason }: { reason: string }): ReactNode {
+  return (
+    <Sheet title="Event not found">
+      <Hint>{reason}</Hint>
+    </Sheet>
+  );
+}
+
+function NewEvent({ date }: { date: string }): ReactNode {
+  const start = useNewEventStart(date);
+  return start && <EventEditor start={start} />;
+}
+
+function FoundEvent({ opened }: { opened: OpenedEvent }): ReactNode {
+  const live = useLiveEvent(opened);
+  const [isCopying, setIsCopying] = useState(false);
+  if (!opened.isReadOnly) return <EventEditor start={toEditStart(opened)} live={live} />;
+  if (isCopying) return <EventEditor start={toCopyStart(live ?? opened)} />;
+  return <EventDetails opened={opened} live={live} onDuplicate={() => setIsCopying(true)} />;
+}
+
+function StoredEvent({ id }: { id: string }): ReactNode {
+  const opened = useEventSnapshot(id);
+  if (opened === null) return <NotFound reason="This event is no longer here." />;
+  return opened && <FoundEvent opened={opened} />;
 }
 
 export default function EventSheet({ route: { params } }: ScreenProps<'Event'>): ReactNode {
   const today = useToday();
-  const opening = useSnapshot(getOpening, params.id);
-  if (!opening) return null;
-
-  const { household, opened } = opening;
+  if (params.id !== 'new') return <StoredEvent id={params.id} />;
   const date = params.date ?? today;
-  const fault =
-    params.id === 'new' ? getDateFault(date) : !opened && 'This event is no longer here.';
-  if (fault)
-    return (
-      <Sheet title="Event not found">
-        <Hint>{fault}</Hint>
-      </Sheet>
-    );
-  if (opened && isViewOnly(opened.row, household.calendars))
-    return <EventDetails opened={opened} household={household} />;
-  return <EventEditor date={date} opened={opened} household={household} />;
+  const fault = getDateFault(date);
+  return fault ? <NotFound reason={fault} /> : <NewEvent date={date} />;
 }

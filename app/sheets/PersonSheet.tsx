@@ -1,94 +1,46 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { getCalendarChoices } from '@/components/calendar/choices';
+import PersonCalendarFields from '@/components/calendar/PersonCalendarFields';
 import ChoiceField from '@/components/form/ChoiceField';
 import TextField from '@/components/form/TextField';
 import Sheet from '@/components/layout/Sheet';
 import Hint from '@/components/text/Hint';
-import { useConfirm } from '@/hooks/useAsk';
-import { useEditor } from '@/hooks/useEditor';
+import { useHouseholdSnapshot } from '@/hooks/calendar/useOpenedEvent';
+import { usePersonEditor } from '@/hooks/calendar/usePersonEditor';
 import { useInk } from '@/hooks/useInk';
-import { useSnapshot } from '@/hooks/useRead';
-import { useWrite } from '@/hooks/useWrite';
-import { type Person, personSchema } from '@/lib/records/calendar';
 import type { ScreenProps } from '@/lib/routes';
 import { personColors } from '@/lib/theme';
 import type { Household } from '@/rules/calendar/shownEvents';
-import { deletePerson, getHousehold, savePerson } from '@/storage/calendar/people';
 
-type PersonEditorProps = Household & { person?: Person };
+type PersonEditorProps = { id?: string; household: Household };
 
-const FORM = personSchema.omit({ id: true });
 const COLORS = personColors.map(({ name, hex }) => ({ value: hex, label: name, color: hex }));
 
-function PersonEditor({ person, people, calendars }: PersonEditorProps): ReactNode {
+function PersonEditor({ id, household }: PersonEditorProps): ReactNode {
   const ink = useInk();
-  const write = useWrite();
-  const confirm = useConfirm();
-  const freeColor =
-    personColors.find(({ hex }) => people.every(({ color }) => color !== hex)) ?? personColors[0];
-  const {
-    form: { control },
-    failure,
-    onSave,
-    finishWith
-  } = useEditor(
-    FORM,
-    {
-      name: person?.name ?? '',
-      color: person?.color ?? freeColor.hex,
-      deviceCalendarId: person?.deviceCalendarId ?? null
-    },
-    (values) => write((db) => savePerson(db, values, person?.id))
-  );
-  const color = useWatch({ control, name: 'color' });
-
-  const calendarChoices = getCalendarChoices(calendars, person?.deviceCalendarId ?? null);
-
-  async function remove({ id, name }: Person): Promise<unknown> {
-    return (
-      (await confirm(
-        `Delete ${name}?`,
-        'Their events stay, here and in the phone’s calendar.',
-        'Delete'
-      )) && write((db) => deletePerson(db, id))
-    );
-  }
+  const person = household.people.find((each) => each.id === id);
+  const { form, failure, onSave, onDelete } = usePersonEditor(person, household);
+  const { control } = form;
+  const tint = ink(useWatch({ control, name: 'color' }));
 
   return (
     <Sheet
       title={person ? 'Edit person' : 'New person'}
-      tint={ink(color)}
+      tint={tint}
       failure={failure}
       onSave={onSave}
-      onDelete={person && (() => void finishWith(() => remove(person)))}
+      onDelete={onDelete}
     >
       <TextField control={control} name="name" label="Name" autoFocus={!person} onSubmit={onSave} />
+      {!person && <Hint>Use the name that family uses. “Me” would match everyone.</Hint>}
       <ChoiceField control={control} name="color" label="Colour" choices={COLORS} />
-      {calendarChoices.length > 0 && (
-        <>
-          <ChoiceField
-            control={control}
-            name="deviceCalendarId"
-            label="Calendar"
-            choices={[...calendarChoices, { value: null, label: 'None' }]}
-          />
-          <Hint>Their new events go to this calendar. Several people can share one.</Hint>
-        </>
-      )}
+      <PersonCalendarFields control={control} person={person} household={household} tint={tint} />
     </Sheet>
   );
 }
 
 export default function PersonSheet({ route }: ScreenProps<'Person'>): ReactNode {
-  const household = useSnapshot(getHousehold);
-  return (
-    household && (
-      <PersonEditor
-        {...household}
-        person={household.people.find(({ id }) => id === route.params?.id)}
-      />
-    )
-  );
+  const household = useHouseholdSnapshot();
+  return household && <PersonEditor id={route.params?.id} household={household} />;
 }

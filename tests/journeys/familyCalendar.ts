@@ -1,10 +1,17 @@
 // These run on the simulated phone. All names and events are made up.
-import { addEvent, addPerson, connectFamily } from './steps/calendar';
+import {
+  addEvent,
+  addPerson,
+  allDay,
+  chooseFromMenu,
+  connectFamily,
+  phoneHolds,
+  refresh,
+  setUpFamily,
+  showCalendar,
+  titlesOnPhone
+} from './steps/calendar';
 import { check, discard, save } from './steps/common';
-
-const titlesOnPhone = async (user) => (await user.phone('events')).map(({ title }) => title);
-const phoneHolds = (user, titles) =>
-  user.eventually(async () => check(await titlesOnPhone(user), titles));
 
 export const familyCalendar = {
   async 'acceptance 7: with permission denied an event shows, under a banner'(user) {
@@ -36,7 +43,7 @@ export const familyCalendar = {
     await user.tap(/^Friday,? 19 March/, 'radio');
     await user.tap('Add event');
     await user.type('Title', 'School trip');
-    await user.tap('Mia', 'radio');
+    await user.tap('Mia', 'checkbox');
     await save(user);
     await phoneHolds(user, ['School trip']);
     const [{ allDay, start, end, notes }] = await user.phone('events');
@@ -50,9 +57,7 @@ export const familyCalendar = {
   },
 
   async 'family’s changes show in the agenda and on Today, and can be filtered'(user) {
-    const family = await connectFamily(user);
-    await user.launch('/settings/people');
-    await addPerson(user, 'Mia');
+    const family = await setUpFamily(user, 'Mia');
     const camp = await user.phone('addEvent', family, {
       title: 'Camp',
       allDay: true,
@@ -64,32 +69,33 @@ export const familyCalendar = {
       title: 'Dentist',
       allDay: false,
       start: '2027-03-10T14:30:00Z',
-      end: '2027-03-10T15:00:00Z'
+      end: '2027-03-10T15:00:00Z',
+      location: '14 Church Road'
     });
     await user.launch();
     await user.counts('button', 'Camp · Mia · day 2 of 3', 1);
-    await user.counts('button', 'Dentist · 15:30', 1);
+    await user.counts('button', 'Dentist · Family · 14 Church Road · 15:30', 1);
 
     await user.launch('/calendar/2027-03');
     await user.counts('button', /^Camp/, 3);
-    await user.tap('Show Others', 'checkbox');
+    await user.tap('Show Mia', 'checkbox');
+    await user.sees('Showing only Mia');
     await user.counts('button', /^Dentist/, 0);
     await user.phone('editEvent', camp, { start: '2027-04-20', end: '2027-04-20' });
-    await user.tap('Refresh');
-    await user.counts('button', /^Camp/, 0);
+    await refresh(user);
+    await user.counts('button', /^Camp.*March$/, 0);
+    await user.counts('button', /^Camp.*20 April$/, 1);
     await user.tap('Next month');
     await user.counts('button', /^Camp · Mia/, 1);
     await user.phone('removeEvent', camp);
     await user.background();
     await user.foreground();
-    await user.sees('Nothing planned this month for those shown');
+    await user.sees('Nothing planned for those shown');
   },
 
   async 'bad input is explained, and the form keeps what was typed'(user) {
     await connectFamily(user);
-    await user.phone('addCalendar', { title: 'School', readOnly: true });
-    await user.launch('/settings/calendars');
-    await user.tap('School', 'switch');
+    await showCalendar(user, { title: 'School', readOnly: true });
     await user.launch('/event/new?date=2027-03-15');
     await user.tap('Save');
     await user.sees('Enter a title');
@@ -98,12 +104,22 @@ export const familyCalendar = {
     await user.tap('Save');
     await user.sees('The end can’t be before the start');
     await user.pick('Ends', '2027-03-17');
-    await user.tap('School (read-only)', 'radio');
+    await user.seesNo('The end can’t be before the start');
+    await chooseFromMenu(user, 'Repeat', 'Weekly');
+    await user.tap('Last date, None');
+    await user.pick('Last date', '2027-03-01');
+    await user.type('Notes', 'x'.repeat(20_000));
     await user.tap('Save');
-    await user.sees('School is read-only');
+    await user.sees(/last date can’t be before/i);
+    await user.sees(/notes.*characters/i);
     await user.seesValue('Title', 'Camp');
+    await user.seesValue('Notes', 'x'.repeat(20_000));
 
-    await user.tap('Family', 'radio');
+    await user.type('Notes', 'Bring a torch');
+    await chooseFromMenu(user, 'Repeat', 'Never');
+    await user.tap(/^Calendar, /);
+    await user.counts('menuitem', /School/, 0);
+    await user.tap('Family', 'menuitem');
     await user.pick('Starts', '2027-03-20');
     await user.tap('All day', 'switch');
     await user.pick('Start time', '23:30');
@@ -134,7 +150,7 @@ export const familyCalendar = {
     await user.tap('Keep mine');
     await phoneHolds(user, ['Picnic in the park']);
 
-    await user.tap(/^Picnic in the park/);
+    await user.sees('Saved to Family');
     await user.tap('Delete');
     await user.sees('for everyone');
     await user.tap('Delete');
@@ -165,36 +181,107 @@ export const familyCalendar = {
     await addEvent(user, 'Picnic');
     await connectFamily(user);
     await user.launch('/calendar/2027-03');
-    await user.sees('You made 1 event');
+    await user.sees('“Picnic”. Add it to Family?');
     check(await titlesOnPhone(user), []);
     await user.tap('Add to calendar');
     await phoneHolds(user, ['Picnic']);
     await user.seesNo('You made');
   },
 
-  async 'a repeating event is view-only, and its whole series takes a person'(user) {
+  async 'with Work and Family shown, the user names the calendar that takes earlier events'(user) {
+    await user.launch('/calendar/2027-03');
+    await addEvent(user, 'Picnic');
+    await addEvent(user, 'Surprise party');
+    await user.phone('addCalendar', { title: 'Work' });
     const family = await connectFamily(user);
-    for (const date of ['2027-03-11', '2027-03-18']) {
-      await user.phone('addEvent', family, {
-        title: 'Swim',
-        allDay: true,
-        start: date,
-        end: date,
-        seriesId: 'swim'
-      });
-    }
-    await user.launch('/settings/people');
-    await addPerson(user, 'Mia');
+    await user.tap('Work', 'switch');
+    await user.launch('/calendar/2027-03');
+    await user.tap('Add to calendar');
+    await user.sees('Which calendar?');
+    check(await titlesOnPhone(user), []);
+    await user.tap(/^Surprise party/, 'checkbox');
+    await user.tap('Family');
+    await phoneHolds(user, ['Picnic']);
+    check((await user.phone('events'))[0].calendarId, family);
+    await user.counts('checkbox', /^Surprise party/, 1);
+  },
+
+  async 'an event saved as “This phone only” is never published with the others'(user) {
+    await user.launch('/calendar/2027-03');
+    await addEvent(user, 'Picnic');
+    await addEvent(user, 'Surprise party');
+    await connectFamily(user);
+    await user.launch('/calendar/2027-03');
+    await user.tap(/^Surprise party/);
+    await chooseFromMenu(user, 'Calendar', 'This phone only');
+    await save(user);
+    await user.sees('You made 1 event');
+    await user.tap('Add to calendar');
+    await user.seesNo('You made');
+    await user.sees('Up to date');
+    await phoneHolds(user, ['Picnic']);
+  },
+
+  async 'a weekly lesson for two children takes 16 taps, and is one series on the phone'(user) {
+    await setUpFamily(user, 'Mia', 'Leo');
+    await user.launch('/calendar');
+    let taps = 0;
+    const counted =
+      (action, cost) =>
+      (...args) => {
+        taps += cost;
+        return user[action](...args);
+      };
+    const parent = {
+      ...user,
+      tap: counted('tap', 1),
+      pick: counted('pick', 2),
+      type: counted('type', 1)
+    };
+
+    await parent.tap('Add event');
+    // The title has the focus already.
+    await user.type('Title', 'Swim');
+    await parent.tap('Mia', 'checkbox');
+    await parent.tap('Leo', 'checkbox');
+    await parent.tap('All day', 'switch');
+    await parent.pick('Starts', '2027-03-13');
+    await parent.pick('Start time', '10:00');
+    await parent.pick('End time', '10:45');
+    await chooseFromMenu(parent, 'Repeat', 'Weekly');
+    await user.sees(/Next: Sat,? 13 Mar · Sat,? 20 Mar · Sat,? 27 Mar/);
+    await parent.type('Place', 'Leisure centre');
+    await chooseFromMenu(parent, 'Alert', '30 minutes before');
+    await save(parent);
+    check(taps, 16);
+
+    await user.sees(/“Swim” is on Saturday,? 13 March/);
+    await phoneHolds(user, ['Swim']);
+    const [{ start, end, repeat, location, alarms, notes }] = await user.phone('events');
+    check(
+      [start, end, repeat.unit, location, alarms, /For Mia.+Leo/.test(notes)],
+      ['2027-03-13T09:00:00.000Z', '2027-03-13T09:45:00.000Z', 'week', 'Leisure centre', [30], true]
+    );
+    await user.counts('button', /^Swim · Mia, Leo · Leisure centre · 10:00 · .* 3 April$/, 1);
+  },
+
+  async 'an event in a read-only calendar is view-only, and its whole series takes a person'(user) {
+    await setUpFamily(user, 'Mia');
     await user.tap('Add person');
     await user.type('Name', 'mia');
     await user.tap('Save');
     await user.sees('There is already a Mia');
     await discard(user);
+    const school = await showCalendar(user, { title: 'School', readOnly: true });
+    const repeat = { unit: 'week', interval: 1, until: '2027-03-18' };
+    const notes = 'Bring&nbsp;shoes<br><b>Gate 2</b>';
+    await user.phone('addEvent', school, allDay('Swim', '2027-03-11', { repeat, notes }));
     await user.launch('/calendar/2027-03');
     await user.tap(/^Swim.*11 March/);
+    await user.sees(/^Bring\sshoes\sGate 2$/);
     await user.counts('button', 'Open in Calendar', 1);
     await user.counts('button', /^(Save|Delete)$/, 0);
-    await user.tap('Mia', 'radio');
+    await user.tap('Mia', 'checkbox');
     await user.tap('Close');
     await user.counts('button', /^Swim · Mia/, 2);
   }

@@ -42,8 +42,8 @@ test('Today, events and reminders follow the phone’s new zone, though the engi
 
   await flyFromBerlinTo('Pacific/Auckland');
   await user.sees('11 March · Today');
-  await user.counts('button', 'Fair', 1);
-  await user.counts('button', 'Call Gran · 12:30', 1);
+  await user.counts('button', 'Fair · Family', 1);
+  await user.counts('button', 'Call Gran · Family · 12:30', 1);
   await user.eventually(() =>
     expect(phone.reminders().find(({ title }) => title === 'Mum’s birthday').fireAt).toBe(
       '2027-06-06T21:00:00.000Z'

@@ -12,6 +12,7 @@ import { anniversaryKindLabels } from '@/lib/labels/anniversaries';
 import { navigation } from '@/lib/routes';
 import { getAgeLabel, getAnniversaryTitle } from '@/rules/anniversaries/yearlyDates';
 import type { AgendaItem } from '@/rules/calendar/agenda';
+import { needsAttention } from '@/rules/calendar/status';
 import { getDayOfMonth, getDaysBetween } from '@/utils/dates';
 import { getCountdown, joinParts } from '@/utils/words';
 
@@ -53,7 +54,7 @@ function getContent(item: AgendaItem, access: Permission | null): Content {
       mark: <EventMark event={event} />,
       title: event.title,
       repeats: event.repeats,
-      isUrgent: event.needsAttention,
+      isUrgent: needsAttention(event.row),
       onPress: () => openEvent(event)
     };
   }

@@ -9,8 +9,9 @@ import AppText from '@/components/text/AppText';
 import { formatDate } from '@/device/formats';
 import { useTextScale } from '@/device/textScale';
 import { useCalendarChoice } from '@/hooks/calendar/useCalendarChoice';
-import { useCalendarOverview } from '@/hooks/calendar/useCalendarOverview';
 import { useRefresh } from '@/hooks/calendar/useRefresh';
+import { useSyncSummary } from '@/hooks/calendar/useSyncSummary';
+import { useWaitingChanges } from '@/hooks/calendar/useWaitingChanges';
 import { usePreference } from '@/hooks/usePreference';
 import { navigation } from '@/lib/routes';
 import { joinParts } from '@/utils/words';
@@ -41,14 +42,23 @@ function Arrows(): ReactNode {
   );
 }
 
-/** A tap does what pulling the agenda down does. */
+/** A tap lists the changes that wait. With none, it refreshes, as pulling the agenda down does. */
 function SyncSummary({ year, className }: { year: string; className: string }): ReactNode {
-  const summary = useCalendarOverview()?.summary;
+  const summary = useSyncSummary();
   const { isRefreshing, refresh } = useRefresh();
+  const isWaiting = !!useWaitingChanges()?.length;
+
   const text = joinParts(year, isRefreshing ? 'Refreshing…' : summary);
+  const action = isWaiting ? 'See what is waiting' : 'Refresh';
+
+  function handlePress(): void {
+    if (isWaiting) navigation.navigate('WaitingChanges');
+    else refresh();
+  }
+
   return (
-    <Tap aria-label={`Refresh, ${text}`} className={className} onPress={refresh}>
-      <AppText variant="caption" tone="quiet" maxScale={1.4}>
+    <Tap aria-label={`${action}, ${text}`} className={className} onPress={handlePress}>
+      <AppText variant="caption" tone={isWaiting ? 'accent' : 'quiet'} maxScale={1.4}>
         {text}
       </AppText>
     </Tap>

@@ -3,20 +3,15 @@ import type { ReactNode } from 'react';
 import SwitchRow from '@/components/form/SwitchRow';
 import Group from '@/components/layout/Group';
 import Section from '@/components/layout/Section';
-import { useInk } from '@/hooks/useInk';
-import { useInstantValue } from '@/hooks/useInstantValue';
+import { useCalendarShown } from '@/hooks/calendar/useCalendarShown';
 import type { CalendarRow } from '@/lib/records/calendar';
 import { getStaleReason } from '@/rules/calendar/status';
-import { updateCalendar } from '@/storage/calendar/calendars';
 import { groupBy } from '@/utils/lists';
 import { joinParts } from '@/utils/words';
 
 function CalendarSwitch({ calendar }: { calendar: CalendarRow }): ReactNode {
-  const ink = useInk();
-  const { id, title, color, present, writable, phoneOnly } = calendar;
-  const [isShown, setIsShown] = useInstantValue(calendar.shown, (db, shown) =>
-    updateCalendar(db, id, { shown })
-  );
+  const { title, present, writable, phoneOnly } = calendar;
+  const [isShown, setIsShown] = useCalendarShown(calendar);
   const staleReason = getStaleReason(calendar);
   return (
     <SwitchRow
@@ -27,7 +22,6 @@ function CalendarSwitch({ calendar }: { calendar: CalendarRow }): ReactNode {
         staleReason && `Not updating: ${staleReason}`
       )}
       value={isShown}
-      tint={ink(color)}
       onChange={setIsShown}
     />
   );

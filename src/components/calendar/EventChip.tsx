@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 import Chip from '@/components/buttons/Chip';
 import { useInk } from '@/hooks/useInk';
 import { usePalette } from '@/hooks/usePalette';
-import { chipHasIcon, type DayEvent, getChipLabel } from '@/rules/calendar/eventDay';
+import { chipHasIcon, getChipLabel } from '@/rules/calendar/eventDay';
+import type { ShownEvent } from '@/rules/calendar/shownEvents';
 
 import { getEventWords } from './eventWords';
 import { openEvent } from './openEvent';
 
-type EventChipProps = { event: DayEvent; date: string };
+type EventChipProps = { event: ShownEvent; date: string };
 
 /** An event that fills the day. */
 export default function EventChip({ event, date }: EventChipProps): ReactNode {

@@ -1,70 +1,48 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
-import TextButton from '@/components/buttons/TextButton';
-import Choices from '@/components/form/Choices';
 import Group from '@/components/layout/Group';
-import Row from '@/components/layout/Row';
 import Sheet from '@/components/layout/Sheet';
+import AppText from '@/components/text/AppText';
 import Hint from '@/components/text/Hint';
-import { deviceCalendar } from '@/device/deviceCalendar';
-import { useInk } from '@/hooks/useInk';
-import { useInstantValue } from '@/hooks/useInstantValue';
-import { useRead } from '@/hooks/useRead';
-import { useToday } from '@/hooks/useToday';
-import { getErrorMessage } from '@/lib/errors';
-import type { Household, ShownEvent } from '@/rules/calendar/shownEvents';
-import { getWhen } from '@/rules/calendar/when';
-import { assignPerson } from '@/storage/calendar/assignments';
-import { getShownEvent } from '@/storage/calendar/visibleEvents';
+import { useEventPeople } from '@/hooks/calendar/useEventPeople';
+import type { OpenedEvent } from '@/rules/calendar/openedEvent';
 
-import { getPersonChoices } from './choices';
-import EventStatusLine from './EventStatusLine';
-import { describeWhen } from './eventWords';
+import EventFooter from './EventFooter';
+import EventTimeFacts from './EventTimeFacts';
+import EventTwins from './EventTwins';
+import FactRow from './FactRow';
+import { describeAlert } from './fieldWords';
+import PeopleChoice from './PeopleChoice';
 
-type EventDetailsProps = { opened: ShownEvent; household: Household };
+type EventDetailsProps = { opened: OpenedEvent; live: OpenedEvent | null; onDuplicate: () => void };
 
-/** The view-only sheet, for repeating events and those in a read-only calendar. */
-export default function EventDetails({ opened, household }: EventDetailsProps): ReactNode {
-  const ink = useInk();
-  const today = useToday();
-  const { row, title, person, color } = useRead(getShownEvent, opened.row.id, household) ?? opened;
-  const [personId, setPersonId] = useInstantValue(person?.id ?? null, (db, id) =>
-    assignPerson(db, row, id)
-  );
-  const [failure, setFailure] = useState<string | null>(null);
+/** The view-only sheet, for an event in a read-only calendar. */
+export default function EventDetails({ opened, live, onDuplicate }: EventDetailsProps): ReactNode {
+  const shown = live ?? opened;
+  const [personIds, setPersonIds] = useEventPeople(shown);
 
-  function handleOpen(): void {
-    deviceCalendar
-      ?.openEvent(row.deviceEventId ?? '', getWhen(row))
-      .catch((error: unknown) => setFailure(`It didn’t open. ${getErrorMessage(error)}`));
-  }
+  const { event, form, household, otherAlerts, twins } = shown;
+  const alerts = [form.alert, ...otherAlerts].filter((each) => each !== null);
 
   return (
-    <Sheet title="Event" failure={failure}>
+    <Sheet title="Event" footer={<EventFooter live={live} onDuplicate={onDuplicate} />}>
+      <AppText variant="heading" selectable className="px-1">
+        {event.title}
+      </AppText>
+      <EventTimeFacts opened={shown} />
       <Group>
-        <Row
-          icon={row.seriesId ? 'repeat' : 'lock-outline'}
-          iconColor={ink(color)}
-          title={title}
-          detail={describeWhen(getWhen(row), today)}
-        />
+        {!!form.place && <FactRow icon="map-marker-outline" text={form.place} />}
+        {!!form.notes && <FactRow icon="text" text={form.notes} />}
+        {alerts.length > 0 && (
+          <FactRow icon="bell-outline" text={alerts.map(describeAlert).join(', ')} />
+        )}
       </Group>
       <Hint>
-        {row.seriesId
-          ? 'This event repeats, so it is changed in the phone’s calendar app.'
-          : 'Its calendar is read-only, so it can’t be changed.'}
+        Its calendar is read-only, so it can’t be changed.
+        {household.people.length > 0 && ' Your choice of people stays on this phone.'}
       </Hint>
-      {row.origin === 'phone' && household.people.length > 0 && (
-        <Choices
-          label="Person"
-          hasCaption
-          choices={getPersonChoices(household.people)}
-          value={personId}
-          onChange={setPersonId}
-        />
-      )}
-      <EventStatusLine id={row.id} />
-      <TextButton icon="open-in-new" label="Open in Calendar" onPress={handleOpen} />
+      <PeopleChoice people={household.people} value={personIds} onChange={setPersonIds} />
+      <EventTwins twins={twins} />
     </Sheet>
   );
 }

@@ -1,82 +1,83 @@
-import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 
-import { calendarAccessAtom } from '@/atoms/calendar';
-import ChoiceField from '@/components/form/ChoiceField';
 import TextField from '@/components/form/TextField';
 import Sheet from '@/components/layout/Sheet';
 import Hint from '@/components/text/Hint';
+import { useEventActions } from '@/hooks/calendar/useEventActions';
 import { useEventEditor } from '@/hooks/calendar/useEventEditor';
+import type { EventStart } from '@/hooks/calendar/useEventSubject';
 import { useInk } from '@/hooks/useInk';
-import { isUsable } from '@/rules/calendar/eventForm';
-import type { Household, ShownEvent } from '@/rules/calendar/shownEvents';
-import { mayHaveAccess, needsAttention } from '@/rules/calendar/status';
+import type { OpenedEvent } from '@/rules/calendar/openedEvent';
 
-import { getCalendarChoices, getPersonChoices } from './choices';
-import EventStatusLine from './EventStatusLine';
+import EventDetailFields from './EventDetailFields';
+import EventFooter from './EventFooter';
+import EventProblem from './EventProblem';
+import EventTimeFacts from './EventTimeFacts';
 import EventTimeFields from './EventTimeFields';
+import EventTwins from './EventTwins';
+import HandOverRow from './HandOverRow';
+import PeopleChoice from './PeopleChoice';
 
-type EventEditorProps = { date: string; opened: ShownEvent | null; household: Household };
+type EventEditorProps = {
+  start: EventStart;
+  /** The event as it is now, which may differ from what the form began with. */
+  live?: OpenedEvent | null;
+};
 
-export default function EventEditor({ date, opened, household }: EventEditorProps): ReactNode {
+export default function EventEditor({ start, live = null }: EventEditorProps): ReactNode {
   const ink = useInk();
-  const hasAccess = mayHaveAccess(useAtomValue(calendarAccessAtom));
-  const editor = useEventEditor(date, opened, household);
-  const { control, formState } = editor.form;
-  const personId = useWatch({ control, name: 'personId' });
+  const editor = useEventEditor(start);
+  const actions = useEventActions(editor, live);
+  const { control } = editor.form;
+  const { field: personIds, fieldState } = useController({ control, name: 'personIds' });
 
-  const { people, calendars } = household;
-  const row = opened?.row;
-  const tint = ink(people.find(({ id }) => id === personId)?.color ?? null);
-  const calendarChoices = hasAccess
-    ? getCalendarChoices(calendars, formState.defaultValues?.calendarId ?? null)
-    : [];
-  const mayStayLocal = !row?.linked && !row?.attempt;
-  const status = row && <EventStatusLine id={row.id} onResolve={editor.onResolve} />;
-  const isStatusFirst = !!row && needsAttention(row);
+  const { opened, household, may, usable } = editor.subject;
+  const tint = ink(household.people.find(({ id }) => id === personIds.value[0])?.color ?? null);
+
+  function handlePeople(ids: string[]): void {
+    personIds.onChange(ids);
+    editor.onPeopleChosen(ids);
+  }
 
   return (
     <Sheet
       title={opened ? 'Edit event' : 'New event'}
       tint={tint}
       failure={editor.failure}
+      footer={actions && <EventFooter live={live} onDuplicate={actions.onDuplicate} />}
       onSave={editor.onSave}
-      onDelete={editor.onDelete}
+      onDelete={actions?.onDelete}
     >
-      {isStatusFirst && status}
+      {actions && live && <EventProblem live={live} onResolve={actions.onResolve} />}
       <TextField
         control={control}
         name="title"
         label="Title"
-        autoFocus={!opened}
+        autoFocus={!start.opened && !start.initial.title}
         onSubmit={editor.onSave}
       />
-      {people.length > 0 && (
-        <ChoiceField
-          control={control}
-          name="personId"
-          label="Person"
-          choices={getPersonChoices(people)}
-          onChosen={editor.onPersonChosen}
-        />
+      <PeopleChoice people={household.people} value={personIds.value} onChange={handlePeople} />
+      {opened?.peopleStayHere && fieldState.isDirty && (
+        <Hint>Someone else made this event, so your choice of people stays on this phone.</Hint>
       )}
-      <EventTimeFields form={editor.form} tint={tint} />
-      {calendarChoices.length > 0 && (
-        <ChoiceField
-          control={control}
-          name="calendarId"
-          label="Calendar"
-          choices={
-            mayStayLocal
-              ? [...calendarChoices, { value: null, label: 'This phone only' }]
-              : calendarChoices
-          }
-          onChosen={editor.onCalendarChosen}
-        />
+      {!opened || may.editTimes ? (
+        <EventTimeFields form={editor.form} tint={tint} />
+      ) : (
+        <EventTimeFacts opened={opened}>
+          <HandOverRow
+            event={opened.event}
+            title="Change in Calendar"
+            reason="Edits here reach every date. Only the phone’s calendar can safely change one date, or a shared series’ times, rhythm or calendar."
+          />
+        </EventTimeFacts>
       )}
-      {!isStatusFirst && status}
-      {!opened && !(hasAccess && calendars.some(isUsable)) && (
+      <EventDetailFields editor={editor} />
+      {opened?.hasExceptions && usable.length > 0 && (
+        <Hint>Some of its dates were skipped or changed, so it can’t be shared as it is.</Hint>
+      )}
+      {opened && <EventTwins twins={opened.twins} />}
+      {!opened && !usable.length && (
         <Hint>No shared calendar is connected, so this event stays on this phone.</Hint>
       )}
     </Sheet>

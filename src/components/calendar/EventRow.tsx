@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 
 import Tap from '@/components/buttons/Tap';
 import { useTextScale } from '@/device/textScale';
-import type { DayEvent } from '@/rules/calendar/eventDay';
+import type { ShownEvent } from '@/rules/calendar/shownEvents';
+import { needsAttention } from '@/rules/calendar/status';
 
 import EventMark from './EventMark';
 import { getEventWords } from './eventWords';
@@ -10,7 +11,7 @@ import Line from './Line';
 import { openEvent } from './openEvent';
 
 type EventRowProps = {
-  event: DayEvent;
+  event: ShownEvent;
   date: string;
 };
 
@@ -32,7 +33,7 @@ export default function EventRow({ event, date }: EventRowProps): ReactNode {
         time={time}
         timeTone="accent"
         repeats={event.repeats}
-        isUrgent={event.needsAttention}
+        isUrgent={needsAttention(event.row)}
       />
     </Tap>
   );

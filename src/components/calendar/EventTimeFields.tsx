@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 
 import DateTimeInput from '@/components/form/DateTimeInput';
@@ -7,11 +7,24 @@ import SwitchRow from '@/components/form/SwitchRow';
 import Group from '@/components/layout/Group';
 import type { EventForm } from '@/lib/records/calendar';
 import { clockTime, isoDate } from '@/lib/records/fields';
-import { type EventTimes, getPushedEnd } from '@/rules/calendar/eventForm';
+import { TIME_FIELDS } from '@/rules/calendar/editsInSheet';
+import { changeTimes, type EventTimes } from '@/rules/calendar/eventForm';
+import { getRealChanges } from '@/utils/changes';
+
+import EventRepeatFields from './EventRepeatFields';
 
 type EventTimeFieldsProps = { form: UseFormReturn<EventForm>; tint: string };
 
-const NAMES = ['allDay', 'startDate', 'endDate', 'startTime', 'endTime'] as const;
+const ENDS = [
+  {
+    label: 'Starts',
+    timeLabel: 'Start time',
+    icon: 'clock-outline',
+    date: 'startDate',
+    time: 'startTime'
+  },
+  { label: 'Ends', timeLabel: 'End time', icon: 'clock-end', date: 'endDate', time: 'endTime' }
+] as const;
 
 function isComplete({ startDate, endDate, startTime, endTime }: EventTimes): boolean {
   return (
@@ -22,19 +35,22 @@ function isComplete({ startDate, endDate, startTime, endTime }: EventTimes): boo
 
 export default function EventTimeFields({ form, tint }: EventTimeFieldsProps): ReactNode {
   const { control } = form;
-  const [allDay, startDate, endDate, startTime, endTime] = useWatch({ control, name: NAMES });
+  const [allDay, startDate, endDate, startTime, endTime] = useWatch({ control, name: TIME_FIELDS });
   const { errors, isSubmitted } = useFormState({ control });
+
+  const times = { allDay, startDate, endDate, startTime, endTime };
+
   // A browser's field passes through half-typed values, which must not push the end around.
-  const lastComplete = useRef<EventTimes>(form.getValues());
+  const lastComplete = useRef(times);
+  useEffect(() => {
+    if (isComplete(times)) lastComplete.current = times;
+  });
 
   function handleChange(changes: Partial<EventTimes>): void {
-    let times: EventTimes = { ...form.getValues(), ...changes };
-    if (isComplete(times)) {
-      if (changes.startDate || changes.startTime)
-        times = { ...times, ...getPushedEnd(lastComplete.current, times) };
-      lastComplete.current = times;
-    }
-    NAMES.forEach((name) => form.setValue(name, times[name], { shouldDirty: true }));
+    const typed = { ...times, ...changes };
+    const edits = getRealChanges(lastComplete.current, typed);
+    const next = edits && isComplete(typed) ? changeTimes(lastComplete.current, edits) : typed;
+    TIME_FIELDS.forEach((name) => form.setValue(name, next[name], { shouldDirty: true }));
     if (isSubmitted) void form.trigger();
   }
 
@@ -42,42 +58,35 @@ export default function EventTimeFields({ form, tint }: EventTimeFieldsProps): R
     <Group>
       <SwitchRow
         title="All day"
+        icon="white-balance-sunny"
         value={allDay}
         tint={tint}
         onChange={(value) => handleChange({ allDay: value })}
       />
-      <FieldRow label="Starts" error={(errors.startDate ?? errors.startTime)?.message}>
-        <DateTimeInput
-          mode="date"
-          label="Starts"
-          value={startDate}
-          onChange={(value) => handleChange({ startDate: value })}
-        />
-        {!allDay && (
+      {ENDS.map(({ label, timeLabel, icon, date, time }) => (
+        <FieldRow
+          key={label}
+          label={label}
+          icon={icon}
+          error={(errors[date] ?? errors[time])?.message}
+        >
           <DateTimeInput
-            mode="time"
-            label="Start time"
-            value={startTime}
-            onChange={(value) => handleChange({ startTime: value })}
+            mode="date"
+            label={label}
+            value={times[date]}
+            onChange={(value) => handleChange({ [date]: value })}
           />
-        )}
-      </FieldRow>
-      <FieldRow label="Ends" error={(errors.endDate ?? errors.endTime)?.message}>
-        <DateTimeInput
-          mode="date"
-          label="Ends"
-          value={endDate}
-          onChange={(value) => handleChange({ endDate: value })}
-        />
-        {!allDay && (
-          <DateTimeInput
-            mode="time"
-            label="End time"
-            value={endTime}
-            onChange={(value) => handleChange({ endTime: value })}
-          />
-        )}
-      </FieldRow>
+          {!allDay && (
+            <DateTimeInput
+              mode="time"
+              label={timeLabel}
+              value={times[time]}
+              onChange={(value) => handleChange({ [time]: value })}
+            />
+          )}
+        </FieldRow>
+      ))}
+      <EventRepeatFields control={control} />
     </Group>
   );
 }

@@ -2,39 +2,51 @@ import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { calendarAccessAtom } from '@/atoms/calendar';
+import { calendarAccessAtom, syncFailureAtom } from '@/atoms/calendar';
 import TextButton from '@/components/buttons/TextButton';
 import Banner from '@/components/feedback/Banner';
-import { getPreference } from '@/device/preferences';
-import { type CalendarOverview, useCalendarOverview } from '@/hooks/calendar/useCalendarOverview';
-import { useAction } from '@/hooks/useWrite';
+import { useHousehold } from '@/hooks/calendar/useHousehold';
+import { useRefresh } from '@/hooks/calendar/useRefresh';
+import { useWaitingChanges } from '@/hooks/calendar/useWaitingChanges';
 import { navigation } from '@/lib/routes';
-import { useSync } from '@/providers/SyncProvider';
-import { isUsable } from '@/rules/calendar/eventForm';
 import { getStaleReason } from '@/rules/calendar/status';
-import { releaseHeldEvents } from '@/storage/calendar/eventEdits';
 import { countOf } from '@/utils/words';
 
 import AccessBanner from './AccessBanner';
+import HeldBanner from './HeldBanner';
 
 function openCalendars(): void {
   navigation.navigate('Calendars');
 }
 
-function Banners({ calendars, heldCount, stuck, failure }: CalendarOverview): ReactNode {
+function WaitingBanner(): ReactNode {
+  const changes = useWaitingChanges() ?? [];
+  const [stuck, ...others] = changes.filter(({ needsAttention }) => needsAttention);
+  if (!stuck) return null;
+  const rest = others.length ? `, along with ${countOf(others.length, 'other')}` : '';
+  return (
+    <Banner
+      icon="alert-outline"
+      tone="warning"
+      message={`“${stuck.title}” needs attention${rest}.`}
+    >
+      <TextButton
+        label="Sort it out"
+        onPress={() => navigation.navigate('Event', { id: stuck.id })}
+      />
+      {changes.length > 1 && (
+        <TextButton label="See all" onPress={() => navigation.navigate('WaitingChanges')} />
+      )}
+    </Banner>
+  );
+}
+
+function ConnectionBanners(): ReactNode {
   const access = useAtomValue(calendarAccessAtom);
-  const act = useAction();
-  const sync = useSync();
-
-  const chosen = calendars.filter(({ shown }) => shown);
-  const [firstStuck] = stuck;
-
-  function handleRelease(shouldPublish: boolean): void {
-    void act((db) => releaseHeldEvents(db, shouldPublish, getPreference('lastCalendarId'))).then(
-      () => sync.run()
-    );
-  }
-
+  const failure = useAtomValue(syncFailureAtom);
+  const chosen = useHousehold()?.calendars.filter(({ shown }) => shown);
+  const { refresh } = useRefresh();
+  if (!chosen) return null;
   if (access !== 'granted')
     return <AccessBanner onAsk={chosen.length ? undefined : openCalendars} />;
   return (
@@ -44,27 +56,7 @@ function Banners({ calendars, heldCount, stuck, failure }: CalendarOverview): Re
           <TextButton label="Choose calendars" onPress={openCalendars} />
         </Banner>
       )}
-      {heldCount > 0 && calendars.some(isUsable) && (
-        <Banner
-          icon="calendar-arrow-right"
-          message={`You made ${countOf(heldCount, 'event')} while no calendar was connected. Add ${heldCount === 1 ? 'it' : 'them'} where family can see?`}
-        >
-          <TextButton label="Add to calendar" onPress={() => handleRelease(true)} />
-          <TextButton label="Keep on this phone" onPress={() => handleRelease(false)} />
-        </Banner>
-      )}
-      {firstStuck && (
-        <Banner
-          icon="alert-outline"
-          tone="warning"
-          message={`“${firstStuck.title}” needs attention${stuck.length > 1 ? `, along with ${countOf(stuck.length - 1, 'other')}` : ''}.`}
-        >
-          <TextButton
-            label="Sort it out"
-            onPress={() => navigation.navigate('Event', { id: firstStuck.id })}
-          />
-        </Banner>
-      )}
+      <HeldBanner />
       {chosen.filter(getStaleReason).map((calendar) => (
         <Banner
           key={calendar.id}
@@ -77,9 +69,9 @@ function Banners({ calendars, heldCount, stuck, failure }: CalendarOverview): Re
         <Banner
           icon="sync-alert"
           tone="warning"
-          message={`The phone’s calendar couldn’t be reached (${failure}). Your events are kept.`}
+          message={`The calendar couldn’t be refreshed. Your events are kept. ${failure}`}
         >
-          <TextButton label="Try again" onPress={() => void sync.run()} />
+          <TextButton label="Try again" onPress={refresh} />
         </Banner>
       )}
     </>
@@ -87,6 +79,10 @@ function Banners({ calendars, heldCount, stuck, failure }: CalendarOverview): Re
 }
 
 export default function SyncBanners(): ReactNode {
-  const overview = useCalendarOverview();
-  return <View className="gap-2">{overview && <Banners {...overview} />}</View>;
+  return (
+    <View className="gap-2">
+      <WaitingBanner />
+      <ConnectionBanners />
+    </View>
+  );
 }

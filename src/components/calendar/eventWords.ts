@@ -1,43 +1,21 @@
 import { formatDate, formatTime } from '@/device/formats';
 import type { Permission } from '@/lib/deviceTypes';
-import type { When } from '@/lib/records/calendar';
-import { type DayEvent, getEndTimeOn, getProgress, isChipOn } from '@/rules/calendar/eventDay';
-import { getProgressLabel, type ShownEvent } from '@/rules/calendar/shownEvents';
-import { getEventStatus, STATUS_NOTES } from '@/rules/calendar/status';
-import { toWhenColumns } from '@/rules/calendar/when';
+import { getEndTimeOn, getProgress, isChipOn } from '@/rules/calendar/eventDay';
+import type { ShownEvent } from '@/rules/calendar/shownEvents';
+import { getEventStatus, needsAttention, STATUS_NOTES } from '@/rules/calendar/status';
 import { getDaysBetween } from '@/utils/dates';
 import { countOf, joinParts } from '@/utils/words';
 
-/** "Mia · 15:30 · day 1 of 2", as far as each part applies on that date. */
-export function describeEventOn(event: ShownEvent, date: string): string {
-  const { person, startTime, from } = event;
-  return joinParts(
-    person?.name,
-    startTime && date === from && formatTime(startTime),
-    getProgressLabel(event, date)
-  );
-}
-
-export function describeWhen(when: When, today: string): string {
-  const { startDate, endDate, startTime, endTime } = toWhenColumns(when);
-  const describe = (date: string | false, time: string | null): string =>
-    [date && formatDate(date, 'short', today), time && formatTime(time)].filter(Boolean).join(', ');
-  const end = describe(endDate !== startDate && endDate, endTime);
-  return end
-    ? `${describe(startDate, startTime)} to ${end}`
-    : `${describe(startDate, null)}, all day`;
-}
-
 type EventWords = { detail: string; time?: string; /** What a screen reader says. */ name: string };
 
-function getTimeOn(event: DayEvent, date: string): string | undefined {
+function getTimeOn(event: ShownEvent, date: string): string | undefined {
   if (event.startTime && date === event.from) return formatTime(event.startTime);
   const end = getEndTimeOn(event, date);
   return end ? `until ${formatTime(end)}` : undefined;
 }
 
 /** "day 2 of 3" on a day that it fills, and "until Sunday 10:30" on the day that it starts. */
-function getReachOn(event: DayEvent, date: string): string | null {
+function getReachOn(event: ShownEvent, date: string): string | null {
   const { from, to } = event;
   if (from === to) return null;
   if (isChipOn(event, date)) return `day ${getProgress(event, date)}`;
@@ -48,21 +26,21 @@ function getReachOn(event: DayEvent, date: string): string | null {
 }
 
 /** An event with no person names its calendar, so that it can't be taken for someone's. */
-export function getEventWords(event: DayEvent, date: string, note?: string): EventWords {
-  const { title, people, calendars, place, needsAttention } = event;
+export function getEventWords(event: ShownEvent, date: string, note?: string): EventWords {
+  const { title, people, calendars, place, row } = event;
   const time = getTimeOn(event, date);
   const detail = joinParts(
     people.map(({ name }) => name).join(', '),
     (!people.length || calendars.length > 1) && calendars.map((each) => each.title).join(', '),
     place,
     getReachOn(event, date),
-    needsAttention ? 'Needs attention' : note
+    needsAttention(row) ? STATUS_NOTES.attention : note
   );
   return { detail, time, name: joinParts(title, detail, time) };
 }
 
 /** What the agenda says under an event. In a plain browser every event is local, so it says nothing. */
-export function getStatusNote(event: DayEvent, access: Permission | null): string | undefined {
+export function getStatusNote(event: ShownEvent, access: Permission | null): string | undefined {
   if (access === 'unavailable') return undefined;
   return STATUS_NOTES[getEventStatus(event.row, event.calendars, access).kind];
 }

@@ -1,6 +1,6 @@
 import { navigation } from '@/lib/routes';
-import type { DayEvent } from '@/rules/calendar/eventDay';
+import type { ShownEvent } from '@/rules/calendar/shownEvents';
 
-export function openEvent({ id, from }: DayEvent): void {
-  navigation.navigate('Event', { id, date: from });
+export function openEvent({ id }: ShownEvent): void {
+  navigation.navigate('Event', { id });
 }

@@ -1,92 +1,49 @@
-import { useAtomValue } from 'jotai';
 import { useRef, useState } from 'react';
 
-import { calendarAccessAtom } from '@/atoms/calendar';
-import { getPreference, setPreference } from '@/device/preferences';
-import { useConfirm } from '@/hooks/useAsk';
+import { getPreference } from '@/device/preferences';
 import { type Editor, useEditor } from '@/hooks/useEditor';
-import { type EventForm, eventFormSchema } from '@/lib/records/calendar';
-import { generateEventForm, getDefaultCalendarId, toEventForm } from '@/rules/calendar/eventForm';
-import type { Household, ShownEvent } from '@/rules/calendar/shownEvents';
-import { mayHaveAccess } from '@/rules/calendar/status';
-import {
-  createEvent,
-  deleteEvent,
-  editEvent,
-  type Resolution,
-  resolveProblem
-} from '@/storage/calendar/eventEdits';
+import type { EventForm } from '@/lib/records/calendar';
+import { getKeptEdits } from '@/rules/calendar/editsInSheet';
+import { getDefaultCalendarId, getEventFormSchema } from '@/rules/calendar/eventForm';
 
-import { useCalendarWrite } from './useCalendarWrite';
+import { type EventStart, type EventSubject, useEventSubject } from './useEventSubject';
+import { useSaveEvent } from './useSaveEvent';
 
-type EventEditor = Editor<EventForm> & {
-  onPersonChosen: (personId: string | null) => void;
+export type EventEditorState = Editor<EventForm> & {
+  subject: EventSubject;
+  /** Takes up another version of the event, or a copy of it, and keeps the user's edits. */
+  startFrom: (start: EventStart) => void;
+  onPeopleChosen: (personIds: string[]) => void;
   onCalendarChosen: () => void;
-  onResolve: (resolution: Resolution) => void;
-  onDelete?: () => void;
 };
 
-export function useEventEditor(
-  date: string,
-  opened: ShownEvent | null,
-  { people, calendars }: Household
-): EventEditor {
-  const write = useCalendarWrite();
-  const confirm = useConfirm();
-  const hasAccess = mayHaveAccess(useAtomValue(calendarAccessAtom));
-  const followsPerson = useRef(!opened);
+export function useEventEditor(opening: EventStart): EventEditorState {
+  const toSubject = useEventSubject();
+  const [start, setStart] = useState(opening);
+  const subject = toSubject(start);
+  const save = useSaveEvent(subject);
+  const editor = useEditor(getEventFormSchema(start.opened?.form ?? null), opening.initial, save);
+  const followsPeople = useRef(!opening.opened);
 
-  function getUsualCalendarId(personId: string | null): string | null {
-    return getDefaultCalendarId(
-      calendars,
-      people.find(({ id }) => id === personId),
-      getPreference('lastCalendarId')
-    );
-  }
-
-  const [initial] = useState(() =>
-    opened
-      ? toEventForm(opened.row, opened.person?.id ?? null)
-      : generateEventForm(date, getUsualCalendarId(null))
-  );
-
-  const editor = useEditor(eventFormSchema, initial, async (values) => {
-    await write<unknown>((db) =>
-      opened ? editEvent(db, opened.row, initial, values) : createEvent(db, values, hasAccess)
-    );
-    if (!opened && values.calendarId) setPreference('lastCalendarId', values.calendarId);
-  });
-
-  async function remove({ row, title }: ShownEvent): Promise<unknown> {
-    const calendar =
-      row.linked || row.attempt
-        ? calendars.find(({ id }) => id === (row.deviceCalendarId ?? row.targetCalendarId))
-        : undefined;
-    const reach = calendar
-      ? `It will be deleted from ${calendar.title} for everyone who shares that calendar.`
-      : 'It will be deleted from this phone.';
-    return (
-      (await confirm(`Delete “${title}”?`, reach, 'Delete')) &&
-      write((db) => deleteEvent(db, row.id))
-    );
-  }
+  const { form } = editor;
 
   return {
     ...editor,
-    onPersonChosen(personId) {
-      if (followsPerson.current) editor.form.setValue('calendarId', getUsualCalendarId(personId));
+    subject,
+    startFrom(next) {
+      const edits = getKeptEdits(start.initial, form.getValues(), toSubject(next).may);
+      setStart(next);
+      form.reset(next.initial);
+      form.reset({ ...next.initial, ...edits }, { keepDefaultValues: true });
+    },
+    onPeopleChosen([firstId]) {
+      if (!followsPeople.current || !subject.usable.length) return;
+      const first = subject.household.people.find(({ id }) => id === firstId);
+      const lastUsedId = getPreference('lastCalendarId');
+      form.setValue('calendarId', getDefaultCalendarId(subject.usable, first, lastUsedId));
     },
     onCalendarChosen() {
-      followsPerson.current = false;
-    },
-    onResolve(resolution) {
-      if (!opened) return;
-      void editor.finishWith(async () => {
-        await write((db) => resolveProblem(db, opened.row.id, resolution));
-        // What was typed meanwhile is still to be saved.
-        return !editor.form.formState.isDirty;
-      });
-    },
-    onDelete: opened ? () => void editor.finishWith(() => remove(opened)) : undefined
+      followsPeople.current = false;
+    }
   };
 }

@@ -1,6 +1,8 @@
 export type CalendarRoutes = {
   People: undefined;
   Calendars: undefined;
+  HeldEvents: undefined;
+  WaitingChanges: undefined;
   Event: { id: string; date?: string };
   Person: { id?: string } | undefined;
 };

@@ -4,14 +4,15 @@ import { anniversaryColor } from '@/lib/theme';
 import { type DatedAnniversary, getAnniversariesIn } from '@/rules/anniversaries/yearlyDates';
 import { getDaysBetween, listDates } from '@/utils/dates';
 
-import { type DayEvent, getEventsOn } from './eventDay';
+import { getEventsOn } from './eventDay';
 import { showsAnniversaries, showsEvent } from './eventFilter';
 import type { GridItem } from './monthLayout';
+import type { ShownEvent } from './shownEvents';
 
-export type CalendarItems = { events: DayEvent[]; anniversaries: DatedAnniversary[] };
+export type CalendarItems = { events: ShownEvent[]; anniversaries: DatedAnniversary[] };
 
 type Entry =
-  | { kind: 'event'; event: DayEvent }
+  | { kind: 'event'; event: ShownEvent }
   | { kind: 'anniversary'; anniversary: Anniversary }
   | { kind: 'free' };
 
@@ -20,7 +21,7 @@ export type AgendaItem = Entry & { key: string; date: string; startsDay: boolean
 /** What the filter lets through. */
 export function getCalendarItems(
   range: DateRange,
-  events: DayEvent[],
+  events: ShownEvent[],
   anniversaries: Anniversary[],
   chosen: string[]
 ): CalendarItems {
@@ -49,7 +50,7 @@ export function listAgenda(
       });
     }
     for (const event of getEventsOn(events, date)) {
-      const key = date + event.key;
+      const key = date + event.id;
       items.push({ kind: 'event', event, key, date, startsDay: items.length === first });
     }
   }

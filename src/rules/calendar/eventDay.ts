@@ -1,64 +1,55 @@
-import type { CalendarRow, Person } from '@/lib/records/calendar';
 import { getDaysBetween } from '@/utils/dates';
 import { compareText } from '@/utils/lists';
 import { joinParts } from '@/utils/words';
 
 import type { ShownEvent } from './shownEvents';
+import { needsAttention } from './status';
 
-export type DayEvent = ShownEvent & {
-  key: string;
-  id: string;
-  endTime: string | null;
-  people: Person[];
-  calendars: CalendarRow[];
-  place: string;
-  repeats: boolean;
-  needsAttention: boolean;
-};
+export type DayEvent = ShownEvent;
 
 const MIDNIGHT = '00:00';
 
-export function getEventKey({ key }: DayEvent): string {
-  return key;
+export function getEventKey({ id }: ShownEvent): string {
+  return id;
 }
 
-export function getEventTitle({ title }: DayEvent): string {
+export function getEventTitle({ title }: ShownEvent): string {
   return title;
 }
 
 /** When an event that began on an earlier day ends on this one. Null if it fills the day. */
-export function getEndTimeOn({ from, to, endTime }: DayEvent, date: string): string | null {
+export function getEndTimeOn({ from, to, endTime }: ShownEvent, date: string): string | null {
   return from < date && date === to && endTime !== MIDNIGHT ? endTime : null;
 }
 
 /** An event that fills the day is a chip. One that starts or ends during it is a row. */
-export function isChipOn(event: DayEvent, date: string): boolean {
+export function isChipOn(event: ShownEvent, date: string): boolean {
   return !event.startTime || (date !== event.from && !getEndTimeOn(event, date));
 }
 
-export function chipHasIcon(event: DayEvent): boolean {
-  return event.needsAttention;
+export function chipHasIcon(event: ShownEvent): boolean {
+  return needsAttention(event.row);
 }
 
 /** "2 of 3", or null for an event within one day. */
-export function getProgress({ from, to }: DayEvent, date: string): string | null {
+export function getProgress({ from, to }: ShownEvent, date: string): string | null {
   return from === to
     ? null
     : `${getDaysBetween(from, date) + 1} of ${getDaysBetween(from, to) + 1}`;
 }
 
-export function getChipLabel(event: DayEvent, date: string): string {
+export function getChipLabel(event: ShownEvent, date: string): string {
   return joinParts(event.title, getProgress(event, date));
 }
 
 /** The time that a row is sorted by. What is left of last night's event comes first. */
-export function getRowTime({ from, startTime }: DayEvent, date: string): string {
+export function getRowTime({ from, startTime }: ShownEvent, date: string): string {
   return (date === from && startTime) || MIDNIGHT;
 }
 
 /** What fills the day comes first, the longer before the shorter, and then the rest by time. */
-export function getEventsOn(events: DayEvent[], date: string): DayEvent[] {
-  const getPlace = (event: DayEvent): string =>
+export function getEventsOn(events: ShownEvent[], date: string): ShownEvent[] {
+  const getPlace = (event: ShownEvent): string =>
     isChipOn(event, date) ? '' : getRowTime(event, date);
   return events
     .filter(({ from, to }) => from <= date && date <= to)

@@ -1,0 +1,53 @@
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { calendarAccessAtom } from '@/atoms/calendar';
+import RoundButton from '@/components/buttons/RoundButton';
+import TextButton from '@/components/buttons/TextButton';
+import Icon from '@/components/Icon';
+import AppText from '@/components/text/AppText';
+import { useHandOver } from '@/hooks/calendar/useOpenedEvent';
+import type { OpenedEvent } from '@/rules/calendar/openedEvent';
+import { type EventStatus, getEventStatus, STATUS_NOTES } from '@/rules/calendar/status';
+
+type EventFooterProps = { live: OpenedEvent | null; onDuplicate: () => void };
+
+const ICONS = {
+  local: 'cellphone',
+  waiting: 'clock-outline',
+  saved: 'check',
+  stale: 'sync-alert',
+  attention: 'alert-outline'
+} as const;
+
+const GONE: EventStatus = { kind: 'stale', text: 'Moved or deleted since you opened it' };
+
+/** Duplicate, and how the event stands with its calendar. */
+export default function EventFooter({ live, onDuplicate }: EventFooterProps): ReactNode {
+  const access = useAtomValue(calendarAccessAtom);
+  const handOver = useHandOver();
+  const { kind, text } = live
+    ? getEventStatus(live.event.row, live.household.calendars, access)
+    : GONE;
+  return (
+    <>
+      <RoundButton icon="content-copy" label="Duplicate" onPress={onDuplicate} />
+      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-1">
+        <AppText
+          variant="caption"
+          tone="quiet"
+          aria-live="polite"
+          maxScale={1.5}
+          className="shrink text-right"
+        >
+          <Icon name={ICONS[kind]} size={14} tone="quiet" />
+          {` ${kind === 'attention' ? STATUS_NOTES[kind] : text}`}
+        </AppText>
+        {live?.isOnPhone && (
+          <TextButton label="Open" name="Open in Calendar" onPress={() => handOver(live.event)} />
+        )}
+      </View>
+    </>
+  );
+}
