@@ -15,7 +15,11 @@ import { countOf, joinParts } from '@/utils/words';
 export type DatedAnniversary = { anniversary: Anniversary; date: string };
 
 /** `label` is short, for a chip: "Mum · in 4 days". `spoken` says it in full. */
-export type DayAnniversary = Pick<Anniversary, 'id' | 'kind'> & { label: string; spoken: string };
+export type DayAnniversary = Pick<Anniversary, 'id' | 'kind'> & {
+  isOnTheDay: boolean;
+  label: string;
+  spoken: string;
+};
 
 const USUAL_LEAD_DAYS = 7;
 const COUPLE = / (and|&|\+) /;
@@ -51,7 +55,7 @@ export function getAnnouncedOn(anniversaries: Anniversary[], day: string): DayAn
       const title = getAnniversaryTitle(dated.anniversary);
       const age = getAgeLabel(dated);
       const label = when || age ? joinParts(name, when || age) : title;
-      return { id, kind, label, spoken: joinParts(title, when, age) };
+      return { id, kind, isOnTheDay: !daysAway, label, spoken: joinParts(title, when, age) };
     });
 }
 
