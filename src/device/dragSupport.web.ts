@@ -3,8 +3,8 @@ import type { FlatList } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 /** Gives a drag list in a browser the touch handling and layout events that a phone gives it. */
-export function useDragSupport<Item>(
-  list: RefObject<FlatList<Item> | null>,
+export function useDragSupport(
+  list: RefObject<FlatList<string> | null>,
   isDragging: SharedValue<boolean>
 ): void {
   useEffect(() => {
@@ -13,9 +13,9 @@ export function useDragSupport<Item>(
     const mounted = new AbortController();
     const options = { passive: false, signal: mounted.signal };
 
-    // The list's gesture turns touch scrolling off in an inline style. Only a held row should.
+    // The gestures turn touch scrolling off in inline styles. Only a held row should.
     const rule = document.head.appendChild(document.createElement('style'));
-    rule.textContent = '[data-drag-list] { touch-action: pan-y !important }';
+    rule.textContent = '[data-drag-list], [data-drag-list] * { touch-action: pan-y !important }';
     scroller.setAttribute('data-drag-list', '');
     scroller.addEventListener(
       'touchmove',

@@ -1,5 +1,3 @@
-import { shiftItem } from '@/utils/lists';
-
 import type { Db } from './schema';
 
 type OrderedTable = 'habits' | 'prompts';
@@ -8,15 +6,4 @@ export async function saveOrder(db: Db, table: OrderedTable, ids: string[]): Pro
   for (const [order, id] of ids.entries()) {
     await db.updateTable(table).set({ order }).where('id', '=', id).execute();
   }
-}
-
-export function shiftRow(
-  db: Db,
-  table: OrderedTable,
-  rows: { id: string }[],
-  id: string,
-  by: -1 | 1
-): Promise<void> {
-  const ids = rows.map((row) => row.id);
-  return saveOrder(db, table, shiftItem(ids, id, by));
 }

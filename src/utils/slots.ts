@@ -1,27 +1,37 @@
 export type Phase = 'resting' | 'entering' | 'leaving';
 
-export type Keyed = { kind: string; key: string };
+export type Keyed = { key: string };
 
 /**
- * A place on screen for an item. Slots are keyed by kind and number, not by their items, so the
- * components that drew one list are reused for the next.
+ * A place on screen for an item. Slots are numbered, not named after their items, so the components
+ * that drew one list are reused for the next.
  */
 export type Slot<Item> = { key: string; item: Item; phase: Phase };
 
-function createKeySource(taken: Set<string>): (item: Keyed) => string {
-  const counts = new Map<string, number>();
-  return ({ kind }) => {
-    let number = counts.get(kind) ?? 0;
-    while (taken.has(`${kind}:${number}`)) number += 1;
-    counts.set(kind, number + 1);
-    return `${kind}:${number}`;
+// Rows that are opening or closing have no height, so a long list would mount them all.
+const MOST_EASED = 30;
+
+function createKeySource(taken: Set<string>): () => string {
+  let next = 0;
+  return () => {
+    while (taken.has(`${next}`)) next += 1;
+    return `${next++}`;
   };
 }
 
 /** For a new list, which appears at once. */
-export function fillSlots<Item extends Keyed>(items: Item[]): Slot<Item>[] {
-  const takeKey = createKeySource(new Set());
-  return items.map((item) => ({ key: takeKey(item), item, phase: 'resting' }));
+export function fillSlots<Item>(items: Item[]): Slot<Item>[] {
+  return items.map((item, place) => ({ key: `${place}`, item, phase: 'resting' }));
+}
+
+/** Fills the first slots from a new list, and leaves the later ones as they were. */
+export function fillFirstSlots<Item>(
+  slots: Slot<Item>[],
+  items: Item[],
+  count: number
+): Slot<Item>[] {
+  const later = items.length > count ? slots.filter(({ key }) => Number(key) >= count) : [];
+  return [...fillSlots(items.slice(0, count)), ...later];
 }
 
 /** For a list that changed: items keep their slots, new ones enter, and lost ones stay to leave. */
@@ -38,14 +48,16 @@ export function updateSlots<Item extends Keyed>(slots: Slot<Item>[], items: Item
     else run.push({ ...slot, phase: 'leaving' });
   }
 
-  return leading.concat(
+  const updated = leading.concat(
     items.flatMap((item): Slot<Item>[] => {
       const [slot, ...leaving] = runs.get(item.key) ?? [];
-      if (!slot) return [{ key: takeKey(item), item, phase: 'entering' }];
+      if (!slot) return [{ key: takeKey(), item, phase: 'entering' }];
       const phase = slot.phase === 'leaving' ? 'resting' : slot.phase;
       return [{ key: slot.key, item, phase }, ...leaving];
     })
   );
+  const easedCount = updated.filter(({ phase }) => phase !== 'resting').length;
+  return easedCount > MOST_EASED ? settleSlots(updated) : updated;
 }
 
 export function settleSlots<Item>(slots: Slot<Item>[]): Slot<Item>[] {

@@ -6,14 +6,15 @@ import ReorderableList from 'react-native-reorderable-list';
 
 import { useDragSupport } from '@/device/dragSupport';
 
-type DragListProps<Item> = Pick<FlatListProps<Item>, 'onContentSizeChange' | 'onLayout'> & {
-  items: Item[];
+type DragListProps = Pick<FlatListProps<string>, 'onContentSizeChange' | 'onLayout'> & {
+  /** One for each row. */
+  keys: string[];
   header?: ReactElement;
   footer?: ReactElement;
-  listRef?: RefObject<FlatList<Item> | null>;
-  /** A row starts its drag through `useDragRow`. */
-  renderItem: (info: { item: Item; index: number }) => ReactElement;
-  /** The items must take the new order at once, without waiting for it to be stored. */
+  listRef?: RefObject<FlatList<string> | null>;
+  /** Draws the row with that key. It starts its drag through `useDragRow`. */
+  renderItem: (info: { item: string; index: number }) => ReactElement | null;
+  /** The rows must take the new order at once, without waiting for it to be stored. */
   onMove: (from: number, to: number) => void;
 };
 
@@ -21,7 +22,7 @@ const SCREENFUL = 12;
 const DRAG_SLOP = 8;
 const LIFTED = { opacity: 1 };
 
-function getKey({ key }: { key: string }): string {
+function getKey(key: string): string {
   return key;
 }
 
@@ -32,15 +33,15 @@ function createPan(): PanGesture {
 }
 
 /** A virtualised list whose rows can be held and dragged into order. */
-export default function DragList<Item extends { key: string }>({
-  items,
+export default function DragList({
+  keys,
   header,
   footer,
   listRef,
   onMove,
   ...rest
-}: DragListProps<Item>): ReactNode {
-  const ownRef = useRef<FlatList<Item>>(null);
+}: DragListProps): ReactNode {
+  const ownRef = useRef<FlatList<string>>(null);
   const list = listRef ?? ownRef;
   const isDragging = useSharedValue(false);
   const [pan] = useState(createPan);
@@ -61,7 +62,8 @@ export default function DragList<Item extends { key: string }>({
   return (
     <ReorderableList
       ref={list}
-      data={items}
+      data={keys}
+      strictMode
       extraData={dropCount}
       keyExtractor={getKey}
       ListHeaderComponent={header}

@@ -5,10 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDroppedOrder } from '@/hooks/useDroppedOrder';
 
-import DraggableRow from './DraggableRow';
 import DragList from './DragList';
 import Frame from './Frame';
 import Heading from './Heading';
+import OrderedRow from './OrderedRow';
 import PageHeader from './PageHeader';
 import { ROOM_AT_END } from './Screen';
 
@@ -46,7 +46,7 @@ export default function OrderedPage({
   return (
     <Frame header={<PageHeader>{corner}</PageHeader>}>
       <DragList
-        items={rows.map((row) => ({ ...row, key: row.id }))}
+        keys={rows.map(({ id }) => id)}
         header={
           <View className="gap-4 px-4 pb-4">
             <Heading title={title} subtitle={subtitle} />
@@ -58,13 +58,13 @@ export default function OrderedPage({
             {below}
           </View>
         }
-        renderItem={({ item, index }) => (
-          <DraggableRow
-            title={item.title}
-            detail={item.detail}
+        renderItem={({ item: id, index }) => (
+          <OrderedRow
+            title={rows[index]?.title ?? ''}
+            detail={rows[index]?.detail}
             isFirst={index === 0}
             isLast={index === rows.length - 1}
-            onPress={() => onOpen(item.id)}
+            onPress={() => onOpen(id)}
             onShift={(by) => handleMove(index, index + by)}
           />
         )}

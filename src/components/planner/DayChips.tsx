@@ -17,14 +17,14 @@ import { estimateTextWidth } from '@/utils/textWidth';
 
 type DayChipsProps = Pick<Day, 'date' | 'kind' | 'label' | 'events' | 'anniversaries'>;
 
-type SizedChip = { kind: string; key: string; width: number; chip: ReactNode };
+type SizedChip = { key: string; width: number; chip: ReactNode };
 
 type EasedChipsProps = { chips: SizedChip[]; date: string; isUnfolded: boolean };
 
 const PAGE_MARGINS = 32;
 const CHIP_PADDING = 22;
 const CHIP_ICON = 20;
-const LONGEST_LABEL = 160;
+const LONGEST_LABEL = 150;
 
 function EasedChips({ chips, date, isUnfolded }: EasedChipsProps): ReactNode {
   const lineWidth = useWindowDimensions().width - PAGE_MARGINS;
@@ -53,10 +53,17 @@ export default function DayChips({
     return Math.min(lineWidth, Math.min(textWidth, LONGEST_LABEL) * scale + frame);
   }
 
+  function toAnniversaryChip(announced: Day['anniversaries'][number]): SizedChip {
+    return {
+      key: announced.id,
+      width: measure(announced.label, true),
+      chip: <AnniversaryChip announced={announced} />
+    };
+  }
+
   const { day, icon } = dayKindLabels[kind];
   const chips: SizedChip[] = [
     {
-      kind: 'type',
       key: 'type',
       width: measure(day, true),
       chip: (
@@ -69,7 +76,6 @@ export default function DayChips({
       )
     },
     {
-      kind: 'label',
       key: 'label',
       width: measure(label || 'Label', true),
       chip: (
@@ -82,20 +88,15 @@ export default function DayChips({
         />
       )
     },
+    ...anniversaries.filter((each) => each.isOnTheDay).map(toAnniversaryChip),
     ...events
       .filter((event) => isChipOn(event, date))
       .map((event) => ({
-        kind: 'event',
         key: getEventKey(event),
         width: measure(getChipLabel(event, date), chipHasIcon(event)),
         chip: <EventChip event={event} date={date} />
       })),
-    ...anniversaries.map((announced) => ({
-      kind: 'anniversary',
-      key: announced.id,
-      width: measure(announced.label, true),
-      chip: <AnniversaryChip announced={announced} />
-    }))
+    ...anniversaries.filter((each) => !each.isOnTheDay).map(toAnniversaryChip)
   ];
   const isUnfolded = unfoldedOn === date;
   const count = isUnfolded

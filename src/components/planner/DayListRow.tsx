@@ -1,34 +1,26 @@
 import { dequal } from 'dequal';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import EventRow from '@/components/calendar/EventRow';
 import FreeWriteRow from '@/components/journal/FreeWriteRow';
-import Eased from '@/components/layout/Eased';
 import ReviewRow from '@/components/reviews/ReviewRow';
 import type { DayKind, Task } from '@/lib/records/planner';
-import { type DayRow, isUnderUnfinished } from '@/rules/planner/dayList';
-import type { Phase } from '@/utils/slots';
+import type { DayRow } from '@/rules/planner/dayList';
 
 import MovableTaskRow from './MovableTaskRow';
 import { EarlierTaskRow, MoveAllRow, UnfinishedHeading } from './UnfinishedTasks';
 
-type FixedRowProps = {
-  row: Exclude<DayRow, { kind: 'task' }>;
-  phase: Phase;
-  date: string;
-  onToggleUnfinished: () => void;
-};
-
-type DayListRowProps = Omit<FixedRowProps, 'row'> & {
+type DayListRowProps = {
   row: DayRow;
+  date: string;
   dayKind: DayKind;
   isFirst: boolean;
   isLast: boolean;
+  onToggleUnfinished: () => void;
   onShift: (task: Task, by: number) => void;
 };
 
-function FixedRow({ row, phase, date, onToggleUnfinished }: FixedRowProps): ReactNode {
+function DayListRow({ row, date, onToggleUnfinished, ...movable }: DayListRowProps): ReactNode {
   switch (row.kind) {
     case 'unfinished':
       return (
@@ -42,7 +34,9 @@ function FixedRow({ row, phase, date, onToggleUnfinished }: FixedRowProps): Reac
     case 'moveAll':
       return <MoveAllRow />;
     case 'earlier':
-      return <EarlierTaskRow task={row.task} isLeaving={phase === 'leaving'} />;
+      return <EarlierTaskRow task={row.task} />;
+    case 'task':
+      return <MovableTaskRow task={row.task} {...movable} />;
     case 'event':
       return <EventRow event={row.event} date={date} />;
     case 'review':
@@ -50,26 +44,6 @@ function FixedRow({ row, phase, date, onToggleUnfinished }: FixedRowProps): Reac
     case 'freeWrite':
       return <FreeWriteRow session={row.session} />;
   }
-}
-
-function DayListRow({
-  row,
-  phase,
-  date,
-  onToggleUnfinished,
-  ...movable
-}: DayListRowProps): ReactNode {
-  return (
-    <Eased phase={phase}>
-      {row.kind === 'task' ? (
-        <MovableTaskRow task={row.task} {...movable} />
-      ) : (
-        <View className={`px-4 ${isUnderUnfinished(row) ? 'bg-card' : ''}`}>
-          <FixedRow row={row} phase={phase} date={date} onToggleUnfinished={onToggleUnfinished} />
-        </View>
-      )}
-    </Eased>
-  );
 }
 
 export default memo(DayListRow, dequal);

@@ -13,11 +13,12 @@ import type { Day } from '@/hooks/planner/useDay';
 import { useDayOrder } from '@/hooks/planner/useDayOrder';
 import { useUnfinishedTasks } from '@/hooks/planner/useTasks';
 import { useToday } from '@/hooks/useToday';
-import { listUnfinishedGroup, listWriting, mergeDay } from '@/rules/planner/dayList';
+import { isDraggable, listUnfinishedGroup, listWriting, mergeDay } from '@/rules/planner/dayList';
 
 import DayChips from './DayChips';
 import DayHeading from './DayHeading';
 import DayList from './DayList';
+import DayListRow from './DayListRow';
 import HabitCircles from './HabitCircles';
 
 type DayPlanProps = { day: Day; canTurn: boolean };
@@ -43,12 +44,29 @@ export default function DayPlan({ day, canTurn }: DayPlanProps): ReactNode {
     ...mergeDay(day.events, tasks, date),
     ...listWriting(day.reviews, day.freeWrites)
   ];
+  const draggable = rows.filter(isDraggable);
+
+  function handleToggleUnfinished(): void {
+    setUnfoldedOn((shown) => (shown === today ? null : today));
+  }
 
   return (
     <DayList
       date={date}
-      dayKind={day.kind}
-      rows={rows}
+      rows={rows.map((row) => ({
+        ...row,
+        node: (
+          <DayListRow
+            row={row}
+            date={date}
+            dayKind={day.kind}
+            isFirst={row === draggable[0]}
+            isLast={row === draggable.at(-1)}
+            onToggleUnfinished={handleToggleUnfinished}
+            onShift={shiftTask}
+          />
+        )
+      }))}
       isUnfinishedOpen={isUnfinishedOpen}
       above={
         <View className="gap-1 px-4 pb-1">
@@ -81,7 +99,6 @@ export default function DayPlan({ day, canTurn }: DayPlanProps): ReactNode {
           )}
         </View>
       }
-      onToggleUnfinished={() => setUnfoldedOn((shown) => (shown === today ? null : today))}
       onShift={shiftTask}
     />
   );

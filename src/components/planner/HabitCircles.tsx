@@ -28,7 +28,8 @@ function useColumn(name: string): ViewStyle {
   const wordWidths = name
     .split(/\s+/)
     .map((word) => estimateTextWidth(word, textVariants.small.size * scale) + NAME_MARGINS);
-  const least = Math.min(rowWidth, Math.max(NARROWEST * scale, ...wordWidths));
+  const needed = Math.max(NARROWEST * scale, ...wordWidths);
+  const least = Math.min(rowWidth, needed);
   return {
     flexBasis: least,
     flexGrow: 1,

@@ -5,6 +5,7 @@ import Tap from '@/components/buttons/Tap';
 import { useTextScale } from '@/device/textScale';
 
 type ListRowProps = Omit<PressableProps, 'children'> & {
+  /** 24 points wide. */
   mark: ReactNode;
   /** At the right, or under the title where large text needs the width. */
   time?: ReactNode;
@@ -25,15 +26,13 @@ export default function ListRow({
   ...rest
 }: ListRowProps): ReactNode {
   const isLarge = useTextScale() > 1.2;
-  // Times stay in one column, whether or not their rows end in a button.
-  const inset = time && !actions && !isLarge ? 'pr-9' : '';
   return (
     <View className="flex-row flex-wrap items-center justify-end border-b border-divider">
       <Tap
-        className={`min-h-12 grow flex-row items-center gap-3 py-1 ${isLarge ? 'basis-4/5' : 'basis-1/2'} ${inset}`}
+        className={`min-h-12 grow flex-row items-center gap-3 py-1 ${isLarge ? 'basis-4/5' : 'basis-1/2'}`}
         {...rest}
       >
-        <View className="w-6 items-center">{mark}</View>
+        {mark}
         <View className="flex-1">
           {children}
           {isLarge && time}
@@ -41,7 +40,7 @@ export default function ListRow({
         {!isLarge && time}
         {trailing}
       </Tap>
-      {!!actions && <View className="-mr-2 flex-row items-center">{actions}</View>}
+      {actions}
     </View>
   );
 }

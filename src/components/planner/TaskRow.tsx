@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import type { PressableProps } from 'react-native';
+import { type PressableProps, View } from 'react-native';
 
 import Chip from '@/components/buttons/Chip';
-import RoundButton from '@/components/buttons/RoundButton';
+import Tap from '@/components/buttons/Tap';
 import Icon from '@/components/Icon';
 import AppText from '@/components/text/AppText';
 import { formatTime } from '@/device/formats';
@@ -25,6 +25,18 @@ type TaskRowProps = Omit<PressableProps, 'children'> & {
   action?: ReactNode;
   onTick?: (isDone: boolean) => void;
 };
+
+export function EditButton({ title, onPress }: { title: string; onPress: () => void }): ReactNode {
+  return (
+    <Tap
+      aria-label={`Edit ${title}`}
+      className="-mr-2 items-center justify-center"
+      onPress={onPress}
+    >
+      <Icon name="dots-horizontal" tone="quiet" />
+    </Tap>
+  );
+}
 
 export default function TaskRow({
   task,
@@ -51,6 +63,8 @@ export default function TaskRow({
     </AppText>
   );
 
+  const editButton = <EditButton title={task.title} onPress={() => edit(task)} />;
+
   function handleTick(): void {
     setIsDone(!isDone);
     onTick?.(!isDone);
@@ -61,7 +75,7 @@ export default function TaskRow({
       role="checkbox"
       aria-checked={isDone}
       aria-label={name.filter(Boolean).join(', ')}
-      mark={<TickMark subject={task.id} isDone={isDone} size={22} />}
+      mark={<TickMark subject={task.id} isDone={isDone} size={24} />}
       time={
         time && (
           <AppText variant="strong" tone={isDone ? 'quiet' : 'accent'}>
@@ -70,24 +84,20 @@ export default function TaskRow({
         )
       }
       actions={
-        action ?? (
-          <>
-            {!!flag && (
-              <Chip
-                label="Move"
-                accessibilityHint={`Moves ${task.title} to the next day that suits it`}
-                color={palette.accent}
-                onPress={() => moveToMatchingDay(task)}
-              />
-            )}
-            <RoundButton
-              icon="dots-horizontal"
-              look="bare"
-              label={`Edit ${task.title}`}
-              onPress={() => edit(task)}
+        action ??
+        (flag ? (
+          <View className="flex-row">
+            <Chip
+              label="Move"
+              accessibilityHint={`Moves ${task.title} to the next day that suits it`}
+              color={palette.accent}
+              onPress={() => moveToMatchingDay(task)}
             />
-          </>
-        )
+            {editButton}
+          </View>
+        ) : (
+          editButton
+        ))
       }
       onPress={handleTick}
       {...rest}

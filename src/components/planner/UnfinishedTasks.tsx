@@ -1,8 +1,7 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useContext, useState } from 'react';
 import { View } from 'react-native';
 
 import Chip from '@/components/buttons/Chip';
-import RoundButton from '@/components/buttons/RoundButton';
 import Icon from '@/components/Icon';
 import AppText from '@/components/text/AppText';
 import { formatDate } from '@/device/formats';
@@ -12,11 +11,11 @@ import { useToday } from '@/hooks/useToday';
 import type { Task } from '@/lib/records/planner';
 import type { UnfinishedSummary } from '@/rules/planner/dayList';
 
+import { PhaseContext } from './DayListSlot';
 import ListRow from './ListRow';
-import TaskRow from './TaskRow';
+import TaskRow, { EditButton } from './TaskRow';
 
 type UnfinishedHeadingProps = UnfinishedSummary & { isOpen: boolean; onToggle: () => void };
-type EarlierTaskRowProps = { task: Task; isLeaving: boolean };
 
 export function UnfinishedHeading({
   count,
@@ -30,7 +29,7 @@ export function UnfinishedHeading({
       aria-label={label}
       aria-expanded={isOpen}
       accessibilityHint={titles.join(', ')}
-      mark={<Icon name="history" tone="warning" />}
+      mark={<Icon name="history" size={24} tone="warning" />}
       trailing={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="quiet" />}
       onPress={onToggle}
     >
@@ -51,7 +50,7 @@ export function MoveAllRow(): ReactNode {
   return (
     <ListRow
       aria-label="Move all to today"
-      mark={<Icon name="arrow-collapse-down" size={18} tone="accent" />}
+      mark={<Icon name="arrow-down-thin" size={24} tone="accent" />}
       onPress={() => moveAllToToday()}
     >
       <AppText variant="control" tone="accent">
@@ -61,7 +60,8 @@ export function MoveAllRow(): ReactNode {
   );
 }
 
-export function EarlierTaskRow({ task, isLeaving }: EarlierTaskRowProps): ReactNode {
+export function EarlierTaskRow({ task }: { task: Task }): ReactNode {
+  const isLeaving = useContext(PhaseContext) === 'leaving';
   const palette = usePalette();
   const today = useToday();
   const { edit, moveToToday, skip } = useTaskActions();
@@ -73,25 +73,23 @@ export function EarlierTaskRow({ task, isLeaving }: EarlierTaskRowProps): ReactN
       task={isLeaving && wasTicked ? { ...task, done: true } : task}
       detail={formatDate(task.date, 'short', today)}
       action={
-        <>
-          <View className="flex-row gap-1.5 pl-2">
-            {!!task.seriesId && (
-              <Chip label="Skip" aria-label={`Skip ${task.title}`} onPress={() => skip(task)} />
-            )}
+        <View className="flex-row gap-1 pl-2">
+          {!!task.seriesId && (
             <Chip
-              label="Today"
-              aria-label={`Move to today: ${task.title}`}
-              color={palette.accent}
-              onPress={() => moveToToday(task)}
+              label="Skip"
+              aria-label={`Skip ${task.title}`}
+              color={palette.quiet}
+              onPress={() => skip(task)}
             />
-          </View>
-          <RoundButton
-            icon="dots-horizontal"
-            look="bare"
-            label={`Edit ${task.title}`}
-            onPress={() => edit(task)}
+          )}
+          <Chip
+            label="Today"
+            aria-label={`Move to today: ${task.title}`}
+            color={palette.accent}
+            onPress={() => moveToToday(task)}
           />
-        </>
+          <EditButton title={task.title} onPress={() => edit(task)} />
+        </View>
       }
       onTick={setWasTicked}
     />

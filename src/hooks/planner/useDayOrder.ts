@@ -1,7 +1,7 @@
-import { useLayoutEffect, useRef } from 'react';
 import { reorderItems } from 'react-native-reorderable-list';
 
 import { useDroppedOrder } from '@/hooks/useDroppedOrder';
+import { useStableHandler } from '@/hooks/useStableHandler';
 import type { Task } from '@/lib/records/planner';
 
 import { useTaskActions } from './useTaskActions';
@@ -12,19 +12,15 @@ type Shift = (task: Task, by: number) => void;
 export function useDayOrder(stored: Task[]): [Task[], Shift] {
   const { reorder } = useTaskActions();
   const [tasks, hold] = useDroppedOrder(stored);
-  // Every row is handed the same function whatever the list holds, so that only moved rows redraw.
-  const shift = useRef<Shift>(undefined);
 
-  useLayoutEffect(() => {
-    shift.current = (task, by) => {
-      const untimed = tasks.filter(({ time }) => !time);
-      const from = untimed.findIndex(({ id }) => id === task.id);
-      const to = Math.max(0, Math.min(untimed.length - 1, from + by));
-      if (from < 0 || to === from) return;
-      const dropped = reorderItems(untimed, from, to);
-      hold(dropped, reorder(task, dropped));
-    };
+  const shift = useStableHandler((task: Task, by: number) => {
+    const untimed = tasks.filter(({ time }) => !time);
+    const from = untimed.findIndex(({ id }) => id === task.id);
+    const to = Math.max(0, Math.min(untimed.length - 1, from + by));
+    if (from < 0 || to === from) return;
+    const dropped = reorderItems(untimed, from, to);
+    hold(dropped, reorder(task, dropped));
   });
 
-  return [tasks, (task, by) => shift.current?.(task, by)];
+  return [tasks, shift];
 }

@@ -29,18 +29,26 @@ export function useDayHabits(date: string): HabitOnDay[] | undefined {
 }
 
 export function useHabitDone(habit: HabitOnDay): [boolean, (done: boolean) => void] {
+  const act = useAction();
   const { offerUndo } = useNotices();
-  const [shown, save] = useInstantValue(habit, async (db, tapped) => {
-    await setHabitDone(db, tapped, tapped.done);
-    // An archived habit leaves the day with its tick.
-    if (tapped.archived && !tapped.done)
-      offerUndo(`Removed the tick of “${tapped.name}”, which is archived`, (later) =>
-        setHabitDone(later, tapped, true)
-      );
-  });
+  const [shown, save] = useInstantValue(habit, (db, tapped) =>
+    setHabitDone(db, tapped, tapped.done)
+  );
+
+  // An archived habit shows only where it is ticked, so it leaves the day with its tick.
+  function removeArchivedTick(): void {
+    void act(
+      (db) => setHabitDone(db, habit, false),
+      () =>
+        offerUndo(`Removed the tick of “${habit.name}”, which is archived`, (db) =>
+          setHabitDone(db, habit, true)
+        )
+    );
+  }
+
   // The circle may have turned to another day while its tap was being stored.
-  const isSame = shown.id === habit.id && shown.date === habit.date;
-  return [isSame ? shown.done : habit.done, (done) => save({ ...habit, done })];
+  const { done } = shown.date === habit.date ? shown : habit;
+  return [done, habit.archived ? removeArchivedTick : (isDone) => save({ ...habit, done: isDone })];
 }
 
 export function useHabitActions(): HabitActions {

@@ -60,3 +60,8 @@ export function listWriting(reviews: DayReview[], freeWrites: FreeWriteOutline[]
 export function isUnderUnfinished({ kind }: DayRow): boolean {
   return kind === 'earlier' || kind === 'moveAll';
 }
+
+/** A task with a time takes its place from that. */
+export function isDraggable(row: DayRow): boolean {
+  return row.kind === 'task' && !row.task.time;
+}

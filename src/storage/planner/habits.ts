@@ -53,21 +53,6 @@ function getHabit(db: Db, id: string): Promise<Habit> {
   return db.selectFrom('habits').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 }
 
-export async function getHabitsOnDay(
-  db: Db,
-  date: string,
-  archived: boolean = false
-): Promise<HabitOnDay[]> {
-  const rows = await db
-    .selectFrom('habits')
-    .leftJoin('habitChecks', (join) => join.onRef('habitId', '=', 'id').on('date', '=', date))
-    .select(['id', 'name', 'archived', 'done'])
-    .where('archived', '=', archived)
-    .orderBy('order')
-    .execute();
-  return rows.map((row) => ({ ...row, date, done: row.done ?? false }));
-}
-
 export function getHabitTicks(db: Db, { from, to }: DateRange): Promise<HabitTick[]> {
   return db
     .selectFrom('habitChecks')
