@@ -6,7 +6,6 @@ import { region } from '@/device/region';
 import type { DateRange } from '@/lib/records/fields';
 import { useDatabase, useReadCache } from '@/providers/DatabaseProvider';
 import type { Read } from '@/storage/readCache';
-import { afterPaint } from '@/utils/afterPaint';
 import { addDays, getWeekStart } from '@/utils/dates';
 
 /** Undefined stands for "not read yet", so a read answers null for "nothing there". */
@@ -74,13 +73,13 @@ export function useReadAhead<Args extends unknown[], Data extends Answer>(
   read: Read<Args, Data>,
   ...argLists: NoInfer<Args>[]
 ): void {
-  const { client, getQuery } = useReadCache();
+  const { client, getQuery, whenDrawn } = useReadCache();
   const key = JSON.stringify(argLists);
   const readAhead = useEffectEvent(() => {
     // A failure shows when the answer is needed.
     for (const args of argLists) client.query(getQuery(read, args)).catch(() => undefined);
   });
-  useEffect(() => afterPaint(() => readAhead()), [key]);
+  useEffect(() => whenDrawn(() => readAhead()), [key, whenDrawn]);
 }
 
 function getWeek(date: string): DateRange {

@@ -1,5 +1,8 @@
 import { notifyManager, type Query, QueryClient, type QueryKey } from '@tanstack/react-query';
 
+import { afterPaint } from '@/utils/afterPaint';
+import { createGathering } from '@/utils/gathering';
+
 import type { Database } from './database';
 import type { Db } from './schema';
 import { recordTablesInto } from './tablesRead';
@@ -18,6 +21,8 @@ export type ReadCache = {
   getQuery: <Args extends unknown[], Data>(read: Read<Args, Data>, args: Args) => ReadQuery<Data>;
   /** Reads again whatever is in view and out of date. */
   catchUp: () => Promise<void>;
+  /** Runs the work once no read is under way and the answers are drawn. Answers with the way to call it off. */
+  whenDrawn: (work: () => void) => () => void;
 };
 
 /** How many answers that no screen uses are kept. Reads without arguments are always kept. */
@@ -55,6 +60,9 @@ function createClient(): QueryClient {
 export function createReadCache(db: Database): ReadCache {
   const client = createClient();
   const readers = new WeakMap<object, { id: number; tables: Set<string>; db: Db }>();
+  // A screen's many reads then draw it once, and not once each.
+  const together = createGathering();
+  const waiting = new Set<() => void>();
   let readerCount = 0;
 
   db.written.subscribe((written) => {
@@ -71,6 +79,17 @@ export function createReadCache(db: Database): ReadCache {
     void client.resetQueries();
   });
 
+  async function runWaiting(): Promise<void> {
+    do {
+      const reading = client.getQueryCache().findAll({ fetchStatus: 'fetching' });
+      await Promise.allSettled(reading.map(({ promise }) => promise));
+      await new Promise<void>((resolve) => afterPaint(resolve));
+    } while (waiting.size && client.isFetching());
+    const due = [...waiting];
+    waiting.clear();
+    due.forEach((work) => work());
+  }
+
   return {
     client,
     getQuery(read, args) {
@@ -81,12 +100,21 @@ export function createReadCache(db: Database): ReadCache {
         readers.set(read, reader);
       }
       const { id, tables, db: watched } = reader;
-      return { queryKey: [id, ...args], queryFn: () => read(watched, ...args), meta: { tables } };
+      return {
+        queryKey: [id, ...args],
+        queryFn: () => together(read(watched, ...args)),
+        meta: { tables }
+      };
     },
     catchUp: () =>
       client.refetchQueries(
         { predicate: (query) => query.state.isInvalidated && query.isActive() },
         { cancelRefetch: false }
-      )
+      ),
+    whenDrawn(work) {
+      waiting.add(work);
+      if (waiting.size === 1) void runWaiting();
+      return () => void waiting.delete(work);
+    }
   };
 }
