@@ -8,8 +8,9 @@ import TextButton from '@/components/buttons/TextButton';
 import Icon from '@/components/Icon';
 import AppText from '@/components/text/AppText';
 import { useHandOver } from '@/hooks/calendar/useOpenedEvent';
+import type { Permission } from '@/lib/deviceTypes';
 import type { OpenedEvent } from '@/rules/calendar/openedEvent';
-import { type EventStatus, getEventStatus, STATUS_NOTES } from '@/rules/calendar/status';
+import { type EventStatus, getEventStatus } from '@/rules/calendar/status';
 
 type EventFooterProps = { live: OpenedEvent | null; onDuplicate: () => void };
 
@@ -23,13 +24,21 @@ const ICONS = {
 
 const GONE: EventStatus = { kind: 'stale', text: 'Moved or deleted since you opened it' };
 
+/** A problem is spelled out at the top of the sheet, and nothing is saved to a read-only calendar. */
+function getShortStatus(
+  { event, household, isReadOnly }: OpenedEvent,
+  access: Permission | null
+): EventStatus {
+  const { kind, text } = getEventStatus(event.row, household.calendars, access);
+  if (kind === 'attention') return { kind, text: 'Needs attention' };
+  return { kind, text: kind === 'saved' && isReadOnly ? `In ${event.calendars[0]?.title}` : text };
+}
+
 /** Duplicate, and how the event stands with its calendar. */
 export default function EventFooter({ live, onDuplicate }: EventFooterProps): ReactNode {
   const access = useAtomValue(calendarAccessAtom);
   const handOver = useHandOver();
-  const { kind, text } = live
-    ? getEventStatus(live.event.row, live.household.calendars, access)
-    : GONE;
+  const { kind, text } = live ? getShortStatus(live, access) : GONE;
   return (
     <>
       <RoundButton icon="content-copy" label="Duplicate" onPress={onDuplicate} />
@@ -42,7 +51,7 @@ export default function EventFooter({ live, onDuplicate }: EventFooterProps): Re
           className="shrink text-right"
         >
           <Icon name={ICONS[kind]} size={14} tone="quiet" />
-          {` ${kind === 'attention' ? STATUS_NOTES[kind] : text}`}
+          {` ${text}`}
         </AppText>
         {live?.isOnPhone && (
           <TextButton label="Open" name="Open in Calendar" onPress={() => handOver(live.event)} />

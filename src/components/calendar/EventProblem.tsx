@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { calendarAccessAtom } from '@/atoms/calendar';
 import TextButton from '@/components/buttons/TextButton';
 import Banner from '@/components/feedback/Banner';
-import type { WayOut } from '@/hooks/calendar/useEventActions';
 import { useToday } from '@/hooks/useToday';
 import type { OpenedEvent } from '@/rules/calendar/openedEvent';
+import type { WayOut } from '@/rules/calendar/resolutions';
 import { getEventStatus } from '@/rules/calendar/status';
 
 import { describeVersion } from './fieldWords';

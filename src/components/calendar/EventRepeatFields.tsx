@@ -85,11 +85,11 @@ export default function EventRepeatFields({ control }: { control: Control<EventF
               </>
             )}
           </FieldRow>
-          {coming.length > 0 && (
-            <View className="px-3 pb-3">
-              <Hint>{`Next: ${coming.map((date) => formatDate(date, 'short', today)).join(' · ')}`}</Hint>
-            </View>
-          )}
+        </View>
+      )}
+      {coming.length > 0 && (
+        <View className="px-3 pb-3">
+          <Hint>{`Next: ${coming.map((date) => formatDate(date, 'short', today)).join(' · ')}`}</Hint>
         </View>
       )}
     </View>

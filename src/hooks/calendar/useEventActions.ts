@@ -7,6 +7,7 @@ import { useConfirm } from '@/hooks/useAsk';
 import { useToday } from '@/hooks/useToday';
 import { useNotices } from '@/hooks/useWrite';
 import type { OpenedEvent } from '@/rules/calendar/openedEvent';
+import type { WayOut } from '@/rules/calendar/resolutions';
 import { deleteEvent } from '@/storage/calendar/eventEdits';
 import { getOpenedEvent } from '@/storage/calendar/visibleEvents';
 import { resolveProblem } from '@/storage/calendar/waitingChanges';
@@ -16,8 +17,6 @@ import type { EventEditorState } from './useEventEditor';
 import { useEventQuestions } from './useEventQuestions';
 import { toCopyStart, toEditStart } from './useEventSubject';
 import { useHandOver } from './useOpenedEvent';
-
-export type WayOut = OpenedEvent['waysOut'][number];
 
 type EventActions = {
   onDelete: () => void;

@@ -4,11 +4,9 @@ import { calendarAccessAtom } from '@/atoms/calendar';
 import type { CalendarRow, EventForm } from '@/lib/records/calendar';
 import { useSync } from '@/providers/SyncProvider';
 import { isUsable, toDuplicateForm } from '@/rules/calendar/eventForm';
-import { getAbilities, type OpenedEvent } from '@/rules/calendar/openedEvent';
+import { type Abilities, getAbilities, type OpenedEvent } from '@/rules/calendar/openedEvent';
 import type { Household } from '@/rules/calendar/shownEvents';
 import { mayHaveAccess } from '@/rules/calendar/status';
-
-type Abilities = ReturnType<typeof getAbilities>;
 
 /** What the editor starts from. A new event has no `opened`. */
 export type EventStart = { opened: OpenedEvent | null; initial: EventForm; household: Household };

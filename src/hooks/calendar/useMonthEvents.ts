@@ -15,15 +15,12 @@ async function getMonthEvents(db: Db, month: string, _zone: string): Promise<Sho
   return getShownEvents(db, getGridRange(month, region.firstWeekday), await getHousehold(db));
 }
 
-/** The events of the whole weeks that hold a month. The months on either side are read next. */
-export function useMonthEvents(month: string): ShownEvent[] | undefined {
+/** The events of the whole weeks that hold a month. The months given after it are read next. */
+export function useMonthEvents(month: string, ...likelyNext: string[]): ShownEvent[] | undefined {
   const zone = useAtomValue(zoneAtom);
   const events = useRead(getMonthEvents, month, zone);
-  const sides = events ? [1, -1] : [];
-  useReadAhead(
-    getMonthEvents,
-    ...sides.map((by): [string, string] => [addMonths(month, by), zone])
-  );
+  const ahead = events ? likelyNext : [];
+  useReadAhead(getMonthEvents, ...ahead.map((each): [string, string] => [each, zone]));
   return events;
 }
 

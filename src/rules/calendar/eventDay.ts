@@ -13,10 +13,6 @@ export function getEventKey({ id }: ShownEvent): string {
   return id;
 }
 
-export function getEventTitle({ title }: ShownEvent): string {
-  return title;
-}
-
 /** When an event that began on an earlier day ends on this one. Null if it fills the day. */
 export function getEndTimeOn({ from, to, endTime }: ShownEvent, date: string): string | null {
   return from < date && date === to && endTime !== MIDNIGHT ? endTime : null;
