@@ -5,9 +5,8 @@ import { calendarAccessAtom, syncFailureAtom } from '@/atoms/calendar';
 import { deviceCalendar } from '@/device/deviceCalendar';
 import { onForeground } from '@/device/lifecycle';
 import { type CalendarSync, createCalendarSync } from '@/services/calendar/sync';
-import { afterPaint } from '@/utils/afterPaint';
 
-import { useDatabase } from './DatabaseProvider';
+import { useDatabase, useReadCache } from './DatabaseProvider';
 
 const SyncContext = createContext<CalendarSync | null>(null);
 
@@ -19,6 +18,7 @@ export function useSync(): CalendarSync {
 
 export default function SyncProvider({ children }: { children: ReactNode }): ReactNode {
   const db = useDatabase();
+  const { whenDrawn } = useReadCache();
   const store = useStore();
   const [sync] = useState(() =>
     createCalendarSync(db, deviceCalendar, ({ access, failure }) => {
@@ -27,7 +27,7 @@ export default function SyncProvider({ children }: { children: ReactNode }): Rea
     })
   );
 
-  useEffect(() => afterPaint(() => void sync.run()), [sync]);
+  useEffect(() => whenDrawn(() => void sync.run()), [sync, whenDrawn]);
   useEffect(() => onForeground(() => void sync.run()), [sync]);
 
   return <SyncContext value={sync}>{children}</SyncContext>;

@@ -3,7 +3,7 @@ import { DateTime } from 'luxon';
 import { getMonthRange } from '@/utils/dates';
 import { followPhoneZone } from '@/utils/timeZone';
 
-import { allDay, app, setUpFamily } from '../support/calendarApp';
+import { allDay, app, describeOnEachPhone, setUpFamily } from '../support/calendarApp';
 import { phone } from '../support/phone';
 import { hasSharedData, readSharedData } from '../support/sharedData';
 
@@ -30,42 +30,44 @@ const SPANS = [
 const spansInApp = async () => (await app.events()).map(({ from, to }) => [from, to]);
 const spansOnPhone = () => phone.events().map(({ start, end }) => [start, end]);
 
-describe.each(ZONES)('23: all-day events in %s', (zone) => {
-  test.each(SPANS)('%s to %s is written, read and kept after travel', async (start, end) => {
-    globalThis.setTimeZone(zone);
-    const { family } = await setUpFamily();
-    await app.add('Mine', start, family, { endDate: end });
-    phone.addEvent(family, allDay('Theirs', start, end));
-    const both = [
-      [start, end],
-      [start, end]
-    ];
-    await app.view(start.slice(0, 7));
-    expect([await spansInApp(), spansOnPhone()]).toEqual([both, both]);
-    globalThis.setTimeZone(
-      zone === 'Pacific/Kiritimati' ? 'Pacific/Pago_Pago' : 'Pacific/Kiritimati'
-    );
-    await app.sync.run();
-    expect([await spansInApp(), spansOnPhone()]).toEqual([both, both]);
-  });
-
-  test('switching to times and back keeps the day', async () => {
-    globalThis.setTimeZone(zone);
-    const { family } = await setUpFamily();
-    await app.add('Trip', '2027-06-10', family);
-    await app.view('2027-06');
-    await app.edit('Trip', { allDay: false, startTime: '15:30', endTime: '16:00' });
-    await app.sync.run();
-    expect(phone.events()[0]).toMatchObject({
-      allDay: false,
-      start: new Date('2027-06-10T15:30').toISOString(),
-      end: new Date('2027-06-10T16:00').toISOString()
+describeOnEachPhone(() =>
+  describe.each(ZONES)('23: all-day events in %s', (zone) => {
+    test.each(SPANS)('%s to %s is written, read and kept after travel', async (start, end) => {
+      globalThis.setTimeZone(zone);
+      const { family } = await setUpFamily();
+      await app.add('Mine', start, family, { endDate: end });
+      phone.addEvent(family, allDay('Theirs', start, end));
+      const both = [
+        [start, end],
+        [start, end]
+      ];
+      await app.view(start.slice(0, 7));
+      expect([await spansInApp(), spansOnPhone()]).toEqual([both, both]);
+      globalThis.setTimeZone(
+        zone === 'Pacific/Kiritimati' ? 'Pacific/Pago_Pago' : 'Pacific/Kiritimati'
+      );
+      await app.sync.run();
+      expect([await spansInApp(), spansOnPhone()]).toEqual([both, both]);
     });
-    await app.edit('Trip', { allDay: true });
-    await app.sync.run();
-    expect(spansOnPhone()).toEqual([['2027-06-10', '2027-06-10']]);
-  });
-});
+
+    test('switching to times and back keeps the day', async () => {
+      globalThis.setTimeZone(zone);
+      const { family } = await setUpFamily();
+      await app.add('Trip', '2027-06-10', family);
+      await app.view('2027-06');
+      await app.edit('Trip', { allDay: false, startTime: '15:30', endTime: '16:00' });
+      await app.sync.run();
+      expect(phone.events()[0]).toMatchObject({
+        allDay: false,
+        start: new Date('2027-06-10T15:30').toISOString(),
+        end: new Date('2027-06-10T16:00').toISOString()
+      });
+      await app.edit('Trip', { allDay: true });
+      await app.sync.run();
+      expect(spansOnPhone()).toEqual([['2027-06-10', '2027-06-10']]);
+    });
+  })
+);
 
 test('a timed event keeps its instant after travel, even before any refresh', async () => {
   const { family } = await setUpFamily();

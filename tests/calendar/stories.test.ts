@@ -2,7 +2,9 @@ import * as fc from 'fast-check';
 
 import * as locate from '@/services/calendar/locate';
 
-import { playStory, USER_MOVES, WORLD_MOVES } from '../support/calendarStory';
+import { isIos } from '../support/calendarApp';
+import { playStory, WORLD_MOVES } from '../support/calendarStory';
+import { USER_MOVES } from '../support/calendarStoryUser';
 import { sampling } from '../support/property';
 
 const n = fc.noBias(fc.nat(999));
@@ -25,6 +27,8 @@ const move = fc.oneof(
 );
 const stories = fc.asyncProperty(
   fc.array(move, { minLength: 5, maxLength: 40, size: 'max' }),
+  // Whether every lookup by id misses.
+  isIos ? fc.boolean() : fc.constant(false),
   playStory
 );
 
@@ -38,7 +42,7 @@ afterEach(() => jest.restoreAllMocks());
 
 test(
   'whatever happens, each surviving event ends up once on the phone, as it was meant to be',
-  () => fc.assert(stories, { ...sampling(100), endOnFailure: !process.env.SHRINK }),
+  () => fc.assert(stories, sampling(100)),
   HOUR_MS
 );
 

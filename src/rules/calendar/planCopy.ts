@@ -46,6 +46,9 @@ function isWanted(row: QueuedRow, { calendarId, content }: EventCopy): boolean {
 
 export function planCreate(situation: Situation, calendarId: string, original?: Original): Step {
   const { row, newMarker } = situation;
+  // Family may have moved the event past the last date that the user gave it.
+  if (row.repeat?.until && row.repeat.until < row.startDate)
+    return { before: { repeat: { ...row.repeat, until: row.startDate } } };
   const marker = !row.marker ? newMarker : original ? generateNextMarker(row.marker) : row.marker;
   const { alert, alerts } = getNextAlertChange(original?.event.alerts ?? [], row.alerts);
   const content = { ...getContent(row), alerts };
@@ -86,7 +89,8 @@ export function planCopyRemoval(situation: Situation, copy: EventCopy, event: De
 export function planForCopy(situation: Situation, copy: EventCopy): Step | null {
   const { row, original, copy: result } = situation;
   const { state, sent } = row.sync;
-  if (result.kind === 'gone') return { before: amend(row, { copy: null }) };
+  // A copy that landed and then vanished is not made again at once, in case it is only unlisted.
+  if (result.kind === 'gone') return { before: amend(row, { copy: null }), isLast: !!copy.eventId };
   if (result.kind !== 'found') return parkAsUnknown(situation, copy.calendarId);
 
   const eventId = getEventKey(result.event);

@@ -1,5 +1,5 @@
 // What an event's sync state means, and how it changes.
-import type { EventRow } from '@/lib/records/calendar';
+import type { CalendarRow, EventRow } from '@/lib/records/calendar';
 import type {
   EventContent,
   EventCopy,
@@ -59,6 +59,19 @@ export function getDestination({ sync }: EventRow): string | null {
 /** The calendar that the event is in, or will be in once its waiting change is made. */
 export function getCalendarId(row: EventRow): string | null {
   return getDestination(row) ?? row.deviceCalendarId;
+}
+
+/** A move that can't begin, because the calendar that the event is in has left the phone. */
+export function isStranded(row: EventRow, calendars: CalendarRow[]): boolean {
+  const isPresent = (id: string | null): boolean =>
+    calendars.some((each) => each.present && each.id === id);
+  const { sync } = row;
+  return (
+    sync.state === 'updating' &&
+    !sync.copy &&
+    isPresent(sync.moveTo) &&
+    !isPresent(row.deviceCalendarId)
+  );
 }
 
 /** A new change starts without a problem, but must not forget a write that may have landed. */

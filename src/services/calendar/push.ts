@@ -17,12 +17,14 @@ import {
   amend,
   isLinked,
   isQueued,
+  isStranded,
   type QueuedRow,
   type RowChanges
 } from '@/rules/calendar/syncState';
 import type { PhoneAnswers, PhoneWrite, Step } from '@/rules/calendar/writeSteps';
 import { getQueuedEvent, getQueuedEvents } from '@/storage/calendar/events';
 import { changeEventRow } from '@/storage/calendar/rowChanges';
+import { leaveOriginalBehind } from '@/storage/calendar/waitingChanges';
 
 import {
   completeResult,
@@ -152,8 +154,11 @@ function noteFailure(row: QueuedRow, error: unknown): RowChanges {
 /** Works through the queue once. An event that fails or is parked does not hold up the rest. */
 export async function pushQueue(pass: SyncPass, unsettled: UnsettledWrites): Promise<void> {
   const cache: ListingCache = new Map();
-  for (const { id } of await getQueuedEvents(pass.db)) {
+  for (const queued of await getQueuedEvents(pass.db)) {
+    const { id } = queued;
     if (unsettled.has(id)) continue;
+    if (isStranded(queued, pass.calendars))
+      await pass.write((db) => leaveOriginalBehind(db, id, pass.calendars));
     try {
       for (let count = 0; count < MAX_STEPS && (await takeStep(pass, id, cache)); count++);
     } catch (error) {

@@ -11,7 +11,11 @@ import {
 } from '@/rules/calendar/planRefresh';
 import { isCached } from '@/rules/calendar/rows';
 import { isQueued } from '@/rules/calendar/syncState';
-import { getAssignmentChanges, updateAssignments } from '@/storage/calendar/assignments';
+import {
+  getAssignmentChanges,
+  moveAssignment,
+  updateAssignments
+} from '@/storage/calendar/assignments';
 import { updateCalendar } from '@/storage/calendar/calendars';
 import { deleteEventRows, getRowsForListing, insertEventRows } from '@/storage/calendar/events';
 import { changeEventRow } from '@/storage/calendar/rowChanges';
@@ -78,6 +82,14 @@ async function apply(db: Db, { added, changed, droppedIds, assignments }: Plan):
     ...renewed,
     ...added.map((event) => generateCachedRow(generateId(), event))
   ]);
+  // One date with the same title and start is enough to know a series under its new id.
+  const renamed = new Map(
+    changed.flatMap((each) =>
+      each.row.isOccurrence && each.changes.seriesId ? [[each.row.seriesId, each]] : []
+    )
+  );
+  for (const { row, changes } of renamed.values())
+    await moveAssignment(db, row, { ...row, ...changes });
   await updateAssignments(db, assignments);
 }
 

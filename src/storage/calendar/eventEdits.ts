@@ -8,7 +8,6 @@ import {
   type EventRow,
   THIS_PHONE
 } from '@/lib/records/calendar';
-import { getContent } from '@/rules/calendar/content';
 import { getEventFormSchema, getFormContent } from '@/rules/calendar/eventForm';
 import { joinNames, pickPeople, toChosenPeople } from '@/rules/calendar/eventPeople';
 import { findSameCalendar } from '@/rules/calendar/matchCalendars';
@@ -16,16 +15,7 @@ import { generateMarker } from '@/rules/calendar/noteLine';
 import { getOpenedDate, isLocalSeries, type OpenedEvent } from '@/rules/calendar/openedEvent';
 import { planEdit } from '@/rules/calendar/planEdit';
 import { generateRow } from '@/rules/calendar/rows';
-import {
-  afterDelete,
-  afterEdit,
-  getBase,
-  getCopy,
-  isLinked,
-  isQueued,
-  NO_LINK,
-  type RowChanges
-} from '@/rules/calendar/syncState';
+import { afterDelete, afterEdit, type RowChanges } from '@/rules/calendar/syncState';
 import type { Db } from '@/storage/schema';
 
 import { assignPeople } from './assignments';
@@ -102,29 +92,6 @@ async function storeChange(db: Db, row: EventRow, changes: RowChanges): Promise<
   await changeEventRow(db, row, changes);
 }
 
-/** The original can't be deleted while its calendar is missing, so a hidden row remembers to. */
-async function leaveBehind(db: Db, row: EventRow, personIds: string[]): Promise<EventRow> {
-  const sent = isQueued(row) ? row.sync.sent : null;
-  const base = getBase(row) ?? getContent(row);
-  await insertEventRows(db, [
-    { ...row, id: generateId(), sync: { state: 'leftBehind', base, sent } }
-  ]);
-  const changes: Partial<EventRow> = {
-    ...NO_LINK,
-    ...(await generateOwnership(db, personIds)),
-    sync: { state: 'local', base: null }
-  };
-  await storeChange(db, row, changes);
-  return { ...row, ...changes };
-}
-
-async function isStranded(db: Db, row: EventRow): Promise<boolean> {
-  if (!isLinked(row) || row.seriesId || getCopy(row)) return false;
-  return !(await getCalendars(db)).some(
-    ({ id, present }) => present && id === row.deviceCalendarId
-  );
-}
-
 /** One changed date of a local series becomes an event of its own, and the series skips that date. */
 async function editOneDate(db: Db, series: EventRow, date: string, form: EventForm): Promise<void> {
   await skipDate(db, series, date);
@@ -139,7 +106,7 @@ export async function editEvent(
   scope: 'date' | 'series' = 'series'
 ): Promise<void> {
   const form = getEventFormSchema(opened.form).parse(values);
-  let { subject: row } = await getPresentRows(db, opened);
+  const { subject: row } = await getPresentRows(db, opened);
   if (scope === 'date' && opened.event.repeats)
     return editOneDate(db, row, getOpenedDate(opened), form);
 
@@ -147,7 +114,6 @@ export async function editEvent(
     form.calendarId && form.calendarId !== opened.form.calendarId
       ? await getChosenCalendarId(db, form.calendarId, opened.household.calendars)
       : undefined;
-  if (calendarId && (await isStranded(db, row))) row = await leaveBehind(db, row, form.personIds);
 
   let changes = planEdit(row, opened, form, calendarId);
   // A move keeps the people that the form showed, whoever owns the other calendar.

@@ -18,6 +18,7 @@ import type { Db } from '@/storage/schema';
 import { getAssignedPeople } from './assignments';
 import { getEventRow, getEventRows, getRowsForRange } from './events';
 import { getHousehold } from './people';
+import { isOccurrenceOf } from './rowChanges';
 
 /** The row behind a shown event, and the row that stands for the whole of it. */
 type EventRows = { row: EventRow; subject: EventRow };
@@ -47,7 +48,10 @@ export async function findEventRows(db: Db, shownId: string): Promise<EventRows 
       deviceCalendarId: row.deviceCalendarId
     })
   );
-  return { row, subject: series ?? generateSeriesRow(row) };
+  if (series) return { row, subject: series };
+  // A date that was changed by itself has no rule, and does not speak for its series.
+  const dates = row.repeat ? [] : await getEventRows(db, isOccurrenceOf(row));
+  return { row, subject: generateSeriesRow(dates.find(({ repeat }) => repeat) ?? row) };
 }
 
 export async function getOpenedEvent(db: Db, id: string): Promise<OpenedEvent | null> {

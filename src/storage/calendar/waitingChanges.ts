@@ -1,17 +1,32 @@
 // Changes that have not reached the phone's calendar, and what the user can do about them.
+import { generateId } from '@/device/ids';
 import type { CalendarRow, EventRow } from '@/lib/records/calendar';
 import { getContent } from '@/rules/calendar/content';
 import { toChosenPeople } from '@/rules/calendar/eventPeople';
 import { getChangedRow } from '@/rules/calendar/openedEvent';
+import { planFinish } from '@/rules/calendar/planWrite';
 import { type Resolution, resolve, undoChange } from '@/rules/calendar/resolutions';
 import { getShownTitle, toWaitingChange, type WaitingChange } from '@/rules/calendar/status';
-import { afterEdit, afterWithdrawal, getBase, isQueued } from '@/rules/calendar/syncState';
+import {
+  afterEdit,
+  afterWithdrawal,
+  getBase,
+  isQueued,
+  isStranded,
+  NO_LINK
+} from '@/rules/calendar/syncState';
 import type { Db } from '@/storage/schema';
 
 import { assignPeople } from './assignments';
 import { requireWritable } from './calendars';
 import { generateOwnership } from './eventEdits';
-import { getQueuedEvent, getQueuedEvents, getRowsInState, updateEventRow } from './events';
+import {
+  getQueuedEvent,
+  getQueuedEvents,
+  getRowsInState,
+  insertEventRows,
+  updateEventRow
+} from './events';
 import { changeEventRow } from './rowChanges';
 import { getOpenedEvent } from './visibleEvents';
 
@@ -35,12 +50,17 @@ export async function getHeldEvents(db: Db): Promise<HeldEvent[]> {
   }));
 }
 
-/** When the names in the line are put back, the people chosen with them go too. */
+/** A row with nothing left to send leaves the queue at once, even without calendar access. */
 async function storeOutcome(db: Db, row: EventRow, changes: Partial<EventRow>): Promise<void> {
-  const { noteName = row.noteName } = changes;
-  if (noteName === row.noteName) return changeEventRow(db, row, changes);
-  if (row.origin === 'phone') await assignPeople(db, row, null);
-  await changeEventRow(db, row, { ...changes, ...toChosenPeople(null) });
+  const after = { ...row, ...changes };
+  // When the names in the line are put back, the people chosen with them go too.
+  if (after.noteName !== row.noteName) {
+    if (row.origin === 'phone') await assignPeople(db, row, null);
+    Object.assign(after, toChosenPeople(null));
+  }
+  await changeEventRow(db, row, after);
+  const finish = isQueued(after) && planFinish(after);
+  if (finish) await changeEventRow(db, after, finish.before ?? null);
 }
 
 /** A new event stays on this phone, an edit or a move is undone, and a deleted event comes back. */
@@ -49,7 +69,7 @@ export async function cancelChange(db: Db, id: string): Promise<void> {
   if (row?.sync.state === 'creating') await changeEventRow(db, row, afterWithdrawal(row));
   if (row?.sync.state === 'updating') await storeOutcome(db, row, undoChange(row));
   if (row?.sync.state === 'deleting')
-    await changeEventRow(db, row, { sync: afterEdit(row, row.sync.base) });
+    await storeOutcome(db, row, { sync: afterEdit(row, row.sync.base) });
 }
 
 /** Does nothing unless that way out is still on offer. */
@@ -69,6 +89,27 @@ export async function resolveProblem(
     ...(await generateOwnership(db, opened.form.personIds)),
     ...(row.marker && { marker: row.marker }),
     ...(row.isOccurrence && { isOccurrence: false, repeat: null })
+  });
+}
+
+/** Finishes a move out of a missing calendar. A hidden row remembers to delete the original. */
+export async function leaveOriginalBehind(
+  db: Db,
+  id: string,
+  calendars: CalendarRow[]
+): Promise<void> {
+  const opened = await getOpenedEvent(db, id);
+  const row = opened?.subject;
+  if (!opened || row?.sync.state !== 'updating' || !isStranded(row, calendars)) return;
+  const { base, sent, moveTo } = row.sync;
+  await insertEventRows(db, [
+    { ...row, id: generateId(), sync: { state: 'leftBehind', base, sent } }
+  ]);
+  const unlinked = { ...row, sync: { state: 'local', base: null } } as const;
+  await updateEventRow(db, id, {
+    ...NO_LINK,
+    ...(await generateOwnership(db, opened.form.personIds)),
+    sync: afterEdit(unlinked, null, moveTo)
   });
 }
 

@@ -19,62 +19,65 @@ type OldEvent = {
   targetCalendarId: string | null;
 };
 
-const NEW_COLUMNS = `
-alter table events add column sync text not null default '{"state":"shared"}';
-alter table events add column isOccurrence integer not null default 0;
-alter table events add column personIds text;
-alter table events add column place text not null default '';
-alter table events add column notes text not null default '';
-alter table events add column alerts text not null default '[]';
-alter table events add column repeat text;
-alter table events add column skippedDates text not null default '[]';
-alter table events add column parentId text;
-alter table events add column keptLocal integer not null default 0;
-update events set isOccurrence = 1, deviceEventId = seriesId
-where seriesId is not null and origin = 'phone';
-
+const NEW_TABLES = `
 alter table people add column ownsCalendar integer not null default 0;
 alter table people add column formerNames text not null default '[]';
 update people set ownsCalendar = 1
 where deviceCalendarId in (select deviceCalendarId from people group by 1 having count(*) = 1);
 
-create table newEventPeople (
-  id text primary key not null, personId text references people on delete set null, personIds text,
-  deviceCalendarId text not null, deviceEventId text not null, title text not null, start text,
-  linked integer not null default 0
+create table oldEvents as select * from events order by rowid;
+drop table events;
+create table events (
+  id text primary key not null, title text not null, startDate text not null,
+  endDate text not null check (endDate >= startDate), allDay integer not null,
+  startTime text, endTime text, startAt text, endAt text,
+  personId text references people on delete set null, personIds text,
+  deviceEventId text, deviceCalendarId text, marker text, noteName text,
+  place text not null default '', notes text not null default '', alerts text not null default '[]',
+  repeat text, skippedDates text not null default '[]', parentId text,
+  keptLocal integer not null default 0, origin text not null default 'app', seriesId text,
+  isOccurrence integer not null default 0, sync text not null default '{"state":"shared"}'
 );
-insert into newEventPeople (id, personId, deviceCalendarId, deviceEventId, title, start, linked)
-select id, personId, deviceCalendarId, deviceEventId, title, start, linked from eventPeople order by rowid;
+insert into events (
+  id, title, startDate, endDate, allDay, startTime, endTime, startAt, endAt, personId,
+  deviceCalendarId, marker, noteName, origin, seriesId, deviceEventId, isOccurrence
+)
+select
+  id, title, startDate, endDate, allDay, startTime, endTime, startAt, endAt, personId,
+  deviceCalendarId, marker, noteName, origin, seriesId, coalesce(seriesId, deviceEventId),
+  seriesId is not null
+from oldEvents order by rowid;
+
+create table oldEventPeople as select * from eventPeople order by rowid;
 drop table eventPeople;
-alter table newEventPeople rename to eventPeople;
-create index eventPeopleByEvent on eventPeople (deviceEventId);
-create index eventPeopleByTitle on eventPeople (title);
+create table eventPeople (
+  id text primary key not null, personId text references people on delete set null,
+  deviceCalendarId text not null, deviceEventId text not null, title text not null, start text,
+  linked integer not null default 0, personIds text
+);
+insert into eventPeople select *, null from oldEventPeople order by rowid;
 `;
 
 const EVENTS_NOT_SIMPLY_SHARED = `
-select *, coalesce(startAt, startDate) as start, coalesce(endAt, endDate) as "end" from events
+select *, coalesce(startAt, startDate) as start, coalesce(endAt, endDate) as "end" from oldEvents
 where pending or not linked or state != 'shown'
 `;
 
-const CLEAN_UP = `
-drop index eventsPending;
-drop index eventsHeld;
-drop index eventsWithProblem;
-alter table events drop column state;
-alter table events drop column linked;
-alter table events drop column synced;
-alter table events drop column sent;
-alter table events drop column attempt;
-alter table events drop column targetCalendarId;
-alter table events drop column held;
-alter table events drop column pending;
-alter table events drop column problem;
-alter table events drop column theirs;
+const FINISH = `
+drop table oldEvents;
+drop table oldEventPeople;
+update events set keptLocal = 1 where json_extract(sync, '$.state') = 'local';
+create index eventsByEnd on events (endDate, startDate);
+create index eventsByDeviceId on events (deviceEventId);
+create index eventsByCalendar on events (deviceCalendarId);
+create index eventsByMarker on events (substr(marker, 1, 10));
+create index eventsByPerson on events (personId);
 create index eventsByState on events (json_extract(sync, '$.state'));
 create index eventsBySeries on events (isOccurrence, seriesId) where seriesId is not null;
 create index eventsThatRepeat on events (isOccurrence, repeat) where repeat is not null;
 create index eventsByParent on events (parentId) where parentId is not null;
-update events set keptLocal = 1 where json_extract(sync, '$.state') = 'local';
+create index eventPeopleByEvent on eventPeople (deviceEventId);
+create index eventPeopleByTitle on eventPeople (title);
 `;
 
 function parse(json: string | null): Record<string, unknown> | null {
@@ -114,11 +117,11 @@ function toSyncState(old: OldEvent): object {
 }
 
 export async function upgradeCalendar(sqlite: SQLiteDatabase): Promise<void> {
-  await sqlite.execAsync(NEW_COLUMNS);
+  await sqlite.execAsync(NEW_TABLES);
   const events = await sqlite.getAllAsync<OldEvent>(EVENTS_NOT_SIMPLY_SHARED);
   await sqlite.runAsync(
     'update events set sync = states.value from json_each(?) as states where events.id = states.key',
     JSON.stringify(Object.fromEntries(events.map((old) => [old.id, toSyncState(old)])))
   );
-  await sqlite.execAsync(CLEAN_UP);
+  await sqlite.execAsync(FINISH);
 }
