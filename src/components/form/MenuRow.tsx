@@ -1,12 +1,14 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { Menu } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Tap from '@/components/buttons/Tap';
 import Icon, { type IconName } from '@/components/Icon';
 import AppText from '@/components/text/AppText';
 import ErrorText from '@/components/text/ErrorText';
+import { usePalette } from '@/hooks/usePalette';
 import { isSecondTap } from '@/rules/secondTap';
 
 import type { Choice } from './Choices';
@@ -34,6 +36,9 @@ export default function MenuRow<Value>({
   error,
   onChange
 }: MenuRowProps<Value>): ReactNode {
+  const { divider } = usePalette();
+  // At this height a menu fits above or below any row. Paper would put a taller one under the status bar.
+  const maxHeight = useWindowDimensions().height / 2 - useSafeAreaInsets().top / 2 - 16;
   const [isOpen, setIsOpen] = useState(false);
 
   const shown = summary ?? choices.find((choice) => choice.value === value)?.label ?? 'Choose';
@@ -76,10 +81,10 @@ export default function MenuRow<Value>({
           <Menu
             visible
             anchor={ANCHOR}
-            contentStyle={{ borderRadius: 16, width: 264 }}
+            contentStyle={{ borderRadius: 16, width: 264, borderWidth: 1, borderColor: divider }}
             onDismiss={() => setIsOpen(false)}
           >
-            <View role="menu" aria-label={label}>
+            <ScrollView role="menu" aria-label={label} style={{ maxHeight }}>
               {choices.map((choice) => (
                 <Tap
                   key={String(choice.value)}
@@ -92,7 +97,7 @@ export default function MenuRow<Value>({
                   {choice.value === value && <Icon name="check" size={20} tone="accent" />}
                 </Tap>
               ))}
-            </View>
+            </ScrollView>
           </Menu>
         </View>
       )}

@@ -16,6 +16,7 @@ import SheetBody from './SheetBody';
 
 type SheetProps = {
   title: string;
+  subtitle?: string;
   tint?: string;
   failure?: string | null;
   canSave?: boolean;
@@ -35,6 +36,7 @@ function handleClose(): void {
 /** As tall as its content: close and confirm on top, delete below. It drags down to close. */
 export default function Sheet({
   title,
+  subtitle,
   tint,
   failure,
   canSave = true,
@@ -67,14 +69,16 @@ export default function Sheet({
             <View className="-mb-0.5 h-1 w-9 self-center rounded-full bg-divider" />
             <View className="flex-row items-center gap-2">
               <RoundButton icon="close" label="Close" onPress={handleClose} />
-              <AppText
-                variant="heading"
-                role="heading"
-                maxScale={1.4}
-                className="flex-1 text-center"
-              >
-                {title}
-              </AppText>
+              <View className="flex-1">
+                <AppText variant="heading" role="heading" maxScale={1.4} className="text-center">
+                  {title}
+                </AppText>
+                {!!subtitle && (
+                  <AppText variant="small" tone="quiet" numberOfLines={1} className="text-center">
+                    {subtitle}
+                  </AppText>
+                )}
+              </View>
               {onSave ? (
                 <RoundButton
                   icon="check"
