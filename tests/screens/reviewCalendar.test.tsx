@@ -5,6 +5,7 @@ import { disk } from '../support/sqlite';
 
 // The real app is launched some 760 times here, so it is spared drawing its screens.
 jest.mock('../../app/navigation/RootStack', () => () => null);
+jest.mock('@/hooks/useFirstAnswers', () => ({ useFirstAnswers: () => true }));
 
 describe('opening the app on each day of 14 months', () => {
   const DAYS = listDates('2026-12-01', 427);

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import Chip from '@/components/buttons/Chip';
 import Tap from '@/components/buttons/Tap';
+import Icon from '@/components/Icon';
 import AppText from '@/components/text/AppText';
 import { formatDate } from '@/device/formats';
 import { usePalette } from '@/hooks/usePalette';
@@ -34,6 +34,7 @@ export default function GoalCard({ goal, habits, isReadOnly }: GoalCardProps): R
     ? habit && describeHabit(habit, today)
     : joinParts(goalStatusLabels[status].name, closedOn && formatDate(closedOn, 'dayMonth', today));
   const lacksHabit = habit && habit.archived;
+  const color = lacksHabit || status === 'dropped' ? warning : accent;
   const lines = [`Plan: ${plan}`, `System: ${system}`];
 
   const content = (
@@ -53,12 +54,18 @@ export default function GoalCard({ goal, habits, isReadOnly }: GoalCardProps): R
         </AppText>
       ))}
       {!!state && (
-        <View className="max-w-full pt-1.5">
-          <Chip
-            label={state}
-            icon={lacksHabit ? 'archive-outline' : goalStatusLabels[status].icon}
-            color={lacksHabit || status === 'dropped' ? warning : accent}
+        <View
+          className="mt-1.5 max-w-full flex-row items-center gap-1.5 rounded-lg border px-2.5 py-1"
+          style={{ borderColor: color }}
+        >
+          <Icon
+            name={lacksHabit ? 'archive-outline' : goalStatusLabels[status].icon}
+            size={16}
+            color={color}
           />
+          <AppText variant="caption" color={color} maxScale={1.5} className="shrink">
+            {state}
+          </AppText>
         </View>
       )}
     </>

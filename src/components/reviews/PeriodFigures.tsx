@@ -18,7 +18,7 @@ function Figure({ name, count, days }: FigureProps): ReactNode {
       aria-label={`${name}, ${count}${total}`}
       className={`max-w-full pr-2 ${isLarge ? 'min-w-[50%]' : 'min-w-[33%]'}`}
     >
-      <AppText variant="heading">
+      <AppText variant="heading" maxScale={1.5}>
         {count}
         <AppText variant="small" tone="quiet">
           {total}

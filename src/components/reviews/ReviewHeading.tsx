@@ -24,6 +24,7 @@ export default function ReviewHeading({ flow }: { flow: ReviewFlow }): ReactNode
         className="flex-row flex-wrap rounded-lg bg-card p-0.5"
       >
         {review.steps.map(({ key, dueDate, done }) => {
+          const day = formatDate(dueDate, 'dayMonthShort');
           const isShown = key === shown;
           return (
             <Tap
@@ -31,7 +32,7 @@ export default function ReviewHeading({ flow }: { flow: ReviewFlow }): ReactNode
               role="radio"
               aria-checked={isShown}
               aria-label={stepLabels[key].name + (done ? ', done' : '')}
-              accessibilityHint={`Due on ${formatDate(dueDate, 'long')}`}
+              accessibilityHint={`Due on ${day}`}
               className={`grow items-center justify-center rounded-lg px-1 py-1.5 ${isShown ? 'bg-accent' : ''}`}
               onPress={() => show(key)}
             >
@@ -43,7 +44,7 @@ export default function ReviewHeading({ flow }: { flow: ReviewFlow }): ReactNode
                   <Icon name="check-circle" size={12} tone={isShown ? 'onAccent' : 'accent'} />
                 )}
                 <AppText variant="weekday" maxScale={1.5} tone={isShown ? 'onAccent' : 'quiet'}>
-                  {formatDate(dueDate, 'dayMonthShort').toUpperCase()}
+                  {day.toUpperCase()}
                 </AppText>
               </View>
             </Tap>

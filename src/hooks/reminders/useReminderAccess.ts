@@ -6,7 +6,7 @@ import { reminders } from '@/device/reminders';
 import { openSystemSettings } from '@/device/systemSettings';
 import { useAsk } from '@/hooks/useAsk';
 import { useNotices } from '@/hooks/useWrite';
-import type { Permission } from '@/lib/deviceTypes';
+import type { Permission, Reminders } from '@/lib/deviceTypes';
 import { useDatabase } from '@/providers/DatabaseProvider';
 import { hasReminders } from '@/services/reminders/sources';
 
@@ -33,6 +33,11 @@ const EXACT_QUESTION = {
   cancelLabel: 'Not now'
 };
 
+async function requestIfUnanswered(phone: Reminders): Promise<Permission> {
+  const permission = await phone.getPermission();
+  return permission === 'undetermined' ? phone.requestPermission() : permission;
+}
+
 export function useReminderAccess(): ReminderAccess {
   const db = useDatabase();
   const askUser = useAsk();
@@ -41,8 +46,9 @@ export function useReminderAccess(): ReminderAccess {
   const [mayBeLate, setMayBeLate] = useAtom(mayBeLateAtom);
 
   async function ask(): Promise<boolean> {
-    if (!reminders || access !== 'undetermined') return access === 'granted';
-    const answer = await reminders.requestPermission().catch(() => access);
+    const answer = reminders
+      ? await requestIfUnanswered(reminders).catch(() => access)
+      : 'unavailable';
     setAccess(answer);
     return answer === 'granted';
   }

@@ -10,15 +10,6 @@ export function getAnniversaries(db: Db): Promise<Anniversary[]> {
   return db.selectFrom('anniversaries').selectAll().orderBy(rowid).execute();
 }
 
-export async function hasAnniversaries(db: Db): Promise<boolean> {
-  return !!(await db
-    .selectFrom('anniversaries')
-    .select('month')
-    .where('month', '>', 0)
-    .limit(1)
-    .executeTakeFirst());
-}
-
 export async function setNotificationIds(
   db: Db,
   id: string,
