@@ -12,12 +12,13 @@ const ROW = 49;
 for (const [name, journey] of Object.entries(today)) test(name, ({ user }) => journey(user));
 
 async function slide(page, control, { right = 0, down = 0, holdMs = 0, restMs = 150 }) {
-  await control.hover({ trial: true });
+  await control.waitFor();
   const box = await control.boundingBox();
   const session = await page.context().newCDPSession(page);
-  const touch = (type, part) =>
+  const touch = (type, part, timestamp?) =>
     session.send('Input.dispatchTouchEvent', {
       type,
+      timestamp,
       touchPoints: [
         { x: box.x + box.width / 2 + right * part, y: box.y + box.height / 2 + down * part }
       ]
@@ -25,7 +26,8 @@ async function slide(page, control, { right = 0, down = 0, holdMs = 0, restMs = 
   const touching = touch('touchStart', 0);
   // On a busy machine, waiting for the touch to be handled would turn a swipe into a hold.
   if (holdMs) await touching.then(() => page.waitForTimeout(holdMs));
-  for (let step = 1; step <= 8; step++) await touch('touchMove', step / 8);
+  const start = Date.now() / 1000;
+  for (let step = 1; step <= 8; step++) await touch('touchMove', step / 8, start + step / 60);
   await page.waitForTimeout(restMs);
   await touch('touchEnd', 1);
 }
@@ -140,6 +142,7 @@ test.describe('with touch', () => {
     await user.launch('/settings/habits');
     for (const name of ['Walk', 'Read', 'Swim']) await addHabit(user, name);
     await user.counts('button', 'Save', 0);
+    await user.sees('3 of 5');
     await drag(page, page.getByRole('button', { name: 'Walk', exact: true }), 2 * ROW + 10);
     await expect(page.getByRole('button', { name: /^Reorder/ }).last()).toHaveAccessibleName(
       /Walk/

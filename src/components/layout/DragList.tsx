@@ -6,7 +6,10 @@ import ReorderableList from 'react-native-reorderable-list';
 
 import { useDragSupport } from '@/device/dragSupport';
 
-type DragListProps = Pick<FlatListProps<string>, 'onContentSizeChange' | 'onLayout'> & {
+type DragListProps = Pick<
+  FlatListProps<string>,
+  'onContentSizeChange' | 'onLayout' | 'onScrollBeginDrag'
+> & {
   /** One for each row. */
   keys: string[];
   header?: ReactElement;

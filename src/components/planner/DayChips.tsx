@@ -11,7 +11,7 @@ import { useSlots } from '@/hooks/useSlots';
 import { dayKindLabels } from '@/lib/labels/planner';
 import { navigation } from '@/lib/routes';
 import { textVariants } from '@/lib/theme';
-import { chipHasIcon, getChipLabel, getEventKey, isChipOn } from '@/rules/calendar/eventDay';
+import { chipHasIcon, getChipLabel, isChipOn } from '@/rules/calendar/eventDay';
 import { CHIP_GAP, countFittingChips } from '@/rules/planner/chipLines';
 import { estimateTextWidth } from '@/utils/textWidth';
 
@@ -47,10 +47,15 @@ export default function DayChips({
   const scale = Math.min(useTextScale(), textVariants.caption.maxScale);
   const [unfoldedOn, setUnfoldedOn] = useState<string | null>(null);
 
+  const moreWidth = estimateTextWidth('+99', textVariants.caption.size * scale) + CHIP_PADDING;
+
   function measure(text: string, hasIcon: boolean): number {
     const textWidth = estimateTextWidth(text, textVariants.caption.size);
     const frame = CHIP_PADDING + (hasIcon ? CHIP_ICON : 0);
-    return Math.min(lineWidth, Math.min(textWidth, LONGEST_LABEL) * scale + frame);
+    return Math.min(
+      lineWidth - moreWidth - CHIP_GAP,
+      Math.min(textWidth, LONGEST_LABEL) * scale + frame
+    );
   }
 
   function toAnniversaryChip(announced: Day['anniversaries'][number]): SizedChip {
@@ -92,7 +97,7 @@ export default function DayChips({
     ...events
       .filter((event) => isChipOn(event, date))
       .map((event) => ({
-        key: getEventKey(event),
+        key: event.id,
         width: measure(getChipLabel(event, date), chipHasIcon(event)),
         chip: <EventChip event={event} date={date} />
       })),
@@ -104,7 +109,7 @@ export default function DayChips({
     : countFittingChips(
         chips.map(({ width }) => width),
         lineWidth,
-        measure('+99', false)
+        moreWidth
       );
 
   return (

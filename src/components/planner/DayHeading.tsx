@@ -31,7 +31,7 @@ export default function DayHeading({ date, canTurn }: DayHeadingProps): ReactNod
   const weekday = formatDate(date, 'weekday');
   const fits = estimateTextWidth(weekday, textVariants.title.size * scale) <= room;
   const subtitle = (
-    <AppText variant="caption" tone="quiet" className="shrink">
+    <AppText variant="caption" tone="quiet" maxScale={1.5} className="shrink">
       {joinParts(formatDate(date, 'dayMonth', today), getRelativeLabel(date, today))}
     </AppText>
   );

@@ -123,6 +123,7 @@ export default function DayList({
           footer={<End name="footer" />}
           renderItem={renderSlot}
           onMove={handleMove}
+          onScrollBeginDrag={() => (isTyping.current = false)}
           onLayout={keepQuickRowInView}
           onContentSizeChange={keepQuickRowInView}
         />

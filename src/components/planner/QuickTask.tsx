@@ -26,6 +26,11 @@ export default function QuickTask({
 }: QuickTaskProps): ReactNode {
   const { text, fault, failure, onType, onAdd } = useQuickTask(date);
 
+  function handleType(typed: string): void {
+    onTypingChange?.(true);
+    onType(typed);
+  }
+
   function handleBlur(): void {
     onTypingChange?.(false);
     if (!failure) onAdd();
@@ -44,7 +49,7 @@ export default function QuickTask({
           // The browser build knows only the older name for staying in the field.
           blurOnSubmit={false}
           className="min-h-12 flex-1 px-0"
-          onChangeText={onType}
+          onChangeText={handleType}
           onSubmitEditing={onAdd}
           onFocus={() => onTypingChange?.(true)}
           onBlur={handleBlur}

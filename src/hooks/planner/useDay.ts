@@ -7,7 +7,7 @@ import { useDayReviews } from '@/hooks/reviews/useDayReviews';
 import type { DateRange } from '@/lib/records/fields';
 import type { DayKind, Task } from '@/lib/records/planner';
 import type { DayAnniversary } from '@/rules/anniversaries/yearlyDates';
-import type { DayEvent } from '@/rules/calendar/eventDay';
+import type { ShownEvent } from '@/rules/calendar/shownEvents';
 import type { UnfinishedSummary } from '@/rules/planner/dayList';
 import type { HabitOnDay } from '@/rules/planner/habits';
 import type { DayReview } from '@/rules/reviews/daySteps';
@@ -25,7 +25,7 @@ export type Day = DayJournal & {
   habits: HabitOnDay[];
   tasks: Task[];
   unfinished: UnfinishedSummary;
-  events: DayEvent[];
+  events: ShownEvent[];
   reviews: DayReview[];
   anniversaries: DayAnniversary[];
 };

@@ -1,11 +1,12 @@
 import type { FreeWriteOutline } from '@/lib/records/journal';
 import type { Task } from '@/lib/records/planner';
-import { type DayEvent, getEventKey, getRowTime, isChipOn } from '@/rules/calendar/eventDay';
+import { getRowTime, isChipOn } from '@/rules/calendar/eventDay';
+import type { ShownEvent } from '@/rules/calendar/shownEvents';
 import type { DayReview } from '@/rules/reviews/daySteps';
 import { compareText } from '@/utils/lists';
 
 export type PlanRow =
-  { kind: 'event'; key: string; event: DayEvent } | { kind: 'task'; key: string; task: Task };
+  { kind: 'event'; key: string; event: ShownEvent } | { kind: 'task'; key: string; task: Task };
 
 export type DayRow =
   | PlanRow
@@ -18,13 +19,13 @@ export type DayRow =
 export type UnfinishedSummary = { count: number; titles: string[] };
 
 /** Events and timed tasks by time, then the other tasks in the order given. */
-export function mergeDay(events: DayEvent[], tasks: Task[], date: string): PlanRow[] {
+export function mergeDay(events: ShownEvent[], tasks: Task[], date: string): PlanRow[] {
   const getTime = (row: PlanRow): string =>
     row.kind === 'event' ? getRowTime(row.event, date) : (row.task.time ?? '');
   const rows: PlanRow[] = [
     ...events
       .filter((event) => !isChipOn(event, date))
-      .map((event): PlanRow => ({ kind: 'event', key: `event:${getEventKey(event)}`, event })),
+      .map((event): PlanRow => ({ kind: 'event', key: `event:${event.id}`, event })),
     ...tasks.map((task): PlanRow => ({ kind: 'task', key: `task:${task.id}`, task }))
   ];
   return [
