@@ -33,16 +33,10 @@ type Content = ComponentProps<typeof Line> & { name: string; onPress: () => void
 const COUNTDOWN_DAYS = 7;
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 46,
-    flexDirection: 'row',
-    alignItems: 'center',
-    columnGap: 8,
-    paddingVertical: 3
-  },
-  stacked: { flexWrap: 'wrap' },
-  day: { width: 64 },
-  stackedDay: { width: '100%', flexDirection: 'row', alignItems: 'baseline', columnGap: 8 }
+  line: { minHeight: 46, flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 3 },
+  besideDay: { marginLeft: 72 },
+  day: { position: 'absolute', top: 4, width: 70 },
+  stackedDay: { flexDirection: 'row', alignItems: 'baseline', gap: 8, paddingTop: 4 }
 });
 
 function getContent(item: AgendaItem, access: Permission | null): Content {
@@ -93,33 +87,29 @@ export default function AgendaRow({ item, isFirst, today, access }: AgendaRowPro
   const { name, onPress, ...line } = getContent(item, access);
 
   return (
-    <Tap
-      aria-label={joinParts(name, formatDate(date, 'long', today))}
-      style={[
-        styles.row,
-        isStacked && styles.stacked,
-        startsDay && !isFirst && { borderTopWidth: 1, borderColor: divider }
-      ]}
-      onPress={onPress}
-    >
-      <View style={isStacked ? styles.stackedDay : styles.day}>
-        {startsDay && (
-          <>
-            <AppText
-              variant="strong"
-              tone={date === today ? 'accent' : 'text'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {`${formatDate(date, 'weekdayShort').toUpperCase()} ${getDayOfMonth(date)}`}
-            </AppText>
-            <AppText variant="small" tone="quiet" numberOfLines={1}>
-              {getDayCaption(date, today)}
-            </AppText>
-          </>
-        )}
-      </View>
-      <Line {...line} />
-    </Tap>
+    <View style={startsDay && !isFirst && { borderTopWidth: 1, borderColor: divider }}>
+      {startsDay && (
+        <View aria-hidden style={isStacked ? styles.stackedDay : styles.day}>
+          <AppText
+            variant="strong"
+            tone={date === today ? 'accent' : 'text'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {`${formatDate(date, 'weekdayShort').toUpperCase()} ${getDayOfMonth(date)}`}
+          </AppText>
+          <AppText variant="small" tone="quiet" numberOfLines={1}>
+            {getDayCaption(date, today)}
+          </AppText>
+        </View>
+      )}
+      <Tap
+        aria-label={joinParts(name, formatDate(date, 'long', today))}
+        style={[styles.line, !isStacked && styles.besideDay]}
+        onPress={onPress}
+      >
+        <Line {...line} />
+      </Tap>
+    </View>
   );
 }

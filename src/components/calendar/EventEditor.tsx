@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 
 import TextField from '@/components/form/TextField';
 import Sheet from '@/components/layout/Sheet';
@@ -31,8 +31,11 @@ export default function EventEditor({ start, live = null }: EventEditorProps): R
   const actions = useEventActions(editor, live);
   const { control } = editor.form;
   const { field: personIds, fieldState } = useController({ control, name: 'personIds' });
+  const calendarId = useWatch({ control, name: 'calendarId' });
 
   const { opened, household, may, usable } = editor.subject;
+  // The keyboard hides the Calendar menu, so the heading names where a new event will go.
+  const calendar = usable.find(({ id }) => id === calendarId);
   const tint = ink(household.people.find(({ id }) => id === personIds.value[0])?.color ?? null);
 
   function handlePeople(ids: string[]): void {
@@ -43,6 +46,7 @@ export default function EventEditor({ start, live = null }: EventEditorProps): R
   return (
     <Sheet
       title={opened ? 'Edit event' : 'New event'}
+      subtitle={!opened && calendar ? `in ${calendar.title}` : undefined}
       tint={tint}
       failure={editor.failure}
       footer={actions && <EventFooter live={live} onDuplicate={actions.onDuplicate} />}

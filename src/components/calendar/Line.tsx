@@ -49,7 +49,6 @@ export default function Line({
           {repeats && ' '}
           {repeats && <Icon name="repeat" size={14} tone="quiet" />}
         </AppText>
-        {isStacked && clock}
         {!!detail && (
           <AppText
             variant="small"
@@ -59,6 +58,7 @@ export default function Line({
             {detail}
           </AppText>
         )}
+        {isStacked && clock}
       </View>
       {!isStacked && clock}
     </>
