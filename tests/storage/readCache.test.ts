@@ -77,6 +77,6 @@ test('a year of browsing keeps only the latest answers, and the small tables', a
 test('an import empties the cache', async () => {
   await ask(getSettings);
   await ask(getLabels, DATE);
-  supersedeEarlierWork(db);
+  await supersedeEarlierWork(db, async () => undefined);
   expect(countAnswers()).toBe(0);
 });

@@ -17,6 +17,8 @@ export default function Input({ label, className = '', style, ...rest }: InputPr
       placeholderTextColor={palette.quiet}
       cursorColor={palette.accent}
       textAlignVertical={rest.multiline ? 'top' : 'center'}
+      // On iOS a field that can scroll by itself lets its caret go under the keyboard.
+      scrollEnabled={rest.multiline ? false : undefined}
       className={`min-w-0 ${className}`}
       // iOS pushes a single line off centre when it is given a line height.
       style={[font, { color: palette.text }, rest.multiline && { lineHeight }, style]}

@@ -1,5 +1,5 @@
-import { type ReactNode, useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { BackHandler, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { Menu } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -42,6 +42,16 @@ export default function MenuRow<Value>({
   const [isOpen, setIsOpen] = useState(false);
 
   const shown = summary ?? choices.find((choice) => choice.value === value)?.label ?? 'Choose';
+
+  // Paper's menu lets Android's Back through, which would close the sheet too.
+  useEffect(() => {
+    if (!isOpen || Platform.OS !== 'android') return;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      setIsOpen(false);
+      return true;
+    });
+    return () => back.remove();
+  }, [isOpen]);
 
   function handleOpen(): void {
     // The menu is placed once, so the sheet must have come down with the keyboard first.
