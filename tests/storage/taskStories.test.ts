@@ -92,13 +92,14 @@ async function compare(db, plain: PlainTasks) {
   expect([...lines].sort()).toEqual(unpaired.map(({ line }) => line).sort());
   expect(new Set(shown.map(({ id }) => id)).size).toBe(shown.length);
 
+  const owners = new Set(shown.map(({ id, seriesId }) => seriesId ?? id));
   const pairs = shown.map((task, index) => {
     const alike = unpaired.filter(({ line }) => line === lines[index]);
     const owner = task.seriesId ?? task.id;
     const getKnown = (twin) => plain.series[twin.series] ?? twin;
     const match =
       alike.find(({ twin }) => getKnown(twin).id === owner) ??
-      alike.find(({ twin }) => !getKnown(twin).id);
+      alike.find(({ twin }) => !owners.has(getKnown(twin).id));
     unpaired.splice(unpaired.indexOf(match), 1);
     match.twin.id = task.id;
     getKnown(match.twin).id = owner;

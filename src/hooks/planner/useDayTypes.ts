@@ -13,7 +13,8 @@ import type { DayKind, DayPattern, DayType, Weekday } from '@/lib/records/planne
 import { type DaySpan, daySpanSchema } from '@/rules/planner/daySpans';
 import {
   clearDaySpan,
-  getDayPattern,
+  getDayOverrides,
+  getDayType,
   setDayOverride,
   setDaySpan,
   setWeekdayKind
@@ -27,7 +28,9 @@ export function describeDates({ from, to }: DateRange, today: string): string {
 
 /** The usual week, and the overrides from today on. */
 export function useComingDayPattern(): DayPattern | undefined {
-  return useRead(getDayPattern, { from: useToday(), to: LAST_DATE });
+  const dayType = useRead(getDayType);
+  const overrides = useRead(getDayOverrides, { from: useToday(), to: LAST_DATE });
+  return dayType && overrides && { ...dayType, overrides };
 }
 
 export function useWeekdayKind(

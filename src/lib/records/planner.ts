@@ -22,7 +22,7 @@ export const habitSchema = z.object({
   createdAt: instant
 });
 
-export const habitCheckSchema = z.object({ habitId: id, date: isoDate, done: z.boolean() });
+const habitCheckSchema = z.object({ habitId: id, date: isoDate, done: z.boolean() });
 
 export const taskSchema = z.object({
   id,
@@ -78,7 +78,7 @@ export const taskFormSchema = taskSchema.pick({ title: true, date: true, tag: tr
   endDate: taskSeriesSchema.shape.endDate
 });
 
-export const dayTypeSchema = z.object({
+const dayTypeSchema = z.object({
   weekdayDefaults: z.record(z.enum(['0', '1', '2', '3', '4', '5', '6']), dayKindSchema)
 });
 

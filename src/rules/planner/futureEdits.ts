@@ -1,6 +1,7 @@
 // "This and future" goes by the dates that the user sees, not by where occurrences were moved from.
+import { Refusal } from '@/lib/errors';
 import type { Task, TaskForm } from '@/lib/records/planner';
-import { addDays, getClampedDate, getWeekday, toMonthNumber } from '@/utils/dates';
+import { addDays, getClampedDate, getDaysBetween, getWeekday, toMonthNumber } from '@/utils/dates';
 
 import { type Details, getDetailNames, isUnedited, skipOccurrence } from './occurrenceEdits';
 import { getOccurrenceId, getSlot, ONE_OFF } from './occurrences';
@@ -16,6 +17,8 @@ import {
 } from './series';
 import { getChangedDetails, getSchedule, isScheduleChanged, toTaskForm } from './taskForm';
 import { getMissedFrom } from './unfinished';
+
+const MAX_DAYS_BACK = 366;
 
 function isMoved(task: Task): boolean {
   return getSlot(task) !== task.date;
@@ -92,7 +95,16 @@ function startWith(series: Series, opened: Task, date: string): Series {
   return withTask({ ...rest, exceptions }, opened, { id, date, occurrenceDate: date });
 }
 
+/** Every earlier occurrence that a new date goes back past must be stored, so there is a limit. */
+export function getNewDateFault(series: Series, opened: Task, date: string): string | undefined {
+  const from = getLater(date, series.parts[0]?.startDate ?? null);
+  if (getDaysBetween(from, opened.date) <= MAX_DAYS_BACK) return undefined;
+  return 'A repeating task can move back by up to a year. Check the date.';
+}
+
 function reschedule(series: Series, opened: Task, form: TaskForm, today: string): Series {
+  const fault = getNewDateFault(series, opened, form.date);
+  if (fault) throw new Refusal(fault);
   const from = getEarlier(opened.date, form.date);
   const rhythm = getNewRhythm(series, opened, form);
   const later = getPartsFrom(series, opened.date).map((part, index) => ({

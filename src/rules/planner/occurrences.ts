@@ -18,7 +18,7 @@ export function getOccurrenceId(seriesId: string, slot: string): string {
   return `${seriesId}/${slot}`;
 }
 
-export function generateOccurrence(part: TaskSeries, date: string): Task {
+function generateOccurrence(part: TaskSeries, date: string): Task {
   const seriesId = getSeriesId(part);
   return {
     id: getOccurrenceId(seriesId, date),
@@ -41,7 +41,7 @@ export function getSlot(task: Task): string {
 }
 
 /** By date; within a day, timed tasks by their time and then the rest in the user's order. */
-export function compareTasks(a: Task, b: Task): number {
+function compareTasks(a: Task, b: Task): number {
   return (
     compareText(a.date, b.date) ||
     compareText(a.time ?? '24:00', b.time ?? '24:00') ||

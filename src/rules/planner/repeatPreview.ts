@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import { END_BEFORE_START, type TaskForm, taskFormSchema } from '@/lib/records/planner';
 import { getWeekday } from '@/utils/dates';
 
-import { editFuture } from './futureEdits';
+import { editFuture, getNewDateFault } from './futureEdits';
 import { generateSeries } from './newSeries';
 import { getSlot } from './occurrences';
 import { getAnchorDay, getNextOccurrences } from './recurrence';
@@ -54,14 +54,17 @@ export function getFirstDate(form: TaskForm): string | undefined {
   return form.unit ? previewRepeat(null, form, form.date)?.nextDates[0] : form.date;
 }
 
-/** Also refuses a new or changed rule that ends before its first date. */
+/** Also refuses a date that a series can't go back to, and a rule that ends before its first date. */
 export function generateFormSchema(opened: TaskInSeries | null): z.ZodType<TaskForm, TaskForm> {
   return taskFormSchema.superRefine((form, context) => {
-    if (!form.date || !form.endDate || (opened && !isRuleChanged(toTaskForm(opened), form))) return;
-    const refuse = (message: string): void =>
-      context.addIssue({ code: 'custom', path: ['endDate'], message });
-    if (form.endDate < form.date) refuse(END_BEFORE_START);
+    const refuse = (field: keyof TaskForm, message: string): void =>
+      context.addIssue({ code: 'custom', path: [field], message });
+    const dateFault = opened?.series && getNewDateFault(opened.series, opened.task, form.date);
+    if (dateFault) refuse('date', dateFault);
+
+    if (!form.endDate || (opened && !isRuleChanged(toTaskForm(opened), form))) return;
+    if (form.endDate < form.date) refuse('endDate', END_BEFORE_START);
     else if (!context.issues.length && !getFirstDate(form))
-      refuse('No chosen weekday comes by then. Choose a later end.');
+      refuse('endDate', 'No chosen weekday comes by then. Choose a later end.');
   });
 }

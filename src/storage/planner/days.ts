@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import type { DateRange } from '@/lib/records/fields';
 import {
   type DayKind,
@@ -46,7 +48,9 @@ export function getDayLabels(db: Db, dates: string[]): Promise<DayLabel[]> {
 }
 
 export async function setWeekdayKind(db: Db, weekday: Weekday, kind: DayKind): Promise<void> {
-  const weekdayDefaults = { ...(await getDayType(db)).weekdayDefaults, [weekday]: kind };
+  const weekdayDefaults = sql<
+    DayType['weekdayDefaults']
+  >`json_patch(weekdayDefaults, ${{ [weekday]: kind }})`;
   await db.updateTable('dayTypes').set({ weekdayDefaults }).execute();
 }
 
