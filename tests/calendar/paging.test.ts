@@ -51,3 +51,12 @@ test('an unchanged refresh of 50 series is four reads of the database, and one o
   expect(disk.log.map(({ sql }) => sql.split(' ')[0])).toEqual(Array(4).fill('select'));
   expect(await app.events(JUNE)).toHaveLength(25 * 5 + 25 * 4);
 });
+
+test('an agenda that has run on for six years holds each event once', async () => {
+  const { family } = await setUpFamily();
+  const years = { from: '2027-01-01', to: '2032-12-31' };
+  phone.addEvent(family, allDay('New Year', '2027-12-30', '2028-01-04'));
+  phone.addEvent(family, allDay('Graduation', '2032-07-01'));
+  await app.sync.run(years);
+  expect(await app.titles(years)).toEqual(['New Year', 'Graduation']);
+});

@@ -274,6 +274,16 @@ describeOnEachPhone(() => {
         ]);
       });
 
+      test('loses a date that was skipped while a new title waited, without a question', async () => {
+        await app.edit('Swim', { title: 'Diving' });
+        const resume = await pauseAt('update', 'before');
+        await app.remove('Diving', { date: SECOND, scope: 'date' });
+        await resume();
+        phone.renumber();
+        await app.sync.run();
+        expect([datesOnPhone(), await app.waiting()]).toEqual([[FIRST, THIRD, FOURTH], []]);
+      });
+
       test('is handed over when its first date was changed', async () => {
         phone.editEvent(theEvent().id, { title: 'Trial lesson' }, FIRST);
         await app.edit('Swim', { title: 'Diving' }, { date: SECOND });
@@ -284,6 +294,18 @@ describeOnEachPhone(() => {
         expect(await app.titles()).toEqual(['Trial lesson', 'Swim', 'Swim', 'Swim']);
       });
     }
+  });
+
+  test('20: family’s copy of a series on another day is not deleted in its place', async () => {
+    await app.add('Swim', FIRST, family, { ...LESSON, allDay: true });
+    await app.sync.run();
+    phone.addEvent(family, { ...theEvent(), ...allDay('Swim', '2027-03-14') });
+    await app.sync.run();
+    await app.remove('Swim');
+    await pauseAt('delete', 'after');
+    await app.launch();
+    await app.sync.run(SPRING);
+    expect(theEvent().start).toBe('2027-03-14');
   });
 
   test('a shared event can be made to repeat, with its alarms', async () => {

@@ -9,7 +9,7 @@ import { simulated } from './phone';
 export const numberOf = ({ title }) => parseInt(title);
 export const pickFrom = (list, n) => list[n % list.length];
 export const copiesOf = (n) => simulated.state.events.filter((event) => numberOf(event) === n);
-export const timeOf = ({ start, end }) => `${start}/${end}`;
+const timeOf = ({ start, end }) => `${start}/${end}`;
 
 export const listDates = (rows) =>
   listOccurrences(rows, new Date(ALWAYS.from), new Date(ALWAYS.to));

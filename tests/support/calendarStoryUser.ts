@@ -96,6 +96,7 @@ async function removeDates(fact, db, kind, opened) {
     copiesOf(numberOf(event))[0]?.start.slice(0, 10) ?? (!subject.seriesId && subject.startDate);
   if (!first || !getAbilities(opened, app.sync.canChangeOneDate).skipOrEnd) return;
   const week = Math.floor(getDaysBetween(first, event.from) / 7);
+  if (subject.repeat.until < addDays(first, 7)) return;
   if (week === 1 || (kind === 'end' && week < 1)) return;
   await deleteEvent(db, opened, kind === 'skip' ? 'date' : 'onward');
   fact.mayLeaveView = true;

@@ -80,12 +80,14 @@ const TIE_BREAKERS = [
 
 export function getIdentity(row: EventRow): Identity {
   const base = getBase(row) ?? getContent(row);
+  // An occurrence's row takes on each change that reaches its whole series.
+  const outcomes = row.isOccurrence ? [getContent(row)] : getSentOutcomes(row);
   return {
     eventId: isLinked(row) ? row.deviceEventId : null,
     calendarId: isLinked(row) ? row.deviceCalendarId : getCalendarId(row),
     marker: row.marker,
     copyMarker: getCopy(row)?.marker,
-    versions: [base, ...getSentOutcomes(row).map((sent) => ({ ...base, ...sent }))],
+    versions: [base, ...outcomes.map((sent) => ({ ...base, ...sent }))],
     wasShared: !!row.deviceCalendarId
   };
 }

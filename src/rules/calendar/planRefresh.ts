@@ -95,12 +95,18 @@ function follow(row: EventRow, event: DeviceEvent, isLookedUp: boolean = false):
   return { ...link, ...getContentChanges(row, content) };
 }
 
+/** Until a search confirms its new id, a series is at least kept together with its listed dates. */
+function joinDates(row: EventRow, event: DeviceEvent | undefined): Partial<EventRow> {
+  const isOwnDate = !!event && isDateOf(getBase(row) ?? getContent(row), event.when);
+  return row.seriesId && isOwnDate && event.seriesId ? { seriesId: event.seriesId } : {};
+}
+
 /** A queued row is the queue's to change. Here it only keeps its events from showing twice. */
 function planQueued(plan: RefreshPlan, row: QueuedRow, pool: Pool, live?: DeviceEvent): string[] {
   const copy = pool.claim(getCopyIdentity(row));
   const original = live ?? pool.claim(getIdentity(row));
-  if (copy && row.sync.copy)
-    change(plan, row, amend(row, { copy: { ...row.sync.copy, eventId: getEventKey(copy) } }));
+  const seen = copy && row.sync.copy && { ...row.sync.copy, eventId: getEventKey(copy) };
+  change(plan, row, { ...joinDates(row, original), ...(seen && amend(row, { copy: seen })) });
   return [copy, !isSharedSeries(row) && original].flatMap((each) =>
     each ? getEventKey(each) : []
   );
@@ -124,6 +130,14 @@ function planLive(plan: RefreshPlan, row: EventRow, event: DeviceEvent): void {
     !event.isChanged &&
     !isDateOf(getContent({ ...row, ...changes }), event.when);
   if (isOffRule) plan.missing.push(row);
+}
+
+function planUnmatched(plan: RefreshPlan, row: EventRow, pool: Pool, listing: Listing): void {
+  const { state } = row.sync;
+  const likely = pool.claim(getIdentity(row));
+  const shouldBeThere = state === 'shared' || (state === 'restored' && !!row.deviceEventId);
+  if (likely || (shouldBeThere && isExpected(row, listing))) plan.missing.push(row);
+  if (state === 'shared') change(plan, row, joinDates(row, likely));
 }
 
 /** An occurrence is known by its series and start, and after a resync by its title and start. */
@@ -183,10 +197,7 @@ export function planRefresh(
     } else if (event) {
       planLive(plan, row, event);
     } else {
-      const { state } = row.sync;
-      const shouldBeThere = state === 'shared' || (state === 'restored' && !!row.deviceEventId);
-      if (pool.claim(getIdentity(row)) || (shouldBeThere && isExpected(row, listing)))
-        plan.missing.push(row);
+      planUnmatched(plan, row, pool, listing);
     }
   }
 

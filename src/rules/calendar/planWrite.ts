@@ -1,6 +1,6 @@
 // Decides the next step for a queued event, from its row and from what the phone said about it.
 import type { DeviceEvent, EventExtras, EventWrite } from '@/lib/deviceTypes';
-import type { EventContent, When } from '@/lib/records/calendar';
+import type { EventContent } from '@/lib/records/calendar';
 import { getRealChanges } from '@/utils/changes';
 
 import {
@@ -17,6 +17,7 @@ import { mergeEvent } from './merge';
 import { readNoteLine } from './noteLine';
 import { needsCopy, planCopyRemoval, planCreate, planForCopy, planMove } from './planCopy';
 import { isSharedSeries } from './rows';
+import { isDateOf } from './series';
 import { amend, type QueuedRow } from './syncState';
 import { isSameWhen, toWhenColumns } from './when';
 import {
@@ -28,17 +29,22 @@ import {
   type Step
 } from './writeSteps';
 
-function isSameTimeOfDay(a: When, b: When): boolean {
-  return toWhenColumns(a).startTime === toWhenColumns(b).startTime;
+/** The app knows one date of a series, and the phone answers with its first. */
+function isSameSeriesTime(row: QueuedRow, mine: EventContent, theirs: EventContent): boolean {
+  // Someone else's rule may name weekdays, which the app can't see.
+  if (row.origin === 'phone')
+    return toWhenColumns(mine.when).startTime === toWhenColumns(theirs.when).startTime;
+  return isDateOf(mine, theirs.when);
 }
 
 /** Alerts don't count, because the user may not have been shown them. */
 function hasFamilyChanged(row: QueuedRow, theirs: EventContent): boolean {
   const { versions } = getIdentity(row);
-  const isSameTime = isSharedSeries(row) ? isSameTimeOfDay : isSameWhen;
+  const isSameTime = (mine: EventContent): boolean =>
+    isSharedSeries(row) ? isSameSeriesTime(row, mine, theirs) : isSameWhen(mine.when, theirs.when);
   const isOnward = row.sync.state === 'deleting' && row.sync.isOnward;
   return (
-    (!isOnward && !versions.some(({ when }) => isSameTime(when, theirs.when))) ||
+    (!isOnward && !versions.some(isSameTime)) ||
     (['title', 'place', 'notes'] as const).some((field) =>
       versions.every((version) => version[field] !== theirs[field])
     )

@@ -29,6 +29,7 @@ export type ListingCache = Map<string, Finder | null>;
 
 const YEAR_DAYS = 366;
 
+/** Null when the read fails. It asks for a year at a time, because iOS cuts long ranges silently. */
 export async function listLiveEvents(
   phone: DeviceCalendar,
   calendarId: string,
@@ -36,7 +37,15 @@ export async function listLiveEvents(
   to: string
 ): Promise<DeviceEvent[] | null> {
   try {
-    return (await phone.listEvents(calendarId, from, to)).filter(({ cancelled }) => !cancelled);
+    let events: DeviceEvent[] = [];
+    for (let first = from; first <= to; first = addDays(first, YEAR_DAYS)) {
+      const yearEnd = addDays(first, YEAR_DAYS - 1);
+      const listed = await phone.listEvents(calendarId, first, yearEnd < to ? yearEnd : to);
+      const isNew = ({ when }: DeviceEvent): boolean =>
+        first === from || getSpan(when).from >= first;
+      events = events.concat(listed.filter((event) => !event.cancelled && isNew(event)));
+    }
+    return events;
   } catch {
     return null;
   }
@@ -51,7 +60,14 @@ export async function lookUp(
   if (!id || !calendarId) return null;
   const lookup = await phone.findEvent({ id, calendarId, when: versions[0].when });
   if (lookup.kind !== 'found') return lookup.kind === 'unknown' ? { kind: 'unknown' } : null;
-  return hasLiveId(identity, lookup.event) && !lookup.event.cancelled ? lookup : null;
+  const { event } = lookup;
+  if (!hasLiveId(identity, event) || event.cancelled) return null;
+  // Android can't say how long a series lasts while its calendar is hidden.
+  const { when } = versions[0];
+  const lacksLength = !!event.seriesId && event.when.end === when.start;
+  return lacksLength && event.when.start === when.start
+    ? { ...lookup, event: { ...event, when } }
+    : lookup;
 }
 
 /** Looks at least a year each way, a year at a time, in the event's own and the chosen calendars. */

@@ -154,7 +154,9 @@ function noteFailure(row: QueuedRow, error: unknown): RowChanges {
 /** Works through the queue once. An event that fails or is parked does not hold up the rest. */
 export async function pushQueue(pass: SyncPass, unsettled: UnsettledWrites): Promise<void> {
   const cache: ListingCache = new Map();
-  for (const queued of await getQueuedEvents(pass.db)) {
+  // Single dates come last, because a change to their series may alter what they are known by.
+  const queue = (await getQueuedEvents(pass.db)).sort((a, b) => +a.isOccurrence - +b.isOccurrence);
+  for (const queued of queue) {
     const { id } = queued;
     if (unsettled.has(id)) continue;
     if (isStranded(queued, pass.calendars))

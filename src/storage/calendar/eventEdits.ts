@@ -134,7 +134,7 @@ export async function deleteEvent(
   scope: 'date' | 'onward' | 'series' = 'series'
 ): Promise<void> {
   const { row, subject } = await getPresentRows(db, opened);
-  if (scope === 'series' || !opened.event.repeats) {
+  if (scope === 'series' || !(subject.repeat ?? subject.seriesId)) {
     await deleteChangedDates(db, subject);
     return storeChange(db, subject, afterDelete(subject));
   }

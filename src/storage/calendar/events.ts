@@ -91,9 +91,12 @@ export async function getTakenEventIds(db: Db, ids: string[]): Promise<Set<strin
   const rows = await getEventRows(db, (row) =>
     row('deviceEventId', 'in', anyOf(ids)).and(IS_WHOLE_EVENT)
   );
-  return new Set(
-    rows.flatMap((row) => (['restored', 'gone'].includes(row.sync.state) ? [] : row.deviceEventId))
+  // The row for someone else's series only carries a waiting change.
+  const holders = rows.filter(
+    (row) =>
+      !['restored', 'gone'].includes(row.sync.state) && (row.origin === 'app' || !row.seriesId)
   );
+  return new Set(holders.map(({ deviceEventId }) => deviceEventId));
 }
 
 export async function updateEventRow(

@@ -9,7 +9,6 @@ import {
   type Household,
   listEventDates,
   type ShownEvent,
-  type StoredEvents,
   toShownEvents
 } from '@/rules/calendar/shownEvents';
 import { getSpan, getWhen, isSameWhen } from '@/rules/calendar/when';
@@ -23,17 +22,13 @@ import { isOccurrenceOf } from './rowChanges';
 /** The row behind a shown event, and the row that stands for the whole of it. */
 type EventRows = { row: EventRow; subject: EventRow };
 
-export async function getStoredEvents(db: Db, range: DateRange): Promise<StoredEvents> {
-  const rows = await getRowsForRange(db, range);
-  return { rows, assigned: await getAssignedPeople(db, rows) };
-}
-
 export async function getShownEvents(
   db: Db,
   range: DateRange,
   household: Household
 ): Promise<ShownEvent[]> {
-  return toShownEvents(await getStoredEvents(db, range), household, range);
+  const rows = await getRowsForRange(db, range);
+  return toShownEvents({ rows, assigned: await getAssignedPeople(db, rows) }, household, range);
 }
 
 export async function findEventRows(db: Db, shownId: string): Promise<EventRows | null> {
