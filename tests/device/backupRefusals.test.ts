@@ -36,6 +36,7 @@ describe('a refusal names its cause and touches nothing', () => {
     ['a bare list', [], 'not a backup'],
     ['in UTF-16', Buffer.from(`\ufeff${JSON.stringify(sample())}`, 'utf16le'), 'UTF-8'],
     ['another app’s, with a version', { schemaVersion: 7, app: 'Other' }, 'not a backup'],
+    ['without its date', { ...sample(), exportedAt: 'today' }, 'no valid “exportedAt”'],
     ['two backups in a row', JSON.stringify(sample()).repeat(2), 'not valid JSON'],
     ['newer', { schemaVersion: 3, exportedAt: NOW, tables: { all: 'new' } }, 'Update the app'],
     [

@@ -5,7 +5,7 @@ export class BadFile extends Refusal {
   readonly fault: string;
 
   constructor(fault: string) {
-    super(`${fault} Choose another backup file.`);
+    super(`${fault} Choose another file.`);
     this.fault = fault;
   }
 }

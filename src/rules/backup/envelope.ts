@@ -58,9 +58,11 @@ export function openEnvelope(
   const values = readJson(() =>
     Object.entries(fields).map(([key, stretch]) => [key, parseValues(stretch)[0]])
   );
-  const envelope = envelopeSchema.safeParse(Object.fromEntries(values)).data;
-  if (!envelope || !lists) throw new BadFile(NOT_A_BACKUP);
-  const { schemaVersion, exportedAt } = envelope;
+  if (!lists) throw new BadFile(NOT_A_BACKUP);
+  const { data, error } = envelopeSchema.safeParse(Object.fromEntries(values));
+  if (error)
+    throw new BadFile(`${NOT_A_BACKUP} It has no valid “${error.issues[0]?.path.join()}”.`);
+  const { schemaVersion, exportedAt } = data;
   if (schemaVersion > BACKUP_VERSION)
     throw new Refusal(
       'The backup is from a newer version of this app. Update the app, then import it.'

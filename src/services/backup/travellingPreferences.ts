@@ -8,7 +8,6 @@ export function getSnapshotExtras(now: Date): SnapshotExtras {
 
 /** Forgets the preferences that spoke of the data that has been replaced. */
 export function resetPreferences(): void {
-  setPreference('hiddenCalendarFilters', []);
   setPreference('shownCalendarFilters', []);
   setPreference('lastCalendarId', null);
   setPreference('restoredBackupAt', null);
