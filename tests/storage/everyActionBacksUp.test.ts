@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import * as fc from 'fast-check';
+import { createMMKV } from 'react-native-mmkv';
 
 import { isRefusal } from '@/lib/errors';
 import { calendarTables } from '@/lib/records/calendar';
@@ -31,6 +32,7 @@ const LISTED = [
 /** Starts with the data of a released format, or with none. */
 async function install(format) {
   disk.wipe();
+  createMMKV().clearAll();
   resetPhone();
   const { family } = await setUpFamily();
   if (format) await importFile(app.db, readFileSync(fixture(`backup-v${format}.json`)));
