@@ -1,4 +1,4 @@
-import icons from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf';
+import Icons from '@expo/vector-icons/MaterialCommunityIcons';
 import plain from '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf';
 import medium from '@expo-google-fonts/nunito/600SemiBold/Nunito_600SemiBold.ttf';
 import heavy from '@expo-google-fonts/nunito/800ExtraBold/Nunito_800ExtraBold.ttf';
@@ -12,6 +12,6 @@ export function loadFonts(): void {
     [fonts.heavy]: { uri: heavy, display: FontDisplay.SWAP },
     [fonts.medium]: { uri: medium, display: FontDisplay.SWAP },
     [fonts.plain]: { uri: plain, display: FontDisplay.SWAP },
-    [fonts.icons]: { uri: icons, display: FontDisplay.BLOCK }
+    [fonts.icons]: { uri: Icons.font[Icons.getFontFamily()], display: FontDisplay.BLOCK }
   }).catch(() => undefined);
 }

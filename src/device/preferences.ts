@@ -5,7 +5,6 @@ import { storeName } from './store';
 /** Small preferences only. Records live in SQLite. */
 type Preferences = {
   dictationTipDismissed: boolean;
-  hiddenCalendarFilters: string[];
   shownCalendarFilters: string[];
   calendarFolded: boolean;
   /** Half-typed quick tasks by date, kept here because this store writes at once. */
@@ -24,7 +23,6 @@ export type PreferenceValue<Name extends PreferenceName> = Preferences[Name];
 
 const DEFAULTS: Preferences = {
   dictationTipDismissed: false,
-  hiddenCalendarFilters: [],
   shownCalendarFilters: [],
   calendarFolded: false,
   quickTaskDrafts: {},

@@ -47,7 +47,6 @@ export const personColors = [
 ] as const;
 
 export const anniversaryColor = palettes.light.danger;
-export const nobodyColor = palettes.light.quiet;
 
 /** PostScript names, the only ones by which iOS knows an embedded font. */
 export const fonts = {

@@ -1,11 +1,3 @@
-/** Swaps an item with its neighbour. At either end of the list nothing moves. */
-export function shiftItem<Item>(items: Item[], item: Item, by: -1 | 1): Item[] {
-  const from = items.indexOf(item);
-  const neighbour = items[from + by];
-  if (from < 0 || neighbour === undefined) return items;
-  return items.map((each) => (each === item ? neighbour : each === neighbour ? item : each));
-}
-
 export function groupBy<Item, Key>(
   items: Iterable<Item>,
   getKey: (item: Item) => Key

@@ -4,7 +4,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 import { test } from '../support/browserUser';
-import { ALWAYS, CROWDED_ONLY } from './screens';
+import { ALWAYS, CROWDED_ONLY, LASTING, visit } from './screens';
 import { crowd } from './screens/crowd';
 
 /** Runs in the page. */
@@ -77,12 +77,10 @@ for (const [width, colorScheme, textSize, content] of [
       const session = await page.context().newCDPSession(page);
       await session.send('Page.setFontSizes', { fontSizes: { standard: (16 * textSize) / 100 } });
       await user.setClock('2027-04-06T09:00');
-      if (content === 'crowded') await crowd(user, () => inspect(page, 'preview'));
-      for (const [name, steps] of Object.entries({
-        ...ALWAYS,
-        ...(content === 'crowded' && CROWDED_ONLY)
-      })) {
-        for (const step of steps) await (typeof step === 'string' ? user.launch(step) : step(page));
+      if (content === 'crowded') await crowd(user);
+      const screens = { ...ALWAYS, ...(content === 'crowded' && { ...CROWDED_ONLY, ...LASTING }) };
+      for (const [name, route] of Object.entries(screens)) {
+        await visit(user, route);
         await inspect(page, name);
       }
     });

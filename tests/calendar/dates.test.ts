@@ -112,14 +112,17 @@ test('a timed event keeps its instant after travel, even before any refresh', as
 
   const describeAll = (events) =>
     events.map(({ title, from, to }) => `${from} ${to} ${title}`).sort();
+  // One row stands for an event that several calendars have.
+  const listShown = async (range) =>
+    (await app.events(range)).flatMap((event) => event.calendars.map(() => event));
   for (const month of new Set(
     expected.flatMap(({ from, to }) => [from.slice(0, 7), to.slice(0, 7)])
   )) {
     const range = getMonthRange(month);
     await app.sync.run(range);
-    expect(describeAll(await app.events(range))).toEqual(
+    expect(describeAll(await listShown(range))).toEqual(
       describeAll(expected.filter(({ from, to }) => from <= range.to && to >= range.from))
     );
   }
-  expect(await app.events({ from: '1900-01-01', to: '2100-01-01' })).toHaveLength(781);
+  expect(await listShown({ from: '1900-01-01', to: '2100-01-01' })).toHaveLength(781);
 });

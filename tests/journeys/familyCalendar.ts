@@ -73,7 +73,7 @@ export const familyCalendar = {
       location: '14 Church Road'
     });
     await user.launch();
-    await user.counts('button', 'Camp · Mia · day 2 of 3', 1);
+    await user.counts('button', 'Camp · 2 of 3 · Mia', 1);
     await user.counts('button', 'Dentist · Family · 14 Church Road · 15:30', 1);
 
     await user.launch('/calendar/2027-03');

@@ -37,7 +37,7 @@ export const reminders = {
     await user.seesValue('New task', '');
     await user.counts('button', /^Mum/, 0);
     await user.tap(/^Thursday/, 'radio');
-    await user.counts('button', 'Mum’s birthday · in 3 days', 1);
+    await user.counts('button', 'Mum · in 3 days · birthday', 1);
     check(await user.phone('reminders'), []);
   },
 

@@ -30,6 +30,7 @@ export const tasks = {
     await user.tap('Add time');
     await user.pick('Time', '14:30');
     await save(user);
+    await user.launch();
     await user.sees('14:30');
     await user.tap('Edit Ring the vet');
     await user.tap('Remove time');

@@ -41,7 +41,7 @@ export const today = {
     await returnAt(user, '2027-03-10T09:30');
     await user.sees('10 March · Today');
 
-    await user.tap('Jump to a day');
+    await user.tap(/^Jump to a day/);
     await user.pick('Date', '2029-08-20');
     await user.tap('Go');
     await user.sees('20 August 2029');

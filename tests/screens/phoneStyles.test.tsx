@@ -43,7 +43,8 @@ test('a list row has a line below it and on no other side, and a tick fills its 
 
   await addHabit(user, 'Walk');
   await user.tap('Walk', 'checkbox');
-  const [circle] = (await user.find('checkbox', 'Walk')).children;
+  const [mark] = (await user.find('checkbox', 'Walk')).children;
+  const circle = mark.children.at(-1);
   expect(styleOf(circle)).toMatchObject({ width: 44, backgroundColor: palettes.light.accent });
 });
 

@@ -6,7 +6,7 @@ import { user } from '../support/phoneUser';
 import { disk } from '../support/sqlite';
 
 // Their size is set by the family and the phone, and not by the years.
-const BOUNDED = /^SCAN (settings|dayTypes|people|calendars|json_each)\b/;
+const BOUNDED = /^SCAN (settings|dayTypes|habits|people|calendars|json_each)\b/;
 
 // An index that narrows only by one of these still visits most of its table.
 const BROAD = /\((seriesId|done|state|origin|linked)=\?\)$/;

@@ -72,7 +72,7 @@ test('a screen that throws offers a way out, and what was typed is kept', async 
   const quiet = jest.spyOn(console, 'error').mockImplementation(() => {});
   await user.launch('/journal/2027-03-10/evening');
   await user.type('What went well today?', 'One');
-  disk.failing = (sql) => /^select .* from "journalEntries"/.test(sql);
+  disk.failing = (sql) => /^select .* from "journalEntries"/s.test(sql);
   await user.sees('This screen hit a problem');
   disk.failing = null;
   await user.tap('Go to today');

@@ -21,6 +21,16 @@ function createUser(page: Page) {
     }, state);
   }
 
+  async function press(control) {
+    await control.hover();
+    const { x, y, width, height } = await control.boundingBox();
+    const spot = { x: x + width / 2, y: y + height / 2 };
+    // A person looks before tapping something new on the same spot; sooner is a double tap.
+    if (Math.hypot(spot.x - lastSpot.x, spot.y - lastSpot.y) < 44) await page.waitForTimeout(420);
+    lastSpot = spot;
+    await control.click();
+  }
+
   return {
     page,
     wait: (ms: number) => page.clock.fastForward(ms),
@@ -45,7 +55,7 @@ function createUser(page: Page) {
     async exportBackup() {
       const [download] = await Promise.all([
         page.waitForEvent('download'),
-        byRole('button', 'Export backup').click()
+        press(byRole('button', 'Export backup'))
       ]);
       await expect(shown('Your backup was made')).toBeVisible();
       return readFile(await download.path(), 'utf8');
@@ -53,7 +63,7 @@ function createUser(page: Page) {
     async importBackup(text: string) {
       const [chooser] = await Promise.all([
         page.waitForEvent('filechooser'),
-        byRole('button', 'Import backup').click()
+        press(byRole('button', 'Import backup'))
       ]);
       await chooser.setFiles({
         name: 'renamed (1).txt',
@@ -64,16 +74,8 @@ function createUser(page: Page) {
     seesLocked: () => expect(page.locator('textarea:visible:not([readonly])')).toHaveCount(0),
     background: () => setVisibility('hidden'),
     foreground: () => setVisibility('visible'),
-    async tap(name, role = 'button', group?: string) {
-      const control = byRole(role, name, group);
-      await control.hover();
-      const { x, y, width, height } = await control.boundingBox();
-      const spot = { x: x + width / 2, y: y + height / 2 };
-      // A person looks before tapping something new on the same spot; sooner is a double tap.
-      if (Math.hypot(spot.x - lastSpot.x, spot.y - lastSpot.y) < 44) await page.waitForTimeout(420);
-      lastSpot = spot;
-      await control.click();
-    },
+    press,
+    tap: (name, role = 'button', group?: string) => press(byRole(role, name, group)),
     type: (name: string, text: string) => field(name).fill(text),
     pressReturn: (name: string) => field(name).press('Enter'),
     pick: (name: string, value: string) => page.locator(`input[aria-label="${name}"]`).fill(value),

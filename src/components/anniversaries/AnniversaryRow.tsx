@@ -29,23 +29,16 @@ export default function AnniversaryRow({ anniversary, date }: DatedAnniversary):
     describeAge(anniversary, today),
     month === 2 && day === 29 && '29 February'
   );
+  const [when, countdown] = [formatDate(date, 'dayMonthShort'), getCountdown(date, today)];
+  // Reversed, so that the name is read out first and the date is seen first.
+  const direction = isStacked ? 'flex-col-reverse' : 'flex-row-reverse items-center justify-end';
+
   return (
     <Tap
-      aria-label={joinParts(title, detail, formatDate(date, 'dayMonth'))}
-      className={`gap-x-3 border-b border-divider py-2.5 ${isStacked ? '' : 'flex-row items-center'}`}
+      aria-label={joinParts(title, detail, when, countdown)}
+      className={`gap-x-3 border-b border-divider py-2.5 ${direction}`}
       onPress={() => navigation.navigate('Anniversary', { id })}
     >
-      <View className={isStacked ? 'flex-row flex-wrap items-baseline gap-x-2' : 'min-w-16'}>
-        <AppText variant="strong" tone={date === today ? 'accent' : 'text'}>
-          {formatDate(date, 'dayMonthShort').toUpperCase()}
-        </AppText>
-        <AppText variant="small" tone="quiet">
-          {getCountdown(date, today)}
-        </AppText>
-      </View>
-      {!isStacked && (
-        <Icon name={anniversaryKindLabels[kind].icon} size={18} color={ink(anniversaryColor)} />
-      )}
       <View className="shrink">
         <AppText>{title}</AppText>
         {!!detail && (
@@ -53,6 +46,17 @@ export default function AnniversaryRow({ anniversary, date }: DatedAnniversary):
             {detail}
           </AppText>
         )}
+      </View>
+      {!isStacked && (
+        <Icon name={anniversaryKindLabels[kind].icon} size={18} color={ink(anniversaryColor)} />
+      )}
+      <View className={isStacked ? 'flex-row flex-wrap items-baseline gap-x-2' : 'min-w-16'}>
+        <AppText variant="strong" tone={date === today ? 'accent' : 'text'}>
+          {when.toUpperCase()}
+        </AppText>
+        <AppText variant="small" tone="quiet">
+          {countdown}
+        </AppText>
       </View>
     </Tap>
   );

@@ -6,7 +6,7 @@ import { usePalette } from '@/hooks/usePalette';
 import { chipHasIcon, getChipLabel } from '@/rules/calendar/eventDay';
 import type { ShownEvent } from '@/rules/calendar/shownEvents';
 
-import { getEventWords } from './eventWords';
+import { getChipName } from './eventWords';
 import { openEvent } from './openEvent';
 
 type EventChipProps = { event: ShownEvent; date: string };
@@ -18,7 +18,7 @@ export default function EventChip({ event, date }: EventChipProps): ReactNode {
   const [person] = event.people;
   return (
     <Chip
-      aria-label={getEventWords(event, date).name}
+      aria-label={getChipName(event, date)}
       label={getChipLabel(event, date)}
       icon={chipHasIcon(event) ? 'alert-outline' : undefined}
       iconColor={palette.warning}

@@ -1,6 +1,6 @@
 import { formatDate, formatTime } from '@/device/formats';
 import type { Permission } from '@/lib/deviceTypes';
-import { getEndTimeOn, getProgress, isChipOn } from '@/rules/calendar/eventDay';
+import { getChipLabel, getEndTimeOn, getProgress, isChipOn } from '@/rules/calendar/eventDay';
 import type { ShownEvent } from '@/rules/calendar/shownEvents';
 import { getEventStatus, needsAttention, STATUS_NOTES } from '@/rules/calendar/status';
 import { getDaysBetween } from '@/utils/dates';
@@ -26,17 +26,25 @@ function getReachOn(event: ShownEvent, date: string): string | null {
 }
 
 /** An event with no person names its calendar, so that it can't be taken for someone's. */
-export function getEventWords(event: ShownEvent, date: string, note?: string): EventWords {
-  const { title, people, calendars, place, row } = event;
-  const time = getTimeOn(event, date);
-  const detail = joinParts(
+function getDetail(event: ShownEvent, reach?: string | null, note?: string): string {
+  const { people, calendars, place, row } = event;
+  return joinParts(
     people.map(({ name }) => name).join(', '),
     (!people.length || calendars.length > 1) && calendars.map((each) => each.title).join(', '),
     place,
-    getReachOn(event, date),
+    reach,
     needsAttention(row) ? STATUS_NOTES.attention : note
   );
-  return { detail, time, name: joinParts(title, detail, time) };
+}
+
+export function getEventWords(event: ShownEvent, date: string, note?: string): EventWords {
+  const time = getTimeOn(event, date);
+  const detail = getDetail(event, getReachOn(event, date), note);
+  return { detail, time, name: joinParts(event.title, detail, time) };
+}
+
+export function getChipName(event: ShownEvent, date: string): string {
+  return joinParts(getChipLabel(event, date), getDetail(event));
 }
 
 /** What the agenda says under an event. In a plain browser every event is local, so it says nothing. */

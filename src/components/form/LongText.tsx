@@ -83,7 +83,7 @@ export default function LongText({ initialText, onChange, ...rest }: LongTextPro
   }
 
   function handleBlur(): void {
-    remember({ isFocused: false });
+    remember({ isFocused: false, selection: getEnd(latest.current.text) });
     void drafts.saveAll();
   }
 

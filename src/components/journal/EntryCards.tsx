@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { isSmallHoursAtom } from '@/atoms/clock';
-import Tap from '@/components/buttons/Tap';
+import CoverTap from '@/components/buttons/CoverTap';
 import TextButton from '@/components/buttons/TextButton';
 import Banner from '@/components/feedback/Banner';
 import Icon from '@/components/Icon';
@@ -33,10 +33,9 @@ function EntryCard({ date, session, text, isWritten, isStacked }: EntryCardProps
   const { name, title, icon, tone } = sessionLabels[session];
   return (
     <View className={`rounded-lg bg-card px-3 py-2 ${isStacked ? '' : 'flex-1'}`}>
-      {/* The button lies over the whole card, so a screen reader meets it and then the words. */}
-      <Tap
+      <CoverTap
         aria-label={isWritten ? `${title}, written` : title}
-        className="absolute inset-0 z-10 rounded-lg active:bg-card"
+        ground="card"
         onPress={() => openEntry({ date, session })}
       />
       <View aria-hidden className="flex-row items-center gap-1.5">

@@ -30,9 +30,10 @@ export default function DayHeading({ date, canTurn }: DayHeadingProps): ReactNod
   const room = width - MARGINS_AND_BUTTONS - (isAway ? TODAY_BUTTON * scale : 0);
   const weekday = formatDate(date, 'weekday');
   const fits = estimateTextWidth(weekday, textVariants.title.size * scale) <= room;
+  const when = joinParts(formatDate(date, 'dayMonth', today), getRelativeLabel(date, today));
   const subtitle = (
     <AppText variant="caption" tone="quiet" maxScale={1.5} className="shrink">
-      {joinParts(formatDate(date, 'dayMonth', today), getRelativeLabel(date, today))}
+      {when}
     </AppText>
   );
 
@@ -44,8 +45,7 @@ export default function DayHeading({ date, canTurn }: DayHeadingProps): ReactNod
       {canTurn ? (
         // It reaches up over the weekday, to be tall enough for a thumb.
         <Tap
-          aria-label="Jump to a day"
-          accessibilityHint={`Showing ${formatDate(date, 'long', today)}`}
+          aria-label={`Jump to a day, ${when}`}
           className="-mt-7 max-w-full flex-row items-center gap-1 pt-7"
           onPress={() => navigation.navigate('GoToDate', { date })}
         >

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 
+import CoverTap from '@/components/buttons/CoverTap';
 import Tap from '@/components/buttons/Tap';
 import Icon from '@/components/Icon';
 import AppText from '@/components/text/AppText';
@@ -63,34 +64,41 @@ const HabitCircle = memo(function HabitCircle(habit: HabitOnDay): ReactNode {
   );
 });
 
-function AddHabit({ isFirst }: { isFirst: boolean }): ReactNode {
+const EMPTY_CIRCLE = 'h-11 w-11 items-center justify-center rounded-full border-2 border-dashed';
+
+function handleAdd(): void {
+  navigation.navigate('Habit');
+}
+
+function AddFirstHabit(): ReactNode {
+  return (
+    <View className="flex-1 flex-row items-center gap-3 px-2 py-1">
+      <CoverTap ground="page" aria-label="Add habit" onPress={handleAdd} />
+      <View className={`${EMPTY_CIRCLE} border-accent`}>
+        <Icon name="plus" tone="accent" />
+      </View>
+      <View className="flex-1">
+        <AppText variant="control" tone="accent">
+          Add your first habit
+        </AppText>
+        <AppText variant="small" tone="quiet">
+          One small thing to do each day
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+function AddHabit(): ReactNode {
   const column = useColumn('Add habit');
   return (
-    <Tap
-      aria-label="Add habit"
-      className={isFirst ? 'flex-1 flex-row items-center gap-3 px-2 py-1' : 'items-center gap-0.5'}
-      style={isFirst ? undefined : column}
-      onPress={() => navigation.navigate('Habit')}
-    >
-      <View
-        className={`h-11 w-11 items-center justify-center rounded-full border-2 border-dashed ${isFirst ? 'border-accent' : 'border-divider'}`}
-      >
-        <Icon name="plus" tone={isFirst ? 'accent' : 'quiet'} />
+    <Tap aria-label="Add habit" className="items-center gap-0.5" style={column} onPress={handleAdd}>
+      <View className={`${EMPTY_CIRCLE} border-divider`}>
+        <Icon name="plus" tone="quiet" />
       </View>
-      {isFirst ? (
-        <View className="flex-1">
-          <AppText variant="control" tone="accent">
-            Add your first habit
-          </AppText>
-          <AppText variant="small" tone="quiet">
-            One small thing to do each day
-          </AppText>
-        </View>
-      ) : (
-        <AppText variant="small" tone="quiet" className="text-center">
-          Add habit
-        </AppText>
-      )}
+      <AppText variant="small" tone="quiet" className="text-center">
+        Add habit
+      </AppText>
     </Tap>
   );
 }
@@ -101,7 +109,7 @@ export default function HabitCircles({ habits, canAdd = true }: HabitCirclesProp
       {habits.map((habit) => (
         <HabitCircle key={habit.id} {...habit} />
       ))}
-      {canAdd && hasFreeSlot(habits) && <AddHabit isFirst={!habits.length} />}
+      {canAdd && hasFreeSlot(habits) && (habits.length ? <AddHabit /> : <AddFirstHabit />)}
     </View>
   );
 }

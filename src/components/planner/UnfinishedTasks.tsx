@@ -2,6 +2,7 @@ import { type ReactNode, useContext, useState } from 'react';
 import { View } from 'react-native';
 
 import Chip from '@/components/buttons/Chip';
+import CoverTap from '@/components/buttons/CoverTap';
 import Icon from '@/components/Icon';
 import AppText from '@/components/text/AppText';
 import { formatDate } from '@/device/formats';
@@ -25,23 +26,21 @@ export function UnfinishedHeading({
 }: UnfinishedHeadingProps): ReactNode {
   const label = `Unfinished earlier · ${count}`;
   return (
-    <ListRow
-      aria-label={label}
-      aria-expanded={isOpen}
-      accessibilityHint={titles.join(', ')}
-      mark={<Icon name="history" size={24} tone="warning" />}
-      trailing={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="quiet" />}
-      onPress={onToggle}
-    >
-      <AppText variant="control" tone="warning">
-        {label}
-      </AppText>
-      {!isOpen && (
-        <AppText variant="small" tone="quiet" numberOfLines={1}>
-          {titles.join(', ')}
+    <View className="min-h-12 flex-row items-center gap-3 border-b border-divider py-1">
+      <CoverTap ground="page" aria-label={label} aria-expanded={isOpen} onPress={onToggle} />
+      <Icon name="history" size={24} tone="warning" />
+      <View className="flex-1">
+        <AppText variant="control" tone="warning">
+          {label}
         </AppText>
-      )}
-    </ListRow>
+        {!isOpen && (
+          <AppText variant="small" tone="quiet" numberOfLines={1}>
+            {titles.join(', ')}
+          </AppText>
+        )}
+      </View>
+      <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="quiet" />
+    </View>
   );
 }
 

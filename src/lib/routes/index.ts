@@ -43,7 +43,3 @@ export function openTab<Name extends keyof TabRoutes>(
 export function openDay(date: string, today: string): void {
   openTab('Today', { date: date === today ? undefined : date });
 }
-
-export function openMonth(month: string, today: string): void {
-  openTab('Calendar', { month: today.startsWith(month) ? undefined : month });
-}

@@ -14,7 +14,7 @@ import { countOf, joinParts } from '@/utils/words';
 
 export type DatedAnniversary = { anniversary: Anniversary; date: string };
 
-/** `label` is short, for a chip: "Mum · in 4 days". `spoken` says it in full. */
+/** `label` is short, for a chip: "Mum · in 4 days". `spoken` adds what its icon shows, and the age. */
 export type DayAnniversary = Pick<Anniversary, 'id' | 'kind'> & {
   isOnTheDay: boolean;
   label: string;
@@ -55,7 +55,8 @@ export function getAnnouncedOn(anniversaries: Anniversary[], day: string): DayAn
       const title = getAnniversaryTitle(dated.anniversary);
       const age = getAgeLabel(dated);
       const label = when || age ? joinParts(name, when || age) : title;
-      return { id, kind, isOnTheDay: !daysAway, label, spoken: joinParts(title, when, age) };
+      const spoken = joinParts(label, !label.includes(title) && kind, when && age);
+      return { id, kind, isOnTheDay: !daysAway, label, spoken };
     });
 }
 

@@ -5,13 +5,7 @@ import { joinParts } from '@/utils/words';
 import type { ShownEvent } from './shownEvents';
 import { needsAttention } from './status';
 
-export type DayEvent = ShownEvent;
-
 const MIDNIGHT = '00:00';
-
-export function getEventKey({ id }: ShownEvent): string {
-  return id;
-}
 
 /** When an event that began on an earlier day ends on this one. Null if it fills the day. */
 export function getEndTimeOn({ from, to, endTime }: ShownEvent, date: string): string | null {

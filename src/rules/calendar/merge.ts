@@ -4,7 +4,7 @@ import type { EventContent, EventRow } from '@/lib/records/calendar';
 
 import { getContent, pickFields, SYNCED_FIELDS, type SyncedField, toAlertSet } from './content';
 import { getBase, isQueued } from './syncState';
-import { toWhenColumns, toWholeDays } from './when';
+import { getSpan, toWhenColumns, toWholeDays } from './when';
 
 type Merge = {
   /** What the app shows from now on. On a conflict it keeps the user's side. */
@@ -53,5 +53,9 @@ export function mergeEvent(row: EventRow, theirs: EventContent): Merge {
       merge.conflicts.push(field);
   }
   Object.assign(merge.base, pickFields(before, merge.conflicts));
+  // Family may have moved the event past the last date that the user gave it.
+  const { when, repeat } = merge.content;
+  const { from } = getSpan(when);
+  if (!theirs.repeat && repeat?.until && repeat.until < from) merge.content.repeat = { ...repeat, until: from };
   return merge;
 }

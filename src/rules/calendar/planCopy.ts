@@ -46,9 +46,6 @@ function isWanted(row: QueuedRow, { calendarId, content }: EventCopy): boolean {
 
 export function planCreate(situation: Situation, calendarId: string, original?: Original): Step {
   const { row, newMarker } = situation;
-  // Family may have moved the event past the last date that the user gave it.
-  if (row.repeat?.until && row.repeat.until < row.startDate)
-    return { before: { repeat: { ...row.repeat, until: row.startDate } } };
   const marker = !row.marker ? newMarker : original ? generateNextMarker(row.marker) : row.marker;
   const { alert, alerts } = getNextAlertChange(original?.event.alerts ?? [], row.alerts);
   const content = { ...getContent(row), alerts };

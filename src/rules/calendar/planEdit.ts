@@ -80,6 +80,9 @@ export function planEdit(
     (field) => field in edits && field !== 'alerts' && !dequal(edits[field], present[field])
   );
   const base = { ...(getBase(row) ?? present), ...pickFields(seen, overwritten) };
+  // On Android a date of a series may know an alert that the series' own row does not.
+  if (edits.alerts && !row.alerts.some((minutes) => minutes === opened.form.alert))
+    base.alerts = replaceAlert(base.alerts, null, opened.form.alert);
   return {
     ...changes,
     ...(calendarId && { parentId: null }),

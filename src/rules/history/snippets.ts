@@ -4,7 +4,7 @@ import { findMatches, type MarkedText, markText } from './marks';
 import type { Span, Term } from './query';
 import { foldText } from './searchText';
 
-export type Source = Session | 'freeWrite' | 'review';
+type Source = Session | 'freeWrite' | 'review';
 export type SourceText = { source: Source; text: string };
 export type Snippet = { source: Source; pieces: MarkedText };
 export type HistoryDay = { date: string; label: MarkedText | null; snippets: Snippet[] };

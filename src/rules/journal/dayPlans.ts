@@ -1,5 +1,5 @@
 import type { DayKind, Task } from '@/lib/records/planner';
-import type { DayEvent } from '@/rules/calendar/eventDay';
+import type { ShownEvent } from '@/rules/calendar/shownEvents';
 import type { HabitOnDay } from '@/rules/planner/habits';
 import { countOf, joinParts } from '@/utils/words';
 
@@ -9,7 +9,7 @@ export type DayPlans = {
   kind: DayKind;
   tasks: Task[];
   habits: HabitOnDay[];
-  events: DayEvent[];
+  events: ShownEvent[];
 };
 
 function countDone(items: { done: boolean }[], noun: string): string {

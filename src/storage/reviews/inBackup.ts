@@ -4,7 +4,7 @@ import { getPeriodRange } from '@/rules/reviews/periods';
 import type { BackupRules } from '@/storage/backup/backupRules';
 
 /** `date` is the first day of the review's period. */
-export function deriveReviewColumns(review: Review): { date: string; folded: string } {
+function deriveReviewColumns(review: Review): { date: string; folded: string } {
   return { date: getPeriodRange(review).from, folded: foldReview(review) };
 }
 

@@ -1,6 +1,0 @@
-export const backup = {
-  always: {
-    backup: ['/settings/backup']
-  },
-  crowded: {}
-};
