@@ -29,9 +29,9 @@ test('the demo opens on a made-up family, once', async ({ user }) => {
     await user.sees('made-up sample data');
     await user.counts('button', /^Dentist · Mia, Leo/, 1);
     await user.eventually(async () =>
-      expect(
-        (await user.phone('events')).filter(({ title }) => title === 'Dentist')
-      ).toHaveLength(1)
+      expect((await user.phone('events')).filter(({ title }) => title === 'Dentist')).toHaveLength(
+        1
+      )
     );
   }
 });

@@ -40,11 +40,15 @@ async function sweep(page, screen, open, random) {
     const nth = names.slice(0, index).filter((each) => each === name).length;
     const aim = async () =>
       (await isOnScreen()) && page.evaluate((args) => window.watch.aim(...args), [name, nth]);
-    const leave = () => page.evaluate(() => window.watch.leave()).then(() => page.waitForTimeout(50));
+    const leave = () =>
+      page.evaluate(() => window.watch.leave()).then(() => page.waitForTimeout(50));
     const spot = (await aim()) || (await leave().then(aim)) || (await open().then(aim));
     const gapMs = 150 + random(251);
     expect
-      .soft(spot ? await doubleTap(page, spot, gapMs) : 'out of reach', `${screen}: ${name}, ${gapMs} ms`)
+      .soft(
+        spot ? await doubleTap(page, spot, gapMs) : 'out of reach',
+        `${screen}: ${name}, ${gapMs} ms`
+      )
       .toBeNull();
   }
 }
@@ -74,8 +78,14 @@ async function sweepAll({ user, page }, screens, fill) {
 
 test.use({ platform: 'ios' });
 
-for (const screens of chunk(Object.entries({ ...ALWAYS, ...CROWDED_ONLY, ...LASTING }), SCREENS_PER_TEST)) {
-  test(`a second tap writes nothing: ${screens.map(([name]) => name).join(', ')}`, ({ user, page }) =>
+for (const screens of chunk(
+  Object.entries({ ...ALWAYS, ...CROWDED_ONLY, ...LASTING }),
+  SCREENS_PER_TEST
+)) {
+  test(`a second tap writes nothing: ${screens.map(([name]) => name).join(', ')}`, ({
+    user,
+    page
+  }) =>
     sweepAll({ user, page }, screens, async () => {
       await user.setClock('2027-04-06T09:00');
       await crowd(user);

@@ -56,6 +56,7 @@ export function mergeEvent(row: EventRow, theirs: EventContent): Merge {
   // Family may have moved the event past the last date that the user gave it.
   const { when, repeat } = merge.content;
   const { from } = getSpan(when);
-  if (!theirs.repeat && repeat?.until && repeat.until < from) merge.content.repeat = { ...repeat, until: from };
+  if (!theirs.repeat && repeat?.until && repeat.until < from)
+    merge.content.repeat = { ...repeat, until: from };
   return merge;
 }

@@ -13,7 +13,10 @@ function makeUpCrowd() {
     days: 37,
     anniversaryCount: 60,
     makeText: (random, length) =>
-      makeUpText(random, length < 13 ? 39 : length < 31 ? 40 + (length % 8 ? 0 : 70) : Math.min(length, 600))
+      makeUpText(
+        random,
+        length < 13 ? 39 : length < 31 ? 40 + (length % 8 ? 0 : 70) : Math.min(length, 600)
+      )
   });
   const { people, habits, taskSeries, reviews, calendars, events } = backup.tables;
   people[0].name = LONG;
@@ -35,7 +38,11 @@ export async function crowd(user) {
   const family = await user.phone('addCalendar', { title: 'Family' });
   const school = await user.phone('addCalendar', { title: SCHOOL, readOnly: true });
   await user.phone('addEvent', school, allDay('Term starts', TODAY, { location: LONG }));
-  await user.phone('addEvent', family, allDay(`Lesson with ${LONG}`, TODAY, { seriesId: 'lessons' }));
+  await user.phone(
+    'addEvent',
+    family,
+    allDay(`Lesson with ${LONG}`, TODAY, { seriesId: 'lessons' })
+  );
   await user.phone('addEvent', family, {
     title: `Festival of ${LONG}`,
     allDay: false,

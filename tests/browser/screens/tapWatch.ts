@@ -2,7 +2,8 @@
 
 /** Installs `window.watch`, before the app starts. */
 export function watchTaps() {
-  const CONTROLS = 'button, [role=checkbox], [role=radio], [role=switch], [role=tab], [role=menuitem]';
+  const CONTROLS =
+    'button, [role=checkbox], [role=radio], [role=switch], [role=tab], [role=menuitem]';
   let [unanswered, transactions] = [0, 0];
   let held = null;
   let tapTime = null;
@@ -52,7 +53,10 @@ export function watchTaps() {
       if (!control) return null;
       control.scrollIntoViewIfNeeded();
       const { left, top, width, height } = control.getBoundingClientRect();
-      const spots = [0.5, 0.1, 0.9].map((part) => ({ x: left + width * part, y: top + height * part }));
+      const spots = [0.5, 0.1, 0.9].map((part) => ({
+        x: left + width * part,
+        y: top + height * part
+      }));
       first = { control, name };
       tapTime = (tapTime ?? performance.now()) + 5000;
       return spots.find((spot) => controlAt(spot) === control) ?? null;
@@ -65,7 +69,11 @@ export function watchTaps() {
       transactions = 0;
       const control = controlAt(spot);
       const name = control && nameOf(control);
-      return { name, role: control?.role, isSame: control === first.control && name === first.name };
+      return {
+        name,
+        role: control?.role,
+        isSame: control === first.control && name === first.name
+      };
     },
     async afterSecond() {
       await untilDatabaseRests();
@@ -84,7 +92,9 @@ export function watchTaps() {
 /** Copies the database and the simulated phone aside, or back, while the app is closed. */
 export async function copyStorage(isBack) {
   const root = await navigator.storage.getDirectory();
-  const folders = ['expo-sqlite', 'aside'].map((name) => root.getDirectoryHandle(name, { create: true }));
+  const folders = ['expo-sqlite', 'aside'].map((name) =>
+    root.getDirectoryHandle(name, { create: true })
+  );
   const [from, to] = await Promise.all(isBack ? folders.reverse() : folders);
   for await (const [name, file] of from) {
     const copy = await to.getFileHandle(name, { create: true });
