@@ -62,8 +62,8 @@ async function sweepAll({ user, page }, screens, fill) {
     await user.eventually(() => page.evaluate(copyStorage, isBack));
   }
   await page.addInitScript(watchTaps);
-  page.on('filechooser', (chooser) => chooser.setFiles([]));
   await fill();
+  page.on('filechooser', (chooser) => chooser.setFiles([]));
   await copy(false);
   for (const [screen, route] of screens) {
     async function open() {

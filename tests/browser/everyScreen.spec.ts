@@ -42,7 +42,12 @@ function findLayoutFaults() {
 
 async function inspect(page, name) {
   await page.waitForTimeout(400);
-  await page.evaluate(() => document.fonts.ready);
+  await page.evaluate(() =>
+    Promise.allSettled([
+      document.fonts.ready,
+      ...document.getAnimations().map(({ finished }) => finished)
+    ])
+  );
   if (process.env.SHOTS)
     await page.screenshot({
       path: `${process.env.SHOTS}/${test.info().titlePath.slice(1).join(' ')}/${name}.png`

@@ -27,7 +27,9 @@ async function slide(page, control, { right = 0, down = 0, holdMs = 0, restMs = 
   // On a busy machine, waiting for the touch to be handled would turn a swipe into a hold.
   if (holdMs) await touching.then(() => page.waitForTimeout(holdMs));
   const start = Date.now() / 1000;
-  for (let step = 1; step <= 8; step++) await touch('touchMove', step / 8, start + step / 60);
+  const steps = Math.max(8, Math.round(Math.abs(down) / 15));
+  for (let step = 1; step <= steps; step++)
+    await touch('touchMove', step / steps, start + step / 60);
   await page.waitForTimeout(restMs);
   await touch('touchEnd', 1);
 }
@@ -88,7 +90,7 @@ test.describe('with touch', () => {
     );
 
     const { y } = await task(page, 'Task 9').boundingBox();
-    await drag(page, task(page, 'Task 9'), 730 - y, 2000);
+    await drag(page, task(page, 'Task 9'), 740 - y, 2000);
     await expect(task(page, 'Task 3')).not.toBeInViewport();
     await expect(task(page, 'Task 9')).toBeInViewport();
   });

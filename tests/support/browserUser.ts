@@ -94,7 +94,13 @@ function createUser(page: Page) {
 export const test = base.extend({
   /** `ios` or `android` opens the app on the simulated phone. */
   platform: [null, { option: true }],
-  async user({ page, context, baseURL, platform }, provide) {
+  async user({ page, context, baseURL, hasTouch, platform }, provide) {
+    // The test clock replaces the times of events, by which gestures measure a finger's speed.
+    if (hasTouch)
+      await context.addInitScript(() => {
+        const real = Object.getOwnPropertyDescriptor(Event.prototype, 'timeStamp');
+        Object.defineProperty(PointerEvent.prototype, 'timeStamp', real);
+      });
     if (platform)
       await page.addInitScript(
         (name) => location.host && sessionStorage.setItem('simulatedPhone', name),
