@@ -40,6 +40,17 @@ function findLayoutFaults() {
   );
 }
 
+/** axe reads only the words in view, so a row cut by the edge of its list seems to be misnamed. */
+function isCutOff(page, id, { target }) {
+  const observe = (element) =>
+    new Promise((resolve) =>
+      new IntersectionObserver(([{ intersectionRatio }]) => resolve(intersectionRatio < 1)).observe(
+        element
+      )
+    );
+  return id === 'label-content-name-mismatch' && page.locator(target[0]).evaluate(observe);
+}
+
 async function inspect(page, name) {
   await page.waitForTimeout(400);
   await page.evaluate(() =>
@@ -57,10 +68,10 @@ async function inspect(page, name) {
     .options({ resultTypes: ['violations'] })
     .analyze();
   const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  const faults = [
-    ...grave.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 120)}`)),
-    ...(await page.evaluate(findLayoutFaults))
-  ];
+  const faults = await page.evaluate(findLayoutFaults);
+  for (const { id, nodes } of grave)
+    for (const node of nodes)
+      if (!(await isCutOff(page, id, node))) faults.push(`${id}: ${node.html.slice(0, 120)}`);
   expect.soft([...new Set(faults)], name).toEqual([]);
 }
 

@@ -81,6 +81,13 @@ test('ten years of History scroll to their end with a flat number of rows', asyn
   }).toPass({ intervals: [0] });
   expect(await rows.count()).toBeLessThan(50);
 
+  // Also while it is covered, and back on the same row afterwards.
+  await user.tap('Settings', 'tab');
+  await page.waitForTimeout(500);
+  expect(await page.getByText(/on 20\d\d-/).count()).toBeLessThan(50);
+  await user.tap('History', 'tab');
+  await expect(page.getByText('on 2017-03-10')).toBeInViewport();
+
   await user.type('Search', 'written 2026');
   await expect(rows.filter({ hasText: '2026-12-31' })).toBeInViewport();
 });

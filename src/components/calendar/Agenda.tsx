@@ -22,7 +22,6 @@ type AgendaEndProps = { lastMonth: string; isEmpty: boolean; onRunOn: () => void
 
 // Every tap on a day redraws all mounted rows, so few are kept out of view.
 const DRAW_DISTANCE = 80;
-const FIRST_DRAW = { initialDrawBatchSize: 12 };
 
 /** A list that is too short to scroll needs a button to run on. */
 function AgendaEnd({ lastMonth, isEmpty, onRunOn }: AgendaEndProps): ReactNode {
@@ -66,7 +65,6 @@ export default function Agenda({ children }: { children: ReactNode }): ReactNode
       data={items}
       keyExtractor={({ key }) => key}
       drawDistance={DRAW_DISTANCE}
-      overrideProps={FIRST_DRAW}
       renderItem={({ item, index }) => (
         <AgendaRow item={item} isFirst={index === 0} today={today} access={access} />
       )}

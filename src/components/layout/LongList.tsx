@@ -8,6 +8,8 @@ type LongListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>
 
 // Keeping a row in place suits a chat. Here it would hide a row that is added at the top.
 const STAYS_AT_OFFSET = { disabled: true };
+// A screenful in one pass, where the list would otherwise draw and measure two rows at a time.
+const FIRST_DRAW = { initialDrawBatchSize: 12 };
 
 /** A list of any length inside a `Frame`. Only the rows in view are mounted. */
 export default function LongList<Item>(props: LongListProps<Item>): ReactNode {
@@ -17,6 +19,7 @@ export default function LongList<Item>(props: LongListProps<Item>): ReactNode {
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={STAYS_AT_OFFSET}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: insets.bottom + ROOM_AT_END }}
+      overrideProps={FIRST_DRAW}
       tabIndex={0}
       {...props}
     />

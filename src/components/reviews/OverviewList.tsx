@@ -20,9 +20,6 @@ import ReviewCard from './ReviewCard';
 /** Rows of one kind are recycled for each other. */
 type Item = { kind: string; id?: string; content: ReactElement };
 
-// A screenful in one pass, where the list would otherwise draw and measure two rows at a time.
-const FIRST_DRAW = { initialDrawBatchSize: 8 };
-
 function PastGoalsLink({ achieved, dropped }: ReviewsOverview['goalCounts']): ReactNode {
   const label = [achieved && `Achieved · ${achieved}`, dropped && `Dropped · ${dropped}`]
     .filter(Boolean)
@@ -102,7 +99,6 @@ export default function OverviewList({ overview }: { overview: ReviewsOverview }
       keyExtractor={({ kind, id = '' }) => kind + id}
       getItemType={({ kind }) => kind}
       renderItem={renderItem}
-      overrideProps={FIRST_DRAW}
       onEndReached={readOlder}
     />
   );

@@ -30,6 +30,7 @@ export function useMonthsEvents(first: string, count: number): ShownEvent[][] {
   const getArgs = (by: number): [string, string] => [addMonths(first, by), zone];
   const months = useReads(getMonthEvents, ...Array.from({ length: count }, (_, by) => getArgs(by)));
   const gap = months.indexOf(undefined);
-  useReadAhead(getMonthEvents, ...(gap < 0 ? [getArgs(count)] : []));
-  return months.slice(0, gap < 0 ? count : gap).filter((events) => !!events);
+  const read = months.slice(0, gap < 0 ? count : gap).filter((events) => !!events);
+  useReadAhead(getMonthEvents, ...(read.length === count ? [getArgs(count)] : []));
+  return read;
 }

@@ -13,7 +13,7 @@ export function watchTaps() {
   Worker.prototype.postMessage = function (message) {
     this.addEventListener('message', noteAnswer);
     if (message.id !== undefined) unanswered++;
-    if (message.data?.source === 'begin immediate') transactions++;
+    if (message.data?.source === 'commit') transactions++;
     post.call(this, message);
   };
 
