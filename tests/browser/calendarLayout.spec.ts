@@ -70,3 +70,16 @@ test('with 30 people the filter is one line, and reaches the last', async ({ use
   await user.tap('Show Child 29', 'checkbox');
   await user.sees('Showing only Child 29');
 });
+
+test('scrolled past the last event, the agenda stops and offers the next month', async ({
+  user,
+  page
+}) => {
+  await openCalendar(user, 5);
+  await page.mouse.move(200, 650);
+  await page.mouse.wheel(0, 3000);
+  await page.waitForTimeout(1000);
+  await user.tap('Go on to May');
+  await page.waitForTimeout(1000);
+  await user.counts('button', 'Go on to June', 1);
+});

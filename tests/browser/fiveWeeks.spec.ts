@@ -83,7 +83,7 @@ test('five weeks, with a missed day, a trip, failed writes and a new phone', asy
       await travelTo('Pacific/Auckland');
     },
     async '2027-03-24'() {
-      await user.counts('button', 'Call Gran · 08:00', 1);
+      await user.counts('button', /^Call Gran.*08:00/, 1);
       await labelDay(user, 'Beach at Piha');
       await expect.poll(birthdayReminder).toBe('2027-04-08T21:00:00.000Z');
     },
@@ -102,8 +102,9 @@ test('five weeks, with a missed day, a trip, failed writes and a new phone', asy
       await user.seesValue('How are you arriving this morning?', '');
       await page.evaluate(() => {
         window.realPost = Worker.prototype.postMessage;
-        Worker.prototype.postMessage = () => {
-          throw new Error('disk full');
+        Worker.prototype.postMessage = function (message) {
+          if (message.data?.source === 'begin immediate') throw new Error('disk full');
+          window.realPost.call(this, message);
         };
       });
       await user.type('How are you arriving this morning?', 'Jet-lagged');

@@ -23,7 +23,7 @@ type AgendaEndProps = { lastMonth: string; isEmpty: boolean; onRunOn: () => void
 // Every tap on a day redraws all mounted rows, so few are kept out of view.
 const DRAW_DISTANCE = 80;
 
-/** A list that is too short to scroll needs a button to run on. */
+/** After a free month, the list runs on only by its button. */
 function AgendaEnd({ lastMonth, isEmpty, onRunOn }: AgendaEndProps): ReactNode {
   const today = useToday();
   const { addEvent } = useCalendarChoice();
@@ -59,6 +59,11 @@ export default function Agenda({ children }: { children: ReactNode }): ReactNode
       list.current.scrollToOffset({ offset: 0, animated: false });
   }, [from]);
 
+  // A free month leaves the end in view, so running on past one would never stop.
+  function handleEndReached(): void {
+    if (lastMonth && items.at(-1)?.date.startsWith(lastMonth)) runOn();
+  }
+
   return (
     <LongList
       ref={list}
@@ -75,7 +80,7 @@ export default function Agenda({ children }: { children: ReactNode }): ReactNode
         ) : null
       }
       refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
-      onEndReached={() => !!list.current?.getAbsoluteLastScrollOffset() && runOn()}
+      onEndReached={handleEndReached}
     />
   );
 }

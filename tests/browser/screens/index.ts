@@ -65,7 +65,7 @@ export const CROWDED_ONLY = {
   editEvent: [CALENDAR, inList(/^Festival/)],
   readOnlyEvent: [CALENDAR, inList(/^Term starts/)],
   heldEvents: [CALENDAR, inList('Add to calendar')],
-  safetyCopy: ['/settings/backup', first(/^Restore/)]
+  safetyCopy: ['/settings/backup', first(/^Restore/), (user) => user.sees('Replace all data')]
 };
 
 /** Reaching these leaves something behind that would show on the others. */

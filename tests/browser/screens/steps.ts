@@ -16,9 +16,12 @@ export const phone =
 export const inList = (name) => async (user) => {
   const { page } = user;
   const row = page.getByRole('button', { name }).first();
-  await page.mouse.move(200, page.viewportSize().height - 100);
+  const bottom = page.viewportSize().height - 100;
+  const isInView = () =>
+    row.evaluateAll(([found], y) => found?.getBoundingClientRect().top < y, bottom);
+  await page.mouse.move(200, bottom);
   await row.waitFor({ timeout: 1500 }).catch(() => undefined);
-  for (let turns = 0; turns < 60 && !(await row.count()); turns++) {
+  for (let turns = 0; turns < 60 && !(await isInView()); turns++) {
     await page.mouse.wheel(0, 150);
     await page.waitForTimeout(100);
   }
