@@ -13,7 +13,10 @@ const SCREENS_PER_TEST = 7;
 
 /** Each tap on one of these counts, and changes the same thing as the first. */
 function takesRepeatedTaps({ name, role }) {
-  return ['checkbox', 'radio', 'switch'].includes(role) || /^(Raise|Lower|New prompt)/.test(name);
+  return (
+    ['checkbox', 'radio', 'switch'].includes(role) ||
+    /^(Raise|Lower|New prompt|Try again)/.test(name)
+  );
 }
 
 /** Answers with the name of the control that the second tap wrongly wrote through, if any. */

@@ -9,6 +9,12 @@ async function returnAt(user, time) {
 }
 
 export const today = {
+  async 'a new user’s first Today says where to begin, also beside a review'(user) {
+    await user.launch();
+    await user.sees('March review: what went well');
+    await user.sees('Begin with a few words in your journal');
+  },
+
   async 'a day chosen last night is not where this morning’s entry goes'(user) {
     await user.setClock('2027-03-11T23:55');
     await user.launch();

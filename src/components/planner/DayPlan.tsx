@@ -44,6 +44,8 @@ export default function DayPlan({ day, canTurn }: DayPlanProps): ReactNode {
     ...mergeDay(day.events, tasks, date),
     ...listWriting(day.reviews, day.freeWrites)
   ];
+  // A new user's first day may hold a review already, and must still say where to begin.
+  const isClear = !day.events.length && rows.every(({ kind }) => kind === 'review');
   const draggable = rows.filter(isDraggable);
 
   function handleToggleUnfinished(): void {
@@ -94,9 +96,7 @@ export default function DayPlan({ day, canTurn }: DayPlanProps): ReactNode {
       below={
         <View className="pt-4">
           {isDenied && day.events.length > 0 && <AccessBanner />}
-          {!rows.length && !day.events.length && (
-            <EmptyState message={getEmptyMessage(day, today)} />
-          )}
+          {isClear && <EmptyState message={getEmptyMessage(day, today)} />}
         </View>
       }
       onShift={shiftTask}
