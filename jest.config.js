@@ -43,6 +43,10 @@ const onBoth = '<rootDir>/tests/{screens,calendar,device}/**/*.test.{ts,tsx}';
 
 module.exports = {
   testTimeout: 90_000,
+  // A worker keeps the modules of each file that it ran. At 2 GB it takes so long to free them that
+  // jest reports it as hung.
+  workerIdleMemoryLimit: '800MB',
+  workerGracefulExitTimeout: 5000,
   projects: [
     project(getIOSPreset(), [onBoth, '<rootDir>/tests/{rules,storage}/**/*.test.ts']),
     project(getAndroidPreset(), [onBoth])
