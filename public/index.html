@@ -21,12 +21,6 @@
         margin: 0 auto;
         overflow: clip;
       }
-      /* A covered screen keeps its layout, as on a phone. At no height, a long list mounts every row. */
-      #root [style*='display: none'] {
-        display: flex !important;
-        visibility: hidden;
-        content-visibility: hidden;
-      }
       #root textarea {
         field-sizing: content;
       }
