@@ -92,11 +92,12 @@ async function edit(story, db, { kind, n }, opened, calendar) {
 /** A series always keeps its second date, so that skipping is never the same as deleting. */
 async function removeDates(fact, db, kind, opened) {
   const { event, subject } = opened;
-  const first =
-    copiesOf(numberOf(event))[0]?.start.slice(0, 10) ?? (!subject.seriesId && subject.startDate);
+  const [copy] = copiesOf(numberOf(event));
+  const first = copy?.start.slice(0, 10) ?? (!subject.seriesId && subject.startDate);
   if (!first || !getAbilities(opened, app.sync.canChangeOneDate).skipOrEnd) return;
   const week = Math.floor(getDaysBetween(first, event.from) / 7);
-  if (subject.repeat.until < addDays(first, 7)) return;
+  // A repeat that was cancelled too late is on the phone, and no longer in the event's row.
+  if ((subject.repeat ?? copy.repeat).until < addDays(first, 7)) return;
   if (week === 1 || (kind === 'end' && week < 1)) return;
   await deleteEvent(db, opened, kind === 'skip' ? 'date' : 'onward');
   fact.mayLeaveView = true;
