@@ -180,6 +180,19 @@ describeOnEachPhone(() => {
     }
   );
 
+  test('an edit made during the create, and then cancelled, leaves no trace on the dates', async () => {
+    phone.addEvent(family, { ...allDay('Swim', FIRST), location: 'Lido' });
+    await app.sync.run(SPRING);
+    await app.edit('Swim', { repeatUnit: 'week', repeatUntil: FOURTH });
+    await pauseAt('delete', 'after');
+    await app.launch();
+    await app.edit('Swim', { place: 'Leisure centre' });
+    phone.setWrites('fail');
+    await app.sync.run();
+    await app.cancel('Swim');
+    expect((await app.events()).map(({ place }) => place)).toEqual(Array(4).fill('Lido'));
+  });
+
   test('12: new times given while its create is in flight win', async () => {
     await app.add('Swim', FIRST, family, LESSON);
     const resume = await pauseAt('createEvent', 'after');

@@ -1,14 +1,17 @@
 // A row of `events` is a one-off event, a whole series, or one occurrence that the phone listed.
 import type { EventContent, EventRow } from '@/lib/records/calendar';
-import type { DateRange } from '@/lib/records/fields';
+import { addDays } from '@/utils/dates';
 
-import { getChangedFields, pickFields, toContentColumns } from './content';
+import { getChangedFields, getContent, pickFields, toContentColumns } from './content';
 import { generateDateId, listSeriesDates } from './series';
-import { getProblem } from './syncState';
+import { getBase, getProblem } from './syncState';
 import { toWhenColumns } from './when';
 
 /** The fields that a change to a whole series passes on to each of its dates. */
 export type Details = Partial<Omit<EventContent, 'when' | 'repeat'>>;
+
+/** How far a series that has just reached the phone is shown before those months are read. */
+const EXPECTED_DAYS = 366;
 
 /** A row that has nothing queued and has never been on a phone. */
 export function generateRow(id: string, content: EventContent): EventRow {
@@ -30,8 +33,10 @@ export function generateRow(id: string, content: EventContent): EventRow {
   };
 }
 
-/** Stands in for the phone's listing of a new series, until a refresh has read it. */
-export function generateOccurrences(series: EventRow, range: DateRange): EventRow[] {
+/** Stands in for the phone's listing of a new series, so it leaves out changes that still wait. */
+export function generateOccurrences(row: EventRow): EventRow[] {
+  const series = { ...row, ...toContentColumns(getBase(row) ?? getContent(row)) };
+  const range = { from: series.startDate, to: addDays(series.startDate, EXPECTED_DAYS) };
   return listSeriesDates(series, range).map(({ date, when }) => ({
     ...series,
     ...toWhenColumns(when),

@@ -10,7 +10,6 @@ import {
 import { getBase, isQueued, type RowChanges } from '@/rules/calendar/syncState';
 import type { Db } from '@/storage/schema';
 import { getRealChanges } from '@/utils/changes';
-import { addDays } from '@/utils/dates';
 
 import { moveAssignment } from './assignments';
 import {
@@ -20,9 +19,6 @@ import {
   insertEventRows,
   updateEventRow
 } from './events';
-
-/** How far a series that has just reached the phone is shown before those months are read. */
-const EXPECTED_DAYS = 366;
 
 export function isOccurrenceOf({ seriesId, deviceCalendarId }: EventRow): EventCondition {
   return (row) =>
@@ -60,8 +56,7 @@ async function removeRow(db: Db, row: EventRow): Promise<void> {
 
 async function addExpectedOccurrences(db: Db, series: EventRow): Promise<void> {
   if ((await getEventRows(db, isOccurrenceOf(series))).length) return;
-  const { startDate: from } = series;
-  const rows = generateOccurrences(series, { from, to: addDays(from, EXPECTED_DAYS) });
+  const rows = generateOccurrences(series);
   await deleteEventRows(
     db,
     rows.map(({ id }) => id)
