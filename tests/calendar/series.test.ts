@@ -193,6 +193,16 @@ describeOnEachPhone(() => {
     expect((await app.events()).map(({ place }) => place)).toEqual(Array(4).fill('Lido'));
   });
 
+  test('an edit finds family’s series after a resync, though the date that was opened has gone', async () => {
+    const id = phone.addEvent(family, { ...allDay('Swim', FIRST), repeat: WEEKLY });
+    await app.sync.run(SPRING);
+    await app.edit('Swim', { place: 'Lido' }, { date: FOURTH, scope: 'series' });
+    phone.removeEvent(id, FOURTH);
+    phone.renumber();
+    await app.sync.run(SPRING);
+    expect([theEvent().location, await app.waiting()]).toEqual(['Lido', []]);
+  });
+
   test('12: new times given while its create is in flight win', async () => {
     await app.add('Swim', FIRST, family, LESSON);
     const resume = await pauseAt('createEvent', 'after');

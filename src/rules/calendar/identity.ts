@@ -31,8 +31,12 @@ export type SearchResult =
 
 type Test = (identity: Identity, event: DeviceEvent) => boolean;
 
-const hasTime: Test = ({ versions }, { when }) =>
-  versions.some((version) => isDateOf(version, when));
+// The app may know a series by a later date than any that is left of it.
+const hasTime: Test = ({ versions }, event) =>
+  versions.some(
+    (version) =>
+      isDateOf(version, event.when) || (!!version.repeat && isDateOf(event, version.when))
+  );
 const hasTitle: Test = ({ versions }, { title }) =>
   versions.some((version) => version.title === title);
 const hasCalendar: Test = ({ calendarId }, event) => event.calendarId === calendarId;
