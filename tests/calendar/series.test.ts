@@ -203,6 +203,20 @@ describeOnEachPhone(() => {
     expect([theEvent().location, await app.waiting()]).toEqual(['Lido', []]);
   });
 
+  test.each([{}, { repeat: WEEKLY }])(
+    'people given to family’s event %j show between a resync and the next refresh',
+    async (rest) => {
+      const mia = await app.addPerson('Mia');
+      phone.addEvent(family, { ...allDay('Swim', FIRST), ...rest });
+      await app.sync.run(SPRING);
+      await app.edit('Swim', { personIds: [mia] }, { scope: 'series' });
+      phone.renumber();
+      await pauseAt('listEvents', 'before');
+      await app.launch();
+      expect(await app.whose('Swim')).toEqual(['Mia']);
+    }
+  );
+
   test('12: new times given while its create is in flight win', async () => {
     await app.add('Swim', FIRST, family, LESSON);
     const resume = await pauseAt('createEvent', 'after');

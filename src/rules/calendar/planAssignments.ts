@@ -24,7 +24,7 @@ export function getAnchor({
   };
 }
 
-function getTitleKey({ deviceCalendarId, start, title }: Anchor): string {
+export function getTitleKey({ deviceCalendarId, start, title }: Anchor): string {
   return `${deviceCalendarId} ${start} ${title}`;
 }
 

@@ -13,7 +13,7 @@ import { getSpan, getWhen, overlaps } from './when';
 
 export type Household = { people: Person[]; calendars: CalendarRow[] };
 
-/** The rows that bear on a range, and the people given to others' events, by the phone's id. */
+/** The rows that bear on a range, and the people given to others' events, by row id. */
 export type StoredEvents = { rows: EventRow[]; assigned: Record<string, string[]> };
 
 /** One date of an event on the phone's present clock, with whose it is worked out. */
@@ -48,7 +48,6 @@ export function createPresenter(
   const findPeople = createPeopleFinder(people);
   return (row, id, when) => {
     const calendarId = row.sync.state !== 'restored' && getCalendarId(row);
-    const givenIds = row.origin === 'phone' ? assigned[row.deviceEventId ?? ''] : null;
     return {
       id,
       ...getSpan(when),
@@ -56,7 +55,7 @@ export function createPresenter(
       when,
       startTime: when.allDay ? null : getLocalTime(new Date(when.start)),
       endTime: when.allDay ? null : getLocalTime(new Date(when.end)),
-      people: findPeople(row, getChosenIds(row) ?? givenIds ?? null),
+      people: findPeople(row, getChosenIds(row) ?? assigned[row.id] ?? null),
       place: row.place,
       repeats: !!(row.repeat ?? row.seriesId),
       calendars: calendars.filter((calendar) => calendar.id === calendarId),

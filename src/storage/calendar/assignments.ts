@@ -9,6 +9,7 @@ import { getEventKey } from '@/rules/calendar/identity';
 import {
   type AssignmentChange,
   getAnchor,
+  getTitleKey,
   planAssignments
 } from '@/rules/calendar/planAssignments';
 import { getBase } from '@/rules/calendar/syncState';
@@ -54,21 +55,28 @@ export async function assignPeople(
     .execute();
 }
 
-/** By the phone's id of the event or series. */
+/** By row id. After a resync a row has no id on the phone, and is known by its title and start. */
 export async function getAssignedPeople(
   db: Db,
   rows: EventRow[]
 ): Promise<Record<string, string[]>> {
-  const ids = new Set(rows.flatMap((row) => (row.origin === 'phone' && row.deviceEventId) || []));
-  if (!ids.size) return {};
+  const theirs = rows.filter(({ origin }) => origin === 'phone');
+  if (!theirs.length) return {};
+  const ids = anyOf([...new Set(theirs.flatMap(({ deviceEventId }) => deviceEventId ?? []))]);
+  const titles = anyOf(theirs.flatMap((row) => (row.deviceEventId ? [] : getRowAnchor(row).title)));
   const assignments = await db
     .selectFrom('eventPeople')
-    .select(['deviceEventId', 'personId', 'personIds'])
-    .where('deviceEventId', 'in', anyOf([...ids]))
-    .where('linked', '=', true)
+    .selectAll()
+    .where((each) => each('deviceEventId', 'in', ids).or('title', 'in', titles))
     .execute();
+  const byKey = new Map(
+    assignments.map((each) => [each.linked ? each.deviceEventId : getTitleKey(each), each])
+  );
   return Object.fromEntries(
-    assignments.map((each) => [each.deviceEventId, getChosenIds(each) ?? []])
+    theirs.flatMap((row) => {
+      const found = byKey.get(row.deviceEventId ?? getTitleKey(getRowAnchor(row)));
+      return found ? [[row.id, getChosenIds(found) ?? []]] : [];
+    })
   );
 }
 
