@@ -6,12 +6,12 @@ import { today } from '../journeys/today';
 import { test } from '../support/browserUser';
 import { BUSY_DAY, listTasks, startWith } from '../support/madeUpDay';
 
-const HOLD_MS = 700;
+const DROP_MS = 700;
 const ROW = 49;
 
 for (const [name, journey] of Object.entries(today)) test(name, ({ user }) => journey(user));
 
-async function slide(page, control, { right = 0, down = 0, holdMs = 0, restMs = 150 }) {
+async function slide(page, control, { right = 0, down = 0, isHeld = false, restMs = 150 }) {
   await control.waitFor();
   const box = await control.boundingBox();
   const session = await page.context().newCDPSession(page);
@@ -25,7 +25,13 @@ async function slide(page, control, { right = 0, down = 0, holdMs = 0, restMs = 
     });
   const touching = touch('touchStart', 0);
   // On a busy machine, waiting for the touch to be handled would turn a swipe into a hold.
-  if (holdMs) await touching.then(() => page.waitForTimeout(holdMs));
+  if (isHeld) {
+    await touching;
+    // A lifted row grows a little.
+    await expect
+      .poll(async () => (await control.boundingBox()).width)
+      .toBeGreaterThan(box.width + 1);
+  }
   const start = Date.now() / 1000;
   const steps = Math.max(8, Math.round(Math.abs(down) / 15));
   for (let step = 1; step <= steps; step++)
@@ -34,8 +40,12 @@ async function slide(page, control, { right = 0, down = 0, holdMs = 0, restMs = 
   await touch('touchEnd', 1);
 }
 
-const drag = (page, control, down, restMs = 150) =>
-  slide(page, control, { down, holdMs: HOLD_MS, restMs });
+async function drag(page, control, down, restMs = 150) {
+  await slide(page, control, { down, isHeld: true, restMs });
+  // No row can be lifted until this one has landed.
+  await page.waitForTimeout(DROP_MS);
+}
+
 const task = (page, title) => page.getByRole('checkbox', { name: new RegExp(`^${title}(,|$)`) });
 
 /** By where the rows are drawn, so that one left lying over another is noticed. */
