@@ -10,6 +10,8 @@ type LongListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>
 const STAYS_AT_OFFSET = { disabled: true };
 // A screenful in one pass, where the list would otherwise draw and measure two rows at a time.
 const FIRST_DRAW = { initialDrawBatchSize: 12 };
+// Rows that a fling needed would otherwise stay mounted, out of view.
+const MOST_SPARE_ROWS = 12;
 
 /** A list of any length inside a `Frame`. Only the rows in view are mounted. */
 export default function LongList<Item>(props: LongListProps<Item>): ReactNode {
@@ -20,6 +22,7 @@ export default function LongList<Item>(props: LongListProps<Item>): ReactNode {
       maintainVisibleContentPosition={STAYS_AT_OFFSET}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: insets.bottom + ROOM_AT_END }}
       overrideProps={FIRST_DRAW}
+      maxItemsInRecyclePool={MOST_SPARE_ROWS}
       tabIndex={0}
       {...props}
     />
